@@ -1,0 +1,23 @@
+/** Imports run one way: screens → redux → services → domain, and server → domain. */
+const forbid = (files, patterns) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns }] } });
+const UI = ['**/screens/**', '**/components/**', '**/navigation/**'];
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  env: { es2022: true },
+  ignorePatterns: ['dist/', 'build/', 'android/', 'ios/'],
+  rules: { curly: 'off', 'no-void': 'off', eqeqeq: ['error', 'always', { null: 'ignore' }] },
+  overrides: [
+    { files: ['*.web.js', 'web/**', '__tests__/browser/**', 'bench/**'], env: { browser: true } },
+    {
+      files: ['server/**', 'web/**', 'bench/**', 'scripts/**', '__tests__/**', '*.cjs'],
+      env: { node: true },
+    },
+    { files: ['src/**'], rules: { 'no-console': 'error' } },
+    forbid(['src/domain/**'], ['../*', 'react*', '@reduxjs/*', 'node:*']),
+    forbid(['src/services/**'], [...UI, '**/redux/**']),
+    forbid(['src/redux/**'], UI),
+    forbid(['server/**'], [...UI, '**/redux/**', '**/services/**']),
+  ],
+};

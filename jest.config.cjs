@@ -1,0 +1,37 @@
+/** Packages that ship only ES modules or untranspiled React Native source. */
+const UNTRANSPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@noble',
+  '@oslojs',
+  '@reduxjs',
+  'arctic',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'uuid',
+];
+
+const shared = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+};
+
+const testsIn = (...folders) => folders.map((name) => `<rootDir>/__tests__/${name}/**/*.test.js`);
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...shared, displayName: 'node', testMatch: testsIn('domain', 'redux', 'server', 'sync', 'release') },
+    { ...shared, displayName: 'browser', testMatch: testsIn('browser') },
+    {
+      ...shared,
+      displayName: 'app',
+      testMatch: testsIn('screens'),
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeModules.js'],
+    },
+  ],
+};

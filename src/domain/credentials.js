@@ -1,0 +1,38 @@
+// Rules for signing in, shared by the forms and the server.
+import * as v from 'valibot';
+import { countCharacters, fitsIn, LIMITS } from './limits.js';
+
+const AN_EMAIL = 'Enter an email address, such as name@example.com.';
+
+// Any script is welcome. Left out is the punctuation that would change a mail header's meaning.
+const ATOM = /[^\s\p{Cc}\p{Cf}@.,;:<>()[\]\\"]+/u.source;
+const EMAIL = new RegExp(`^${ATOM}(\\.${ATOM})*@${ATOM}(\\.${ATOM})+$`, 'u');
+
+export const email = v.pipe(
+  v.string(AN_EMAIL),
+  v.trim(),
+  v.toLowerCase(),
+  v.normalize('NFC'),
+  v.check((value) => value.length <= LIMITS.email && EMAIL.test(value), AN_EMAIL),
+);
+
+/** A password offered for checking. */
+export const password = v.pipe(
+  v.string('Enter your password.'),
+  v.nonEmpty('Enter your password.'),
+  v.normalize('NFC'),
+  v.check((value) => fitsIn(value, LIMITS.passwordMax), `Use at most ${LIMITS.passwordMax} characters.`),
+);
+
+/** A password being chosen. */
+export const newPassword = v.pipe(
+  password,
+  v.check(
+    (value) => countCharacters(value) >= LIMITS.passwordMin,
+    `Use at least ${LIMITS.passwordMin} characters.`,
+  ),
+);
+
+export const signInSchema = v.object({ email, password }, 'This is required.');
+export const signUpSchema = v.object({ email, password: newPassword }, 'This is required.');
+export const resetRequestSchema = v.object({ email }, 'This is required.');

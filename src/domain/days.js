@@ -1,0 +1,72 @@
+// A day is a `YYYY-MM-DD` string in no time zone. Arithmetic counts days on the calendar,
+// so daylight saving cannot shift one; only `localDay` and `localNoon` involve the device's zone.
+
+const DAY_MS = 86_400_000;
+
+/** @param {string} day */
+const dayNumber = (day) => Date.parse(day) / DAY_MS;
+
+/** @param {number} number */
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** @param {string} day */
+export const partsOf = (day) => day.split('-').map(Number);
+
+/**
+ * @param {number} year
+ * @param {number} month 1 to 12
+ * @param {number} date
+ */
+export const dayFrom = (year, month, date) => `${year}-${twoDigits(month)}-${twoDigits(date)}`;
+
+/**
+ * @param {number} year
+ * @param {number} month 1 to 12
+ */
+export const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
+
+/**
+ * Whether the text names a real day between the years 1000 and 9999.
+ * @param {string} text
+ */
+export function isDay(text) {
+  if (!/^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const date = Number(text.slice(8));
+  return date <= 28 || date <= daysInMonth(Number(text.slice(0, 4)), Number(text.slice(5, 7)));
+}
+
+/**
+ * @param {string} day
+ * @param {number} count
+ */
+export const addDays = (day, count) => new Date((dayNumber(day) + count) * DAY_MS).toISOString().slice(0, 10);
+
+/**
+ * @param {string} from
+ * @param {string} to
+ */
+export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
+
+/**
+ * 0 is Sunday.
+ * @param {string} day
+ */
+export const weekdayOf = (day) => new Date(day).getUTCDay();
+
+/**
+ * The day that the device's calendar shows at that moment.
+ * @param {Date | string} moment
+ */
+export function localDay(moment) {
+  const date = new Date(moment);
+  return dayFrom(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
+/**
+ * A moment well inside the day, for pickers and formatters that want a Date.
+ * @param {string} day
+ */
+export function localNoon(day) {
+  const [year, month, date] = partsOf(day);
+  return new Date(year, month - 1, date, 12);
+}
