@@ -1,0 +1,141 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import serveFiles from '@fastify/static';
+import Fastify from 'fastify';
+import { isLoopback } from '../src/domain/addresses.js';
+import { createPasswordChecker } from './auth/passwords.js';
+import { authenticate } from './auth/sessions.js';
+import { cleanUp } from './database/cleanUp.js';
+import { ApiError, describeFault, rateLimited, toApiError } from './errors.js';
+import { createMailer } from './mail.js';
+import { accountRoutes } from './routes/account.js';
+import { mailedLinkRoutes } from './routes/mailedLinks.js';
+import { oauthRoutes } from './routes/oauth.js';
+import { signInRoutes } from './routes/signIn.js';
+import { syncRoutes } from './routes/sync.js';
+
+/** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
+
+/**
+ * What the routes share.
+ * @typedef {object} Context
+ * @property {import('./settings.js').Settings} settings
+ * @property {import('./database/tables.js').Db} db
+ * @property {(line: string) => void} log
+ * @property {() => string} publicUrl
+ * @property {ReturnType<typeof createMailer>} mailer
+ * @property {ReturnType<typeof createPasswordChecker>} passwords
+ * @property {ReturnType<FastifyInstance['rateLimit']>} limitByAddress
+ */
+/** @typedef {import('fastify').FastifyPluginAsync<Context>} Routes */
+
+const SMALL_BODY_BYTES = 16 * 1024;
+const CLEAN_UP_EVERY_MS = 3_600_000;
+
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  // react-native-web and the mailed pages write their styles inline.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:'],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/**
+ * Builds the server without listening.
+ * @param {Pick<Context, 'settings' | 'db' | 'log'> & { webRoot?: string }} parts
+ */
+export async function buildApp({ settings, db, log, webRoot }) {
+  /**
+   * @param {Error} error
+   * @param {FastifyRequest} _request
+   * @param {FastifyReply} reply
+   */
+  function sendError(error, _request, reply) {
+    const { status, code, message, retryAfter } = toApiError(error);
+    if (status === 500) log(`Request failed: ${describeFault(error)}`);
+    if (retryAfter) reply.header('retry-after', retryAfter);
+    reply.status(status).send({ error: code, message });
+  }
+
+  const app = Fastify({
+    https: settings.tls,
+    trustProxy: settings.trustProxy,
+    bodyLimit: SMALL_BODY_BYTES,
+    requestTimeout: 60_000,
+    frameworkErrors: sendError,
+  });
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(sendError);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+  });
+  await app.register(rateLimit, {
+    global: false,
+    timeWindow: 60_000,
+    errorResponseBuilder: (_request, { ttl }) => rateLimited(ttl),
+  });
+
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (request.protocol === 'https' || isLoopback(request.ip) || request.url === '/health') return;
+    // Not a 400, which would tell the app that its change is at fault.
+    throw new ApiError(
+      403,
+      'https_required',
+      'Use https. The server needs TLS_CERT or a TRUST_PROXY with TLS.',
+    );
+  });
+  app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+    log(`${method} ${routeOptions.url ?? '*'} ${statusCode} ${elapsedTime.toFixed(1)}ms`);
+    // While stopping, a kept-alive connection would hold the process open.
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
+
+  /** @type {Context} */
+  const context = {
+    settings,
+    db,
+    log,
+    publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
+    mailer: createMailer(settings, log),
+    passwords: createPasswordChecker(),
+    limitByAddress: app.rateLimit({ max: settings.authRateLimit }),
+  };
+
+  app.get('/health', async () => {
+    await db
+      .selectFrom('users')
+      .select('id')
+      .limit(1)
+      .execute()
+      .catch(() => Promise.reject(new ApiError(503, 'unavailable', 'The database does not answer.')));
+    return { status: 'ok' };
+  });
+  for (const routes of [signInRoutes, mailedLinkRoutes, oauthRoutes]) app.register(routes, context);
+  app.register(async (signedIn) => {
+    signedIn.decorateRequest('userId', '');
+    signedIn.addHook('onRequest', async (request) => {
+      request.setDecorator('userId', await authenticate(db, request.headers.authorization));
+    });
+    for (const routes of [syncRoutes, accountRoutes]) signedIn.register(routes, context);
+  });
+
+  if (webRoot) app.register(serveFiles, { root: webRoot });
+  app.setNotFoundHandler((request, reply) => {
+    const isScreen = request.method === 'GET' && !request.url.startsWith('/auth/');
+    if (webRoot && isScreen && request.headers.accept?.includes('text/html'))
+      return reply.sendFile('index.html');
+    throw new ApiError(404, 'not_found', 'There is no such route.');
+  });
+
+  await cleanUp(db, log);
+  const cleaning = setInterval(() => cleanUp(db, log), CLEAN_UP_EVERY_MS);
+  app.addHook('onClose', async () => {
+    clearInterval(cleaning);
+    await context.mailer.finish();
+  });
+  return app;
+}

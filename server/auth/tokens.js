@@ -1,0 +1,60 @@
+import { hash, randomBytes } from 'node:crypto';
+
+/** @import { Db, TokenRow } from '../database/tables.js' */
+
+const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** @type {Record<TokenRow['kind'], number>} */
+export const LIFETIME_MS = {
+  access: 15 * MINUTE_MS,
+  refresh: 90 * DAY_MS,
+  verify: DAY_MS,
+  reset: 30 * MINUTE_MS,
+  oauthState: 10 * MINUTE_MS,
+  oauthCode: MINUTE_MS,
+};
+
+/** @param {string} text */
+export const sha256 = (text) => hash('sha256', text, 'base64url');
+
+/**
+ * Returns a new token, and stores only its hash.
+ * @param {Db} db
+ * @param {TokenRow['kind']} kind
+ * @param {Partial<Pick<TokenRow, 'userId' | 'sessionId' | 'detail'>>} about
+ */
+export async function issueToken(db, kind, about) {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = Date.now() + LIFETIME_MS[kind];
+  await db
+    .insertInto('tokens')
+    .values({ ...about, hash: sha256(token), kind, expiresAt })
+    .execute();
+  return token;
+}
+
+/**
+ * @param {Db} db
+ * @param {TokenRow['kind']} kind
+ * @param {string} token
+ */
+export async function findToken(db, kind, token) {
+  const row = await db.selectFrom('tokens').selectAll().where('hash', '=', sha256(token)).executeTakeFirst();
+  return row?.kind === kind && row.expiresAt > Date.now() ? row : undefined;
+}
+
+/**
+ * Like `findToken`, but of callers that race only one gets the row.
+ * @param {Db} db
+ * @param {TokenRow['kind']} kind
+ * @param {string} token
+ */
+export const spendToken = (db, kind, token) =>
+  db
+    .deleteFrom('tokens')
+    .where('hash', '=', sha256(token))
+    .where('kind', '=', kind)
+    .where('expiresAt', '>', Date.now())
+    .returningAll()
+    .executeTakeFirst();

@@ -1,0 +1,41 @@
+// Everything that is particular to SQLite, the tables' definitions aside.
+import Sqlite from 'better-sqlite3';
+import { Kysely, Migrator, sql, SqliteDialect } from 'kysely';
+import * as firstRelease from './migrations/001-first-release.js';
+
+/** @import { Db } from './tables.js' */
+
+const MIGRATIONS = { '001-first-release': firstRelease };
+
+/** @param {string} file a path, or `:memory:` */
+export async function openDatabase(file) {
+  const sqlite = new Sqlite(file, { timeout: 1000 });
+  sqlite.pragma('journal_mode = WAL');
+  // A commit returns only once it is on the disk.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  /** @type {Db} */
+  const db = new Kysely({ dialect: new SqliteDialect({ database: sqlite }) });
+  // Kysely opens no transaction for SQLite's migrations, and one cut short must leave no trace.
+  sqlite.exec('begin');
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    sqlite.close();
+    throw error;
+  }
+  sqlite.exec('commit');
+  return db;
+}
+
+/**
+ * Rewrites the files so that deleted rows linger in no free page and not in the log.
+ * @param {Db} db
+ * @returns {Promise<boolean>} false when another reader, such as a backup, kept the log in use
+ */
+export async function scrubFiles(db) {
+  await sql`vacuum`.execute(db);
+  const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  return /** @type {{ busy: number }} */ (rows[0]).busy === 0;
+}

@@ -1,0 +1,112 @@
+// Two legs, each with its own state and PKCE pair: app to this server, and this server to the provider.
+import { CodeChallengeMethod, generateCodeVerifier, OAuth2Client } from 'arctic';
+import * as v from 'valibot';
+import { APP_RETURN_URL } from '../../src/domain/addresses.js';
+import { accountFor } from '../auth/accounts.js';
+import { startSession } from '../auth/sessions.js';
+import { issueToken, sha256, spendToken } from '../auth/tokens.js';
+import { ApiError, describeFault, parseRequest } from '../errors.js';
+import { messagePage } from '../pages.js';
+
+const startSchema = v.object({
+  state: v.pipe(v.string(), v.nonEmpty(), v.maxLength(512)),
+  code_challenge: v.pipe(v.string(), v.regex(/^[\w-]{43}$/, 'Expected an S256 challenge.')),
+  client: v.picklist(['app', 'web'], 'Expected app or web.'),
+});
+const callbackSchema = v.object({
+  state: v.optional(v.string(), ''),
+  code: v.optional(v.string()),
+  error: v.optional(v.string()),
+});
+const exchangeSchema = v.object({ code: v.string(), codeVerifier: v.string() });
+
+/** @typedef {v.InferOutput<typeof startSchema> & { provider: string, verifier: string }} Attempt */
+
+const EXPIRED = { title: 'This sign-in has expired', text: 'Go back to the app and try again.' };
+
+/** @type {import('../app.js').Routes} */
+export async function oauthRoutes(app, { db, log, settings: { providers }, publicUrl, limitByAddress }) {
+  /** @param {import('fastify').FastifyRequest} request */
+  function providerOf(request) {
+    const { name } = /** @type {{ name: string }} */ (request.params);
+    const provider = providers.get(name);
+    if (!provider) throw new ApiError(404, 'not_found', 'This server does not offer that provider.');
+    const callback = `${publicUrl()}/auth/oauth/${name}/callback`;
+    return {
+      ...provider,
+      name,
+      client: new OAuth2Client(provider.clientId, provider.clientSecret, callback),
+    };
+  }
+
+  /**
+   * @param {ReturnType<typeof providerOf>} provider
+   * @param {Attempt} attempt
+   * @param {v.InferOutput<typeof callbackSchema>} answer
+   * @returns {Promise<{ code: string } | { error: string }>}
+   */
+  async function finishAttempt(provider, attempt, { code, error }) {
+    if (!code) return { error: error === 'access_denied' ? error : 'provider_failed' };
+    try {
+      const tokens = await provider.client.validateAuthorizationCode(
+        provider.urls.token,
+        code,
+        attempt.verifier,
+      );
+      // GitHub reports a refused code with HTTP 200.
+      if ('error' in tokens.data) throw Object.assign(new Error(), { code: tokens.data.error });
+      const identity = await provider.identify(tokens, provider);
+      return await db.transaction().execute(async (transaction) => {
+        const account = await accountFor(transaction, provider.name, identity);
+        if ('error' in account) return account;
+        return {
+          code: await issueToken(transaction, 'oauthCode', { ...account, detail: attempt.code_challenge }),
+        };
+      });
+    } catch (fault) {
+      log(`Sign-in with ${provider.name} failed: ${describeFault(fault)}`);
+      return { error: 'provider_failed' };
+    }
+  }
+
+  app.get('/auth/providers', async () => ({
+    google: providers.has('google'),
+    github: providers.has('github'),
+  }));
+
+  app.get('/auth/oauth/:name', { onRequest: limitByAddress }, async (request, reply) => {
+    const { name, client, urls, scopes } = providerOf(request);
+    const verifier = generateCodeVerifier();
+    /** @type {Attempt} */
+    const attempt = { ...parseRequest(startSchema, request.query), provider: name, verifier };
+    const state = await issueToken(db, 'oauthState', { detail: JSON.stringify(attempt) });
+    const { S256 } = CodeChallengeMethod;
+    return reply.redirect(
+      client.createAuthorizationURLWithPKCE(urls.authorize, state, S256, verifier, scopes).href,
+    );
+  });
+
+  app.get('/auth/oauth/:name/callback', async (request, reply) => {
+    const provider = providerOf(request);
+    const answer = parseRequest(callbackSchema, request.query);
+    /** @type {Attempt | null} */
+    const attempt = JSON.parse((await spendToken(db, 'oauthState', answer.state))?.detail ?? 'null');
+    if (attempt?.provider !== provider.name) {
+      return reply.status(400).type('text/html; charset=utf-8').send(messagePage(EXPIRED));
+    }
+    const query = new URLSearchParams({
+      ...(await finishAttempt(provider, attempt, answer)),
+      state: attempt.state,
+    });
+    return reply.redirect(`${attempt.client === 'app' ? APP_RETURN_URL : `${publicUrl()}/`}?${query}`);
+  });
+
+  app.post('/auth/oauth/exchange', async (request) => {
+    const { code, codeVerifier } = parseRequest(exchangeSchema, request.body);
+    const { userId, detail: challenge } = (await spendToken(db, 'oauthCode', code)) ?? {};
+    if (!userId || challenge !== sha256(codeVerifier)) {
+      throw new ApiError(400, 'invalid_token', `${EXPIRED.title}. Try again.`);
+    }
+    return db.transaction().execute((transaction) => startSession(transaction, userId));
+  });
+}

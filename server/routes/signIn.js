@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { signInSchema } from '../../src/domain/credentials.js';
+import { findUser, isVerified } from '../auth/accounts.js';
+import { wrongCredentials } from '../auth/passwords.js';
+import { endSession, refreshSession, startSession } from '../auth/sessions.js';
+import { ApiError, parseRequest } from '../errors.js';
+
+const refreshTokenSchema = v.object({ refreshToken: v.string() });
+
+/** @type {import('../app.js').Routes} */
+export async function signInRoutes(app, { db, passwords, limitByAddress }) {
+  app.post('/auth/login', { onRequest: limitByAddress }, async (request) => {
+    const { email, password } = parseRequest(signInSchema, request.body);
+    const passwordHash = (await findUser(db, 'email', email))?.passwordHash;
+    await passwords.check(email, password, passwordHash);
+
+    return db.transaction().execute(async (transaction) => {
+      // Read again: a reset or a deletion may have come during the slow check.
+      const user = await findUser(transaction, 'email', email);
+      if (!user || user.passwordHash !== passwordHash) throw wrongCredentials();
+      if (!isVerified(user)) {
+        throw new ApiError(
+          403,
+          'email_unverified',
+          'Verify your email first, with the link that we sent you.',
+        );
+      }
+      return startSession(transaction, user.id);
+    });
+  });
+
+  app.post('/auth/refresh', async (request) =>
+    refreshSession(db, parseRequest(refreshTokenSchema, request.body).refreshToken),
+  );
+
+  app.post('/auth/logout', async (request, reply) => {
+    await endSession(db, parseRequest(refreshTokenSchema, request.body).refreshToken);
+    return reply.status(204).send();
+  });
+}

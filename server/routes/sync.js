@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { LIMITS } from '../../src/domain/limits.js';
+import { uuid } from '../../src/domain/schemas.js';
+import { ApiError, parseRequest } from '../errors.js';
+import { pull } from '../sync/pull.js';
+import { push } from '../sync/push.js';
+
+// Only what is needed to answer at all. Any other fault rejects just the change that has it.
+const pushSchema = v.object({ changes: v.array(v.looseObject({ id: uuid })), mark: v.nullish(v.string()) });
+
+const A_LIMIT = `Expected a whole number from 1 to ${LIMITS.recordsPerPage}.`;
+const pullSchema = v.object({
+  since: v.optional(v.string()),
+  mark: v.optional(v.string()),
+  limit: v.pipe(
+    v.optional(v.string(A_LIMIT), String(LIMITS.recordsPerPage)),
+    v.transform(Number),
+    v.check((limit) => Number.isInteger(limit) && limit >= 1 && limit <= LIMITS.recordsPerPage, A_LIMIT),
+  ),
+});
+
+/** @type {import('../app.js').Routes} */
+export async function syncRoutes(app, { db, settings }) {
+  const limitByAccount = app.rateLimit({
+    max: settings.syncRateLimit,
+    keyGenerator: (request) => request.getDecorator('userId'),
+  });
+  app.addHook('onRequest', limitByAccount);
+
+  app.post('/sync', { bodyLimit: LIMITS.pushBytes }, async (request) => {
+    const body = parseRequest(pushSchema, request.body);
+    if (body.changes.length > LIMITS.changesPerPush) {
+      throw new ApiError(413, 'too_large', `Send at most ${LIMITS.changesPerPush} changes at a time.`);
+    }
+    return db.transaction().execute((transaction) => push(transaction, request.getDecorator('userId'), body));
+  });
+
+  app.get('/sync', async (request, reply) => {
+    const query = parseRequest(pullSchema, request.query);
+    const page = await db
+      .transaction()
+      .execute((transaction) => pull(transaction, request.getDecorator('userId'), query));
+    return reply.type('application/json; charset=utf-8').send(page);
+  });
+}

@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+import { ENTITIES, recordSchemas, stampEntries, uuid } from '../../src/domain/schemas.js';
+import { describeIssue } from '../errors.js';
+
+/** @import { Copy, Entity, Stamp } from '../../src/domain/types.js' */
+
+const OPTIONS = { abortEarly: true, message: 'This is missing or not valid.' };
+
+const changeSchema = v.object({
+  entity: v.picklist(ENTITIES),
+  entityId: uuid,
+  op: v.picklist(['upsert', 'delete']),
+  payload: v.object({ id: uuid, ...stampEntries }),
+  base: v.nullish(v.object(stampEntries)),
+});
+
+/**
+ * The copy that a change asks to store, or why it cannot be stored.
+ * @param {Record<string, unknown>} change
+ * @param {string} userId
+ * @returns {{ error: string } | { entity: Entity, copy: Copy, base?: Stamp | null }}
+ */
+export function readChange(change, userId) {
+  const envelope = v.safeParse(changeSchema, change, OPTIONS);
+  if (!envelope.success) return { error: describeIssue(envelope.issues[0]) };
+
+  const { entity, entityId, op, payload, base } = envelope.output;
+  if (payload.id !== entityId) return { error: "entityId: Expected the payload's id." };
+  if ((entity === 'user') !== (entityId === userId)) {
+    return { error: "entityId: The user record, and no other, has the account's id." };
+  }
+  if (op === 'delete') {
+    if (entity === 'user') return { error: 'op: The user record cannot be deleted.' };
+    return { entity, base, copy: { ...payload, deleted: true } };
+  }
+
+  const record = v.safeParse(recordSchemas[entity], { ...Object(change.payload), userId }, OPTIONS);
+  return record.success ? { entity, base, copy: record.output } : { error: describeIssue(record.issues[0]) };
+}
