@@ -24,3 +24,18 @@ export const hasStamp = (copy, other) =>
  * @returns {Stamp}
  */
 export const stampOf = ({ version, updatedAt }) => ({ version, updatedAt });
+
+/**
+ * The record, unless this is its tombstone.
+ * @template {object} T
+ * @param {T | undefined} copy
+ */
+export const live = (copy) =>
+  copy && !('deleted' in copy) ? /** @type {Exclude<T, import('./types.js').Tombstone>} */ (copy) : undefined;
+
+/**
+ * The copy that a change carries.
+ * @param {import('./types.js').Change} change
+ */
+export const copyIn = ({ op, payload }) =>
+  /** @type {import('./types.js').Copy} */ (op === 'delete' ? { ...payload, deleted: true } : payload);

@@ -4,9 +4,9 @@ import { countCharacters, fitsIn, LIMITS } from './limits.js';
 
 const AN_EMAIL = 'Enter an email address, such as name@example.com.';
 
-// Any script is welcome. Left out is the punctuation that would change a mail header's meaning.
-const ATOM = /[^\s\p{Cc}\p{Cf}@.,;:<>()[\]\\"]+/u.source;
-const EMAIL = new RegExp(`^${ATOM}(\\.${ATOM})*@${ATOM}(\\.${ATOM})+$`, 'u');
+// Any script is welcome. Left out are spaces, invisible marks, and punctuation with a meaning in mail headers.
+const ATOM = /[\w!#$%&'*+/=?^`{|}~\u00a1-\u1fff\u2070-\u2fff\u3001-\ufefe-]+/.source;
+const EMAIL = new RegExp(`^${ATOM}(\\.${ATOM})*@${ATOM}(\\.${ATOM})+$`);
 
 export const email = v.pipe(
   v.string(AN_EMAIL),

@@ -53,7 +53,7 @@ export const stampEntries = { version: wholeNumber(1, Number.MAX_SAFE_INTEGER), 
 const common = { id: uuid, userId: v.nullish(v.string('Expected text.')), ...stampEntries };
 const REQUIRED = 'This is required.';
 
-const recurrence = v.variant(
+export const recurrence = v.variant(
   'kind',
   [
     v.object({ kind: v.literal('daily') }, REQUIRED),

@@ -1,0 +1,42 @@
+// Every order ends on the id, so that all devices list the same way.
+
+/** @import { Goal, Milestone, Task } from './types.js' */
+
+const RANK = { high: 0, medium: 1, low: 2 };
+const NO_DATE = '~';
+
+/**
+ * @param {string} a
+ * @param {string} b
+ */
+export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** @type {(a: Goal, b: Goal) => number} */
+export const compareGoals = (a, b) =>
+  RANK[a.priority] - RANK[b.priority] ||
+  compareText(a.targetDate ?? NO_DATE, b.targetDate ?? NO_DATE) ||
+  compareText(a.createdAt, b.createdAt) ||
+  compareText(a.id, b.id);
+
+/** @type {(a: Milestone, b: Milestone) => number} */
+export const compareMilestones = (a, b) => a.order - b.order || compareText(a.id, b.id);
+
+/** @type {(a: Task, b: Task) => number} */
+export const compareTasks = (a, b) =>
+  compareText(a.dueDate ?? NO_DATE, b.dueDate ?? NO_DATE) ||
+  RANK[a.priority] - RANK[b.priority] ||
+  compareText(a.title, b.title) ||
+  compareText(a.id, b.id);
+
+/**
+ * @template {{ id: string }} T
+ * @param {(record: T) => string} timeOf
+ * @returns {(a: T, b: T) => number}
+ */
+export const newestFirst = (timeOf) => (a, b) => compareText(timeOf(b), timeOf(a)) || compareText(a.id, b.id);
+
+/** @param {Task | Milestone} step */
+export const completionTime = (step) => step.completedAt ?? step.updatedAt;
+
+/** @param {import('./types.js').CheckIn} checkIn */
+export const checkInTime = ({ date, createdAt }) => `${date} ${createdAt}`;

@@ -1,0 +1,71 @@
+// Signing in with Google or GitHub, through the system browser.
+import { challengeFor, randomSecret } from '../services/pkce';
+import { acceptTokens } from './account';
+
+/** @import { Thunk } from './store' */
+
+/** Kept with the secrets, because the system may end the app while the browser is in front. */
+const ATTEMPT = 'providerAttempt';
+
+export const PROVIDER_NAMES = { google: 'Google', github: 'GitHub' };
+/** @typedef {keyof typeof PROVIDER_NAMES} Provider */
+
+/** @type {Partial<Record<string, (provider: string) => string>>} */
+const REFUSALS = {
+  email_unverified: (provider) =>
+    `${provider} cannot vouch for your email address. Use email and password instead.`,
+  account_deleted: (provider) =>
+    `This account was deleted. Its ${provider} sign-in stays closed for 30 days.`,
+};
+
+/** @returns {Thunk<Promise<Provider[]>>} */
+export const fetchProviders =
+  () =>
+  async (_dispatch, _getState, { auth }) => {
+    const offered = await auth.providers();
+    return /** @type {Provider[]} */ (Object.keys(PROVIDER_NAMES)).filter((provider) => offered[provider]);
+  };
+
+/**
+ * @param {Provider} provider
+ * @returns {Thunk<Promise<void>>}
+ */
+export const startProviderSignIn =
+  (provider) =>
+  async (_dispatch, _getState, { device: { secrets, server, browser } }) => {
+    const [state, verifier] = [randomSecret(), randomSecret()];
+    await secrets.write(ATTEMPT, JSON.stringify({ provider, state, verifier }));
+    const query = new URLSearchParams({
+      state,
+      code_challenge: challengeFor(verifier),
+      client: browser.client,
+    });
+    await browser.open(`${server.baseURL}/auth/oauth/${provider}?${query}`);
+  };
+
+/**
+ * @param {string} query of the link that came back
+ * @param {import('./account').AskAboutData} askAboutData
+ * @returns {Thunk<Promise<void>>}
+ */
+export const finishProviderSignIn =
+  (query, askAboutData) =>
+  async (dispatch, _getState, { device: { secrets }, auth }) => {
+    /** @type {{ provider: Provider, state: string, verifier: string } | null} */
+    const attempt = JSON.parse((await secrets.read(ATTEMPT)) ?? 'null');
+    if (!attempt) return;
+    const answer = new URLSearchParams(query);
+    if (answer.get('state') !== attempt.state)
+      throw new Error('That sign-in was not started here. Try again.');
+    await secrets.remove(ATTEMPT);
+
+    const code = answer.get('code');
+    if (code)
+      return dispatch(
+        acceptTokens(await auth.exchange({ code, codeVerifier: attempt.verifier }), askAboutData),
+      );
+    const error = answer.get('error') ?? '';
+    if (error === 'access_denied') return;
+    const name = PROVIDER_NAMES[attempt.provider];
+    throw new Error(REFUSALS[error]?.(name) ?? `${name} could not sign you in. Try again.`);
+  };

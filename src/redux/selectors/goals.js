@@ -1,0 +1,82 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import {
+  checkInTime,
+  compareGoals,
+  compareMilestones,
+  compareTasks,
+  completionTime,
+  newestFirst,
+} from '../../domain/ordering';
+import { progressOf } from '../../domain/progress';
+import { GOAL_STATUSES } from '../../domain/schemas';
+import { groupsOf, NONE, sorter } from './groups';
+import { selectDrafts } from './records';
+
+/** @import { Goal, Note, Task } from '../../domain/types' */
+/** @import { State } from '../store' */
+
+export const selectGoalsByStatus = groupsOf('goal', (goal) => goal.status);
+export const selectMilestonesByGoal = groupsOf('milestone', (milestone) => milestone.goalId);
+export const selectTasksByGoal = groupsOf('task', (task) => task.goalId);
+export const selectNotesByGoal = groupsOf('note', (note) => note.goalId);
+export const selectCheckInsByGoal = groupsOf('checkIn', (checkIn) => checkIn.goalIds);
+
+const sortGoals = sorter(compareGoals);
+const sortMilestones = sorter(compareMilestones);
+const sortCheckIns = sorter(newestFirst(checkInTime));
+const rememberedProgress = weakMapMemoize(progressOf);
+
+/** @type {(state: State, status: Goal['status']) => Goal[]} */
+export const selectGoals = (state, status) => sortGoals(selectGoalsByStatus(state).get(status));
+
+/** Active goals first. */
+export const selectAllGoals = createSelector(selectGoalsByStatus, (groups) =>
+  GOAL_STATUSES.flatMap((status) => sortGoals(groups.get(status))),
+);
+
+/** @param {State} state @param {string} goalId */
+export const selectMilestones = (state, goalId) => sortMilestones(selectMilestonesByGoal(state).get(goalId));
+
+/** @type {(state: State, goalId: string) => Task[]} */
+export const selectGoalTasks = (state, goalId) => selectTasksByGoal(state).get(goalId) ?? NONE;
+
+/** @param {State} state @param {string} goalId */
+export const selectGoalCheckIns = (state, goalId) => sortCheckIns(selectCheckInsByGoal(state).get(goalId));
+
+/** @param {State} state @param {string} goalId */
+export function selectProgress(state, goalId) {
+  const milestones = selectMilestones(state, goalId);
+  return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectGoalTasks(state, goalId));
+}
+
+/** A goal's tasks under each of its milestones, then those that have none. */
+export const selectTaskGroups = createSelector(selectMilestones, selectGoalTasks, (milestones, tasks) => {
+  const ids = new Set(milestones.map(({ id }) => id));
+  const groups = groupBy(tasks, ({ milestoneId }) =>
+    milestoneId && ids.has(milestoneId) ? milestoneId : '',
+  );
+  return [...milestones, null].map((milestone) => {
+    const members = groups[milestone?.id ?? ''] ?? NONE;
+    return {
+      milestone,
+      progress: progressOf(NONE, members),
+      open: members.filter(({ status }) => status === 'open').sort(compareTasks),
+      done: members.filter(({ status }) => status === 'done').sort(newestFirst(completionTime)),
+    };
+  });
+});
+
+/** A draft stands in for its note. */
+export const selectGoalNotes = createSelector(
+  (/** @type {State} */ state, /** @type {string} */ goalId) => selectNotesByGoal(state).get(goalId) ?? NONE,
+  selectDrafts,
+  (/** @type {State} */ _state, /** @type {string} */ goalId) => goalId,
+  /** @returns {Note[]} */
+  (notes, drafts, goalId) => [
+    ...drafts.filter((draft) => draft.goalId === goalId),
+    ...notes
+      .filter(({ id }) => !drafts.some((draft) => draft.id === id))
+      .sort(newestFirst((note) => note.updatedAt)),
+  ],
+);

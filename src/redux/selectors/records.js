@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { live } from '../../domain/copies';
+import { compareText } from '../../domain/ordering';
+import { findRow } from '../table';
+
+/** @import { Entity, Records, Task, Tombstone } from '../../domain/types' */
+/** @import { State } from '../store' */
+/** @typedef {string | null | undefined} Id */
+
+const MONDAY = 1;
+
+/** @type {<E extends Entity>(state: State, entity: E, id: Id) => Records[E] | Tombstone | undefined} */
+export const selectCopy = (state, entity, id) =>
+  findRow(/** @type {any} */ (state.workspace.tables[entity]), id);
+
+/** @type {<E extends Entity>(state: State, entity: E, id: Id) => Records[E] | undefined} */
+export const selectRecord = (state, entity, id) => live(selectCopy(state, entity, id));
+
+/** @type {(state: State, id: Id) => Records['goal'] | undefined} */
+export const selectGoal = (state, id) => selectRecord(state, 'goal', id);
+
+/**
+ * Reads a whole table, so it is not for the path of a tap.
+ * @type {<E extends Entity>(state: State, entity: E) => Records[E][]}
+ */
+export const selectLive = (state, entity) =>
+  /** @type {any[]} */ (state.workspace.tables[entity].flat().filter(live));
+
+/**
+ * A link to a record that is gone, or to another goal's milestone, reads as no link.
+ * @param {State} state
+ * @param {Task} task
+ */
+export function selectLinks(state, task) {
+  const goalId = selectGoal(state, task.goalId)?.id ?? null;
+  const milestone = selectRecord(state, 'milestone', task.milestoneId);
+  return { goalId, milestoneId: milestone?.goalId === goalId ? milestone.id : null };
+}
+
+/** @param {State} state */
+export const selectWeekStart = (state) =>
+  selectRecord(state, 'user', state.workspace.owner?.id)?.weekStart ?? MONDAY;
+
+export const selectNotices = createSelector(
+  (/** @type {State} */ state) => state.workspace.tables.notices,
+  (notices) => notices.flat().sort((a, b) => compareText(b.at, a.at)),
+);
+
+export const selectDrafts = createSelector(
+  (/** @type {State} */ state) => state.workspace.tables.drafts,
+  (drafts) => drafts.flat(),
+);

@@ -1,0 +1,28 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+
+export const secrets = {
+  /** @param {string} service */
+  async read(service) {
+    const entry = await getGenericPassword({ service });
+    return entry ? entry.password : null;
+  },
+  /**
+   * @param {string} service
+   * @param {string} value
+   */
+  async write(service, value) {
+    const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+    if (!(await setGenericPassword(service, value, { service, accessible }))) {
+      throw new Error('The keychain could not save your sign-in.');
+    }
+  },
+  /** @param {string} service */
+  async remove(service) {
+    await resetGenericPassword({ service });
+  },
+};

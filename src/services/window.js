@@ -1,0 +1,7 @@
+// A phone runs one copy of the app and never reloads it. The browser's sibling has work to do.
+
+/** @type {(onWaiting: () => void) => Promise<void>} */
+export const claimWorkspace = async () => {};
+
+/** @type {() => () => void} */
+export const askBeforeClosing = () => () => {};
