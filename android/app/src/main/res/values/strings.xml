@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GoalWorkspace</string>
+    <string name="app_name">Goal Workspace</string>
 </resources>
