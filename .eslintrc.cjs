@@ -6,6 +6,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { btoa: 'readonly', crypto: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: ['dist/', 'build/', 'android/', 'ios/'],
   rules: { curly: 'off', 'no-void': 'off', eqeqeq: ['error', 'always', { null: 'ignore' }] },
   overrides: [
@@ -14,6 +15,7 @@ module.exports = {
       files: ['server/**', 'web/**', 'bench/**', 'scripts/**', '__tests__/**', '*.cjs'],
       env: { node: true },
     },
+    { files: ['*.cjs'], parserOptions: { ecmaVersion: 2022 } },
     { files: ['src/**'], rules: { 'no-console': 'error' } },
     forbid(['src/domain/**'], ['../*', 'react*', '@reduxjs/*', 'node:*']),
     forbid(['src/services/**'], [...UI, '**/redux/**']),

@@ -7,6 +7,8 @@ const UNTRANSPILED = [
   '@oslojs',
   '@reduxjs',
   'arctic',
+  'content-disposition',
+  'cookie',
   'immer',
   'lucide-react-native',
   'react-redux',

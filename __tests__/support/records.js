@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import * as blanks from '../../src/domain/blanks.js';
+import { addDays, localDay } from '../../src/domain/days.js';
+
+const origin = () => ({ id: randomUUID(), now: new Date().toISOString() });
+
+export const dayIn = (days) => addDays(localDay(new Date()), days);
+export const timeIn = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
+
+export const aGoal = (fields) => ({ ...blanks.blankGoal(origin()), title: 'Run a half marathon', ...fields });
+export const aMilestone = (goal, fields) => ({
+  ...blanks.blankMilestone(origin(), goal.id, []),
+  title: 'Run 10 km',
+  ...fields,
+});
+export const aTask = (fields) => ({ ...blanks.blankTask(origin(), {}), title: 'Easy run', ...fields });
+export const aCheckIn = (fields) => ({
+  ...blanks.blankCheckIn(origin(), dayIn(0)),
+  mood: 4,
+  energy: 3,
+  ...fields,
+});
+export const aNote = (goal, fields) => ({
+  ...blanks.blankNote(origin(), goal.id),
+  title: 'Plan',
+  body: 'Start slowly.',
+  ...fields,
+});
+export const done = (days = 0) => ({ status: 'done', completedAt: timeIn(days) });
+
+export function entityOf(record) {
+  const telltales = { focused: 'goal', order: 'milestone', mood: 'checkIn', body: 'note', weekStart: 'user' };
+  return Object.entries(telltales).find(([field]) => field in record)?.[1] ?? 'task';
+}
+
+export const upsert = (record, base) => ({
+  id: randomUUID(),
+  entity: entityOf(record),
+  entityId: record.id,
+  op: 'upsert',
+  payload: record,
+  base: base ? { version: base.version, updatedAt: base.updatedAt } : null,
+  queuedAt: record.updatedAt,
+});
+
+/** The change that edits `record` once. */
+export const editOf = (record, fields) =>
+  upsert({ ...record, version: record.version + 1, updatedAt: timeIn(0), ...fields }, record);
+
+export const deleteOf = (record) => ({
+  ...upsert(record, record),
+  op: 'delete',
+  payload: { id: record.id, version: record.version + 1, updatedAt: timeIn(0) },
+});

@@ -1,0 +1,63 @@
+import { useAppState } from '@react-native-community/hooks/lib/useAppState';
+import { useEffect, useState } from 'react';
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { DialogProvider } from './components/Dialog';
+import { GoalCompletePrompt } from './components/GoalCompletePrompt';
+import { COLUMN_WIDTH, themed } from './components/theme';
+import { Navigator } from './navigation/Navigator';
+import { useAppDispatch, useAppSelector } from './redux/hooks';
+import { connectivityChanged, keepUpToDate } from './redux/lifecycle';
+import { createStore } from './redux/store';
+import { Opening } from './screens/Opening';
+import { watchConnectivity } from './services/connectivity';
+import { device } from './services/device';
+
+export function App() {
+  const styles = useStyles();
+  const isDark = useColorScheme() === 'dark';
+  const [store] = useState(() => createStore(device));
+  useEffect(() => {
+    store.open();
+    return store.close;
+  }, [store]);
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView style={styles.window}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <SafeAreaProvider>
+          <View role="main" style={styles.column}>
+            <DialogProvider>
+              <Workspace onRetry={store.open} />
+            </DialogProvider>
+          </View>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
+
+/** @param {{ onRetry: () => void }} props */
+function Workspace({ onRetry }) {
+  const dispatch = useAppDispatch();
+  const storage = useAppSelector((state) => state.status.storage);
+  const isInFront = useAppState() !== 'background';
+  useEffect(() => (isInFront ? dispatch(keepUpToDate()) : undefined), [dispatch, isInFront]);
+  useEffect(() => watchConnectivity((isConnected) => dispatch(connectivityChanged(isConnected))), [dispatch]);
+
+  if (storage !== 'ready') return <Opening state={storage} onRetry={onRetry} />;
+  return (
+    <>
+      <Navigator />
+      <GoalCompletePrompt />
+    </>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  window: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+}));

@@ -1,0 +1,79 @@
+import { ActivityIndicator } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed, TOUCH_SIZE, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+/** @import { IconName } from './Icon' */
+
+const LABEL_COLORS = /** @type {const} */ ({
+  primary: 'onAccent',
+  floating: 'onAccent',
+  secondary: 'text',
+  danger: 'danger',
+  link: 'accent',
+});
+
+/** @typedef {keyof typeof LABEL_COLORS} ButtonKind */
+
+/** @param {{ label: string, onPress: () => void, kind?: ButtonKind, icon?: IconName, isBusy?: boolean }} props */
+export function Button({ label, onPress, kind = 'primary', icon, isBusy }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const color = LABEL_COLORS[kind];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={() => isBusy || onPress()}
+      style={[styles.button, styles[kind]]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text type="strong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** @param {{ label: string, icon: IconName, onPress: () => void, color?: import('./theme').Color }} props */
+export function IconButton({ label, icon, onPress, color }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={useStyles().icon}>
+      <Icon name={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => {
+  const outlined = { borderWidth: 1, borderColor: colors.control, backgroundColor: colors.surface };
+  return {
+    button: {
+      minHeight: 48,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.sm,
+      paddingHorizontal: SPACE.lg,
+      paddingVertical: SPACE.sm,
+      borderRadius: RADIUS.control,
+    },
+    primary: { backgroundColor: colors.accent },
+    floating: {
+      minHeight: 52,
+      paddingRight: 20,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.accent,
+      boxShadow: '0 4px 12px #00000033',
+    },
+    secondary: outlined,
+    danger: { ...outlined, borderColor: colors.line },
+    link: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md },
+    label: { flexShrink: 1, textAlign: 'center' },
+    icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  };
+});

@@ -1,0 +1,24 @@
+import { firstLine } from '../domain/content';
+import { useAppNavigation } from '../navigation/routes';
+import { Detail } from './Detail';
+import { dotted } from './format';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+/** @param {{ checkIn: import('../domain/types').CheckIn, day?: string }} props */
+export function CheckInRow({ checkIn: { id, mood, energy, progress, accomplishments, challenges }, day }) {
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      title={firstLine(accomplishments) || firstLine(challenges) || 'Check-in'}
+      lines={2}
+      leading={<Icon name="checkIn" color="accent" size={22} />}
+      detail={
+        <Detail
+          text={dotted(day, `Mood ${mood}`, `Energy ${energy}`, !!progress && `Progress ${progress}`)}
+        />
+      }
+      onPress={() => navigation.navigate('CheckInEditor', { id })}
+    />
+  );
+}

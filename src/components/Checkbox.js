@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { RADIUS, themed } from './theme';
+import { Touchable } from './Touchable';
+
+/** @param {{ label: string, isChecked: boolean, onChange: (isChecked: boolean) => void }} props */
+export function Checkbox({ label, isChecked, onChange }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.target}
+    >
+      <View style={[styles.ring, isChecked && styles.checked]}>
+        {isChecked && <Icon name="check" color="onAccent" size={16} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  target: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.control,
+  },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,80 @@
+import { ScrollView, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
+
+/**
+ * @param {object} props
+ * @param {string} props.label
+ * @param {string} [props.name] spoken in place of the label
+ * @param {'radio' | 'checkbox' | 'switch' | 'button'} props.role
+ * @param {boolean} props.isOn
+ * @param {() => void} props.onPress
+ * @param {import('./Icon').IconName} [props.icon]
+ * @param {boolean} [props.opensList]
+ */
+export function Chip({ label, name = label, role, isOn, onPress, icon, opensList }) {
+  const styles = useStyles();
+  const color = isOn ? 'accent' : 'text';
+  const checked = role === 'button' ? undefined : isOn;
+  return (
+    <Touchable role={role} aria-label={name} aria-checked={checked} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, isOn && styles.on]}>
+        {icon && <Icon name={icon} size={16} color={color} isFilled={isOn} />}
+        <Text type="control" color={color} numberOfLines={1} style={[styles.label, !isOn && styles.quiet]}>
+          {label}
+        </Text>
+        {opensList && <Icon name="down" size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** @param {import('react').PropsWithChildren} props */
+export const ChipGroup = ({ children }) => <View style={useStyles().group}>{children}</View>;
+
+/**
+ * Filters in one line above a list.
+ * @param {import('react').PropsWithChildren} props
+ */
+export function ChipBar({ children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  target: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: 240,
+    flexShrink: 1,
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  label: { flexShrink: 1 },
+  quiet: { fontWeight: '500' },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  line: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+}));

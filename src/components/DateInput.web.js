@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE, useColors } from './theme';
+
+/** @type {import('react').CSSProperties} */
+const COVERING = {
+  position: 'absolute',
+  boxSizing: 'border-box',
+  width: '100%',
+  height: '100%',
+  padding: SPACE.md,
+  border: 0,
+  borderRadius: RADIUS.control,
+  font: '16px system-ui, sans-serif',
+  cursor: 'pointer',
+};
+
+/**
+ * The browser's date input lies over the field, and shows itself while it has the focus.
+ * @param {import('./DateInput').DateInputProps} props
+ */
+export function DateInput({ label, value, onChange, children }) {
+  const [isFocused, setFocused] = useState(false);
+  const { surface, text } = useColors();
+  const look = { background: surface, color: text, opacity: isFocused ? 1 : 0 };
+  return (
+    <View>
+      {children}
+      <input
+        type="date"
+        aria-label={label}
+        max="9999-12-31"
+        value={value ?? ''}
+        onChange={(event) => onChange(event.target.value || null)}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{ ...COVERING, ...look }}
+      />
+    </View>
+  );
+}

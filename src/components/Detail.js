@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { RADIUS, themed } from './theme';
+
+/**
+ * The small line under a title. The priority dot differs in shape as well as in colour.
+ * @param {{ text: string, priority?: import('../domain/types').Priority, repeats?: boolean }} props
+ */
+export function Detail({ text, priority, repeats }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      {priority && <View style={[styles.dot, styles[priority]]} />}
+      <Text type="detail" numberOfLines={2} style={styles.text}>
+        {text}
+      </Text>
+      {repeats && <Icon name="repeat" size={13} />}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
+  high: { backgroundColor: colors.danger, borderRadius: 2, transform: [{ rotate: '45deg' }] },
+  medium: { backgroundColor: colors.info },
+  low: { borderWidth: 1.5, borderColor: colors.control },
+}));

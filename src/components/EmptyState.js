@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { useAppSelector } from '../redux/hooks';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed } from './theme';
+
+/** @typedef {import('react').PropsWithChildren<{ icon: import('./Icon').IconName, title: string, text: string }>} Props */
+
+/**
+ * A picture, a few words and what to do next.
+ * @param {Props} props
+ */
+export function Message({ icon, title, text, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.message}>
+      <View style={styles.badge}>
+        <Icon name={icon} color="accent" size={28} />
+      </View>
+      <Text role="heading" aria-level={2} type="cardTitle" style={styles.centred}>
+        {title}
+      </Text>
+      <Text color="muted" style={[styles.centred, styles.text]}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A list is not known to be empty until the first sync has finished.
+ * @param {Props} props
+ */
+export function EmptyState(props) {
+  if (useAppSelector((state) => state.workspace.hasSynced)) return <Message {...props} />;
+  return <Message icon="sync" title="Fetching your workspace" text="It will appear here as it arrives." />;
+}
+
+const useStyles = themed((colors) => ({
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.xl },
+  badge: {
+    marginBottom: SPACE.sm,
+    padding: 18,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentSoft,
+  },
+  centred: { textAlign: 'center' },
+  text: { maxWidth: 320, marginBottom: SPACE.sm },
+}));

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { ErrorText, Text, TYPE } from './Text';
+import { RADIUS, SPACE, themed, useColors } from './theme';
+
+/** @typedef {{ label: string, error?: string | null }} Labelled */
+
+/** @param {import('react').PropsWithChildren<Labelled>} props */
+export function Field({ label, error, children }) {
+  return (
+    <View style={useStyles().field}>
+      <Text type="label">{label}</Text>
+      {children}
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+/**
+ * @param {Labelled
+ *   & { value: string | null | undefined, onChange: (text: string) => void, ref?: import('react').Ref<TextInput> }
+ *   & Omit<import('react-native').TextInputProps, 'value' | 'onChange'>} props
+ */
+export function TextField({ label, error, value, onChange, multiline, ...props }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Field label={label} error={error}>
+      <TextInput
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        multiline={multiline}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        placeholderTextColor={colors.muted}
+        style={[
+          styles.box,
+          styles.text,
+          multiline && styles.tall,
+          isFocused && styles.focused,
+          !!error && styles.wrong,
+        ]}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+/**
+ * The look of a field whose value is picked rather than typed.
+ * @param {{ text: string, isEmpty: boolean, icon: import('./Icon').IconName }} props
+ */
+export function PickedValue({ text, isEmpty, icon }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, styles.picked]}>
+      <Text color={isEmpty ? 'muted' : 'text'} style={styles.pickedText}>
+        {text}
+      </Text>
+      <Icon name={icon} size={18} />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: 48,
+    padding: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.control,
+    backgroundColor: colors.surface,
+  },
+  text: { fontSize: TYPE.body.fontSize, color: colors.text },
+  tall: { minHeight: 96, textAlignVertical: 'top' },
+  focused: { borderColor: colors.accent },
+  wrong: { borderColor: colors.danger },
+  picked: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  pickedText: { flex: 1 },
+}));

@@ -1,0 +1,26 @@
+import { useAppSelector } from '../redux/hooks';
+import { selectAllGoals } from '../redux/selectors/goals';
+import { Select } from './Select';
+
+/**
+ * @param {object} props
+ * @param {string | null | undefined} props.value
+ * @param {(goalId: string | null) => void} props.onChange
+ * @param {string} [props.none] the label for choosing no goal, where that is allowed
+ * @param {string} [props.error]
+ * @param {boolean} [props.isChip]
+ */
+export function GoalSelect({ none, value = null, ...props }) {
+  const goals = useAppSelector(selectAllGoals).map(({ id, title, status }) => ({
+    value: id,
+    label: status === 'active' ? title : `${title} (${status})`,
+  }));
+  return (
+    <Select
+      label="Goal"
+      value={value}
+      options={none ? [{ value: null, label: none }, ...goals] : goals}
+      {...props}
+    />
+  );
+}

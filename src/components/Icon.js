@@ -1,0 +1,62 @@
+// One import for each icon: the whole set would add megabytes.
+import alert from 'lucide-react-native/icons/triangle-alert';
+import back from 'lucide-react-native/icons/chevron-left';
+import calendar from 'lucide-react-native/icons/calendar';
+import chart from 'lucide-react-native/icons/chart-line';
+import check from 'lucide-react-native/icons/check';
+import checkIn from 'lucide-react-native/icons/smile';
+import done from 'lucide-react-native/icons/circle-check';
+import down from 'lucide-react-native/icons/chevron-down';
+import forward from 'lucide-react-native/icons/chevron-right';
+import goal from 'lucide-react-native/icons/target';
+import grip from 'lucide-react-native/icons/grip-vertical';
+import home from 'lucide-react-native/icons/house';
+import logo from 'lucide-react-native/icons/circle-check-big';
+import mail from 'lucide-react-native/icons/mail';
+import milestone from 'lucide-react-native/icons/flag';
+import note from 'lucide-react-native/icons/file-text';
+import offline from 'lucide-react-native/icons/cloud-off';
+import plus from 'lucide-react-native/icons/plus';
+import repeat from 'lucide-react-native/icons/repeat';
+import settings from 'lucide-react-native/icons/settings';
+import star from 'lucide-react-native/icons/star';
+import sync from 'lucide-react-native/icons/refresh-cw';
+import tasks from 'lucide-react-native/icons/list-checks';
+import trash from 'lucide-react-native/icons/trash';
+import { useColors } from './theme';
+
+const ICONS = {
+  alert,
+  back,
+  calendar,
+  chart,
+  check,
+  checkIn,
+  done,
+  down,
+  forward,
+  goal,
+  grip,
+  home,
+  logo,
+  mail,
+  milestone,
+  note,
+  offline,
+  plus,
+  repeat,
+  settings,
+  star,
+  sync,
+  tasks,
+  trash,
+};
+
+/** @typedef {keyof typeof ICONS} IconName */
+
+/** @param {{ name: IconName, color?: import('./theme').Color, size?: number, isFilled?: boolean }} props */
+export function Icon({ name, color = 'muted', size = 20, isFilled }) {
+  const Drawing = ICONS[name];
+  const tint = useColors()[color];
+  return <Drawing aria-hidden color={tint} size={size} fill={isFilled ? tint : 'none'} />;
+}

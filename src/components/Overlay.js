@@ -1,0 +1,59 @@
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed } from './theme';
+
+/**
+ * A card above the screen. Back, Escape and a tap outside close it.
+ * @param {import('react').PropsWithChildren<{ title: string, onClose: () => void }>} props
+ */
+export function Overlay({ title, onClose, children }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <SafeAreaView style={styles.scrim}>
+        <View style={styles.card}>
+          <Text role="heading" type="cardTitle" style={styles.title}>
+            {title}
+          </Text>
+          {children}
+        </View>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.behind]}
+        />
+      </SafeAreaView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xl,
+    backgroundColor: colors.scrim,
+  },
+  card: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  title: { padding: SPACE.lg, paddingBottom: SPACE.sm },
+  behind: { cursor: 'auto' },
+}));

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed } from './theme';
+import { Touchable } from './Touchable';
+
+/** @import { ReactNode } from 'react' */
+
+/**
+ * One slice of a card. Lists draw cards row by row, so that they can be virtualised.
+ * @param {{ isFirst: boolean, isLast: boolean, children: ReactNode }} props
+ */
+export function CardSlice({ isFirst, isLast, children }) {
+  const styles = useStyles();
+  return <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+}
+
+/**
+ * @typedef {object} RowProps
+ * @property {string} title
+ * @property {string} [name] spoken in place of the row's text
+ * @property {ReactNode} leading
+ * @property {ReactNode} [detail]
+ * @property {ReactNode} [aside]
+ * @property {ReactNode} [trailing] a control of its own
+ * @property {boolean} [isDone]
+ * @property {number} [lines] at most, for a title that is the start of a longer text
+ * @property {() => void} onPress
+ * @property {Record<string, () => void>} [actions] offered to screen readers in place of gestures
+ */
+
+/** @param {RowProps} props */
+export function Row({ title, name, leading, detail, aside, trailing, isDone, lines, onPress, actions = {} }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.leading}>{leading}</View>
+      <Touchable
+        aria-label={name}
+        onPress={onPress}
+        style={[styles.body, !trailing && styles.toEdge]}
+        accessibilityActions={Object.keys(actions).map((action) => ({ name: action, label: action }))}
+        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+      >
+        <View style={styles.texts}>
+          <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines}>
+            {title}
+          </Text>
+          {detail}
+        </View>
+        {aside}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  slice: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  row: { minHeight: 60, flexDirection: 'row', backgroundColor: colors.surface },
+  leading: { width: 52, alignItems: 'center', justifyContent: 'center' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 10 },
+  toEdge: { paddingRight: SPACE.lg },
+  texts: { flex: 1, gap: 1 },
+}));

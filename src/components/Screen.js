@@ -1,0 +1,123 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '../navigation/routes';
+import { NoticeBanner, StatusBanner } from './Banners';
+import { Button, IconButton } from './Button';
+import { Text } from './Text';
+import { SPACE } from './theme';
+import { UndoBar } from './UndoBar';
+
+/** @import { PropsWithChildren, ReactNode } from 'react' */
+/** @typedef {PropsWithChildren<{ title?: string, action?: ReactNode, add?: { label: string, onPress: () => void } | false }>} Props */
+
+/** @param {Props & { header: ReactNode, hasTabBar?: boolean }} props */
+function Frame({ header, hasTabBar, add, children }) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingBottom: hasTabBar ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <View style={[styles.fill, insets]}>
+      {header}
+      <StatusBanner />
+      <NoticeBanner />
+      <View style={styles.fill}>
+        {/* Before the list, so that the keyboard reaches these without crossing every row. */}
+        <View style={styles.floating}>
+          <UndoBar />
+          {add && <Button kind="floating" icon="plus" {...add} />}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * One of the four tabs.
+ * @param {Props & { eyebrow?: string }} props
+ */
+export function TabScreen({ title, eyebrow, action, ...props }) {
+  const navigation = useAppNavigation();
+  const header = (
+    <View style={styles.tabHeader}>
+      <View>
+        {eyebrow && <Text type="detail">{eyebrow}</Text>}
+        <Text role="heading" type="title">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.tabActions}>
+        {action}
+        <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
+      </View>
+    </View>
+  );
+  return <Frame header={header} hasTabBar {...props} />;
+}
+
+/**
+ * A screen above the tabs, or one of signing in.
+ * @param {Props & { onBack?: (() => void) | null }} props
+ */
+export function Screen({ title, action, onBack, ...props }) {
+  const navigation = useAppNavigation();
+  const header = (
+    <View style={styles.header}>
+      {onBack !== null && (
+        <IconButton label="Back" icon="back" color="text" onPress={onBack ?? navigation.goBack} />
+      )}
+      <Text role={title ? 'heading' : undefined} type="cardTitle" style={styles.fill}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Frame header={header} {...props} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** @param {PropsWithChildren} props */
+export const Form = ({ children }) => (
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tabHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingTop: 20,
+    paddingBottom: SPACE.md,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+  },
+  tabActions: {
+    flexGrow: 1,
+    flexBasis: 136,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    paddingLeft: SPACE.sm,
+  },
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
+  floating: {
+    position: 'absolute',
+    zIndex: 1,
+    left: SPACE.lg,
+    right: SPACE.lg,
+    bottom: SPACE.lg,
+    alignItems: 'flex-end',
+    gap: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  form: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
+});

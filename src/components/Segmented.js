@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { Field } from './Field';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
+
+/**
+ * @template Value
+ * @param {import('./labels').Choice<Value> & { isTabs?: boolean }} props
+ */
+export function Segmented({ label, options, value, onChange, isTabs }) {
+  const styles = useStyles();
+  return (
+    <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isOn = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role={isTabs ? 'tab' : 'radio'}
+            {...(isTabs ? { 'aria-selected': isOn } : { 'aria-checked': isOn })}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isOn && styles.on]}
+          >
+            <Text type="control" color={isOn ? 'text' : 'muted'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/**
+ * @template Value
+ * @param {import('./labels').Choice<Value> & { error?: string }} props
+ */
+export const SegmentedField = ({ error, ...props }) => (
+  <Field label={props.label} error={error}>
+    <Segmented {...props} />
+  </Field>
+);
+
+const useStyles = themed((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.line,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 3,
+    borderColor: colors.line,
+  },
+  on: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { FlatList, Keyboard } from 'react-native';
+import { Button } from './Button';
+import { Chip } from './Chip';
+import { Field, PickedValue } from './Field';
+import { Icon } from './Icon';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { RADIUS, SPACE, themed } from './theme';
+import { Touchable } from './Touchable';
+
+/**
+ * Picks one of a list. A value that is not in the list shows as the option whose value is null.
+ * @template Value
+ * @param {import('./labels').Choice<Value> & { error?: string, isChip?: boolean }} props
+ */
+export function Select({ label, options, value, onChange, error, isChip }) {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const chosen =
+    options.find((option) => option.value === value) ?? options.find((option) => option.value === null);
+  const text = chosen?.label ?? 'Choose';
+  const name = `${label}: ${text}`;
+  const close = () => setOpen(false);
+  function open() {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
+  return (
+    <>
+      {isChip ? (
+        <Chip role="button" label={text} name={name} isOn={chosen !== options[0]} opensList onPress={open} />
+      ) : (
+        <Field label={label} error={error}>
+          <Touchable aria-label={name} onPress={open} style={styles.field}>
+            <PickedValue text={text} isEmpty={chosen?.value == null} icon="down" />
+          </Touchable>
+        </Field>
+      )}
+      {isOpen && (
+        <Overlay title={label} onClose={close}>
+          <FlatList
+            role="radiogroup"
+            aria-label={label}
+            data={options}
+            initialNumToRender={16}
+            keyExtractor={(option) => String(option.value)}
+            renderItem={({ item }) => (
+              <Touchable
+                role="radio"
+                aria-checked={item === chosen}
+                style={styles.option}
+                onPress={() => {
+                  close();
+                  if (item !== chosen) onChange(item.value);
+                }}
+              >
+                <Text color={item === chosen ? 'accent' : 'text'} style={styles.optionText}>
+                  {item.label}
+                </Text>
+                {item === chosen && <Icon name="check" color="accent" />}
+              </Touchable>
+            )}
+          />
+          <Button label="Cancel" kind="link" onPress={close} />
+        </Overlay>
+      )}
+    </>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  field: { borderRadius: RADIUS.control },
+  option: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  optionText: { flex: 1 },
+}));

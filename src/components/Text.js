@@ -1,0 +1,27 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useColors } from './theme';
+
+export const TYPE = StyleSheet.create({
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
+  cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  control: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  detail: { fontSize: 13, lineHeight: 18 },
+});
+
+/** @param {import('react-native').TextProps & { type?: keyof typeof TYPE, color?: import('./theme').Color }} props */
+export function Text({ type = 'body', color, style, ...props }) {
+  const colors = useColors();
+  const usual = type === 'detail' || type === 'label' ? 'muted' : 'text';
+  return <NativeText style={[TYPE[type], { color: colors[color ?? usual] }, style]} {...props} />;
+}
+
+/** @param {{ children: string | null | undefined }} props */
+export const ErrorText = ({ children }) =>
+  children ? (
+    <Text role="alert" aria-live="polite" type="detail" color="danger">
+      {children}
+    </Text>
+  ) : null;

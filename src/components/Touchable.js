@@ -1,0 +1,34 @@
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+/**
+ * @typedef {Omit<import('react-native').PressableProps, 'style' | 'onPress'>
+ *   & { style?: import('react-native').StyleProp<import('react-native').ViewStyle>, onPress: () => void }} Props
+ */
+
+/**
+ * Anything that can be tapped, and shows that it was.
+ * @param {Props} props
+ */
+export function Touchable({ role = 'button', style, onPress, ...props }) {
+  /** @param {KeyboardEvent} event */
+  function pressOnSpace(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  }
+  // react-native-web answers the space bar for buttons only.
+  const keys = /** @type {{}} */ (
+    Platform.OS === 'web' && role !== 'button' ? { onKeyDown: pressOnSpace } : {}
+  );
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
+      {...keys}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.55 } });

@@ -1,0 +1,66 @@
+// Days and numbers as people read them, in the device's locale.
+import memoize from 'lodash/memoize';
+import { addDays, daysBetween } from '../domain/days';
+
+const A_SUNDAY = '2023-01-01';
+
+/**
+ * A day has no time zone, so it is read and written in the same one.
+ * @param {Intl.DateTimeFormatOptions} options
+ */
+function formatter(options) {
+  const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  return memoize((/** @type {string} */ day) => format.format(new Date(day)));
+}
+
+/**
+ * Adds the year when it is not this one.
+ * @param {Intl.DateTimeFormatOptions} options
+ */
+function yearAware(options) {
+  const [without, withYear] = [formatter(options), formatter({ ...options, year: 'numeric' })];
+  return (/** @type {string} */ day, /** @type {string} */ today) =>
+    (day.slice(0, 4) === today.slice(0, 4) ? without : withYear)(day);
+}
+
+const WEEKDAYS = {
+  narrow: formatter({ weekday: 'narrow' }),
+  short: formatter({ weekday: 'short' }),
+  long: formatter({ weekday: 'long' }),
+};
+
+/** "Tuesday 5 January" */
+export const longDay = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
+/** "18 Apr" */
+export const shortDay = yearAware({ day: 'numeric', month: 'short' });
+/** "Sun 18 Apr" */
+export const fullDay = yearAware({ weekday: 'short', day: 'numeric', month: 'short' });
+
+/**
+ * "Today", "Yesterday", "Fri" in the coming week, and otherwise the date.
+ * @param {string} day
+ * @param {string} today
+ */
+export function relativeDay(day, today, otherwise = shortDay) {
+  const distance = daysBetween(today, day);
+  if (Math.abs(distance) <= 1) return ['Yesterday', 'Today', 'Tomorrow'][distance + 1];
+  return distance > 0 && distance < 7 ? WEEKDAYS.short(day) : otherwise(day, today);
+}
+
+/**
+ * @param {number} weekday 0 is Sunday
+ * @param {keyof typeof WEEKDAYS} length
+ */
+export const weekdayName = (weekday, length) => WEEKDAYS[length](addDays(A_SUNDAY, weekday));
+
+/** @param {number} weekStart */
+export const weekdaysFrom = (weekStart) => Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7);
+
+/**
+ * @param {number} count
+ * @param {string} noun
+ */
+export const counted = (count, noun) => `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+
+/** @param {...(string | false | null | undefined)} parts */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

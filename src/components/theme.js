@@ -1,0 +1,59 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+const LIGHT = {
+  background: '#F6F5F1',
+  surface: '#FFFFFF',
+  text: '#1B1F1D',
+  muted: '#5C6560',
+  line: '#E3E1DA',
+  control: '#7C857F',
+  accent: '#176B52',
+  onAccent: '#FFFFFF',
+  accentSoft: '#E1F0E9',
+  danger: '#B3321F',
+  info: '#2B5FB4',
+  warning: '#8A5A00',
+  warningSoft: '#FBF0D5',
+  scrim: '#11151380',
+};
+
+/** @type {typeof LIGHT} */
+const DARK = {
+  background: '#111513',
+  surface: '#1B211E',
+  text: '#ECEFEC',
+  muted: '#A0AAA4',
+  line: '#2C3430',
+  control: '#7F8A84',
+  accent: '#63D0A7',
+  onAccent: '#0B1F18',
+  accentSoft: '#1C3A2F',
+  danger: '#FF8F7D',
+  info: '#8DB4FA',
+  warning: '#F0BE5C',
+  warningSoft: '#3A2F14',
+  scrim: '#000000B3',
+};
+
+/** @typedef {keyof typeof LIGHT} Color */
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const RADIUS = { control: 10, card: 14, pill: 999 };
+export const TOUCH_SIZE = 44;
+export const COLUMN_WIDTH = 640;
+/** Room at the end of a list for the floating button and the Undo bar. */
+export const FLOATING_CLEARANCE = 152;
+
+export const useColors = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
+
+/**
+ * Makes a hook that returns the styles for the current colour scheme.
+ * @template {StyleSheet.NamedStyles<Styles>} Styles
+ * @param {(colors: typeof LIGHT) => Styles} define
+ */
+export function themed(define) {
+  const [light, dark] = [LIGHT, DARK].map((colors) => StyleSheet.create(define(colors)));
+  return function useStyles() {
+    return useColors() === DARK ? dark : light;
+  };
+}

@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import app from '../../app.json';
+import { useColors } from '../components/theme';
+import { useAppSelector } from '../redux/hooks';
+import { CheckInEditor } from '../screens/CheckInEditor';
+import { CreateAccount } from '../screens/CreateAccount';
+import { ForgotPassword } from '../screens/ForgotPassword';
+import { GoalDetail } from '../screens/GoalDetail';
+import { GoalEditor } from '../screens/GoalEditor';
+import { MilestoneEditor } from '../screens/MilestoneEditor';
+import { NoteEditor } from '../screens/NoteEditor';
+import { Notices } from '../screens/Notices';
+import { Settings } from '../screens/Settings';
+import { SignIn } from '../screens/SignIn';
+import { TaskEditor } from '../screens/TaskEditor';
+import { linking } from './linking';
+import { Tabs } from './Tabs';
+
+/** @type {ReturnType<typeof createStackNavigator<import('./routes').Routes>>} */
+const Stack = createStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const PAGE_TITLE = { formatter: () => app.displayName };
+
+export function Navigator() {
+  const { accent, background, surface, text, line } = useColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, primary: accent, background, card: surface, text, border: line },
+    }),
+    [accent, background, surface, text, line],
+  );
+  // When a sign-in ends, an editor with unsaved text stays until the person has finished with it.
+  const isInside = useAppSelector(({ workspace, status }) => workspace.isSignedIn || status.isEditing);
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {isInside ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="GoalDetail" component={GoalDetail} />
+            <Stack.Screen name="GoalEditor" component={GoalEditor} />
+            <Stack.Screen name="MilestoneEditor" component={MilestoneEditor} />
+            <Stack.Screen name="TaskEditor" component={TaskEditor} />
+            <Stack.Screen name="CheckInEditor" component={CheckInEditor} />
+            <Stack.Screen name="NoteEditor" component={NoteEditor} />
+            <Stack.Screen name="Notices" component={Notices} />
+            <Stack.Screen name="Settings" component={Settings} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignIn} />
+            <Stack.Screen name="CreateAccount" component={CreateAccount} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

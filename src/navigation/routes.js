@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** @typedef {Record<'Dashboard' | 'Goals' | 'Tasks' | 'History', undefined>} TabRoutes */
+/** @typedef {{ id?: string, goalId?: string }} EditorParams An editor with no id makes a new record. */
+
+/**
+ * @typedef {object} Routes
+ * @property {undefined} SignIn
+ * @property {undefined} CreateAccount
+ * @property {undefined} ForgotPassword
+ * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes> | undefined} Tabs
+ * @property {{ id: string }} GoalDetail
+ * @property {EditorParams | undefined} GoalEditor
+ * @property {EditorParams | undefined} MilestoneEditor
+ * @property {EditorParams & { milestoneId?: string, dueDate?: string } | undefined} TaskEditor
+ * @property {EditorParams | undefined} CheckInEditor
+ * @property {EditorParams | undefined} NoteEditor
+ * @property {undefined} Notices
+ * @property {undefined} Settings
+ */
+
+/**
+ * @template {keyof Routes} Name
+ * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} ScreenProps
+ */
+
+/** @type {() => import('@react-navigation/stack').StackNavigationProp<Routes>} */
+export const useAppNavigation = useNavigation;

@@ -1,0 +1,86 @@
+import xor from 'lodash/xor';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipGroup } from '../components/Chip';
+import { DateField } from '../components/DateField';
+import { useConfirm } from '../components/Dialog';
+import { EditorScreen } from '../components/EditorScreen';
+import { Field, TextField } from '../components/Field';
+import { Text } from '../components/Text';
+import { Tiles } from '../components/Tiles';
+import { useEditor } from '../components/useEditor';
+import { blankCheckIn } from '../domain/blanks';
+import { remove } from '../redux/edits/commit';
+import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
+import { selectAllGoals } from '../redux/selectors/goals';
+
+/** @param {import('../navigation/routes').ScreenProps<'CheckInEditor'>} props */
+export function CheckInEditor({ navigation, route }) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const today = useToday();
+  const editor = useEditor('checkIn', route.params?.id, (origin) => blankCheckIn(origin, today));
+  const { bind, change, opened, values } = editor;
+  const goals = useAppSelector(selectAllGoals).filter(
+    ({ id, status }) => status === 'active' || opened.goalIds.includes(id),
+  );
+
+  const save = () =>
+    editor.save(editor.isNew ? () => navigation.popTo('Tabs', { screen: 'History' }) : undefined);
+  async function confirmDelete() {
+    const message = 'It will be removed from History and the chart.';
+    if (!(await confirm({ title: 'Delete this check-in?', message, action: 'Delete' }))) return;
+    editor.leave();
+    dispatch(remove('checkIn', values.id));
+  }
+
+  return (
+    <EditorScreen noun="check-in" editor={editor} onSave={save} onDelete={confirmDelete}>
+      <DateField label="Date" shortcuts={['Today', 'Yesterday']} {...bind('date')} />
+      <Rating label="Mood" ends={['Low', 'Great']} {...bind('mood')} />
+      <Rating label="Energy" ends={['Drained', 'Full']} {...bind('energy')} />
+      <Rating
+        label="Progress"
+        ends={['Stuck', 'Flying']}
+        value={values.progress}
+        onChange={(progress) => change({ progress: progress === values.progress ? null : progress })}
+      />
+      <TextField label="Accomplishments" multiline {...bind('accomplishments')} />
+      <TextField label="Challenges" multiline {...bind('challenges')} />
+      {goals.length > 0 && (
+        <Field label="Related goals">
+          <ChipGroup>
+            {goals.map(({ id, title }) => (
+              <Chip
+                key={id}
+                role="checkbox"
+                label={title}
+                isOn={values.goalIds.includes(id)}
+                onPress={() => change({ goalIds: xor(values.goalIds, [id]) })}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+    </EditorScreen>
+  );
+}
+
+/** @param {import('../components/Field').Labelled & { ends: string[], value: unknown, onChange: (value: number) => void }} props */
+function Rating({ label, error, ends, value, onChange }) {
+  const options = [1, 2, 3, 4, 5].map((score) => ({
+    value: score,
+    label: String(score),
+    name: `${label} ${score}`,
+  }));
+  return (
+    <Field label={label} error={error}>
+      <Tiles label={label} role="radio" options={options} chosen={[value]} onPress={onChange} />
+      <View style={styles.ends}>
+        <Text type="detail">{ends[0]}</Text>
+        <Text type="detail">{ends[1]}</Text>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ ends: { flexDirection: 'row', justifyContent: 'space-between' } });

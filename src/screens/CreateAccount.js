@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { EmailField, PasswordField } from '../components/AccountFields';
+import { Button } from '../components/Button';
+import { CheckInbox } from '../components/CheckInbox';
+import { Form, Screen } from '../components/Screen';
+import { ErrorText } from '../components/Text';
+import { useRequest } from '../components/useRequest';
+import { signUpSchema } from '../domain/credentials';
+import { LIMITS } from '../domain/limits';
+import { fieldErrors } from '../domain/schemas';
+import { signUp } from '../redux/account';
+import { useAppDispatch } from '../redux/hooks';
+
+/** @param {import('../navigation/routes').ScreenProps<'CreateAccount'>} props */
+export function CreateAccount({ navigation }) {
+  const dispatch = useAppDispatch();
+  const { run, isBusy, error } = useRequest();
+  const [email, setEmail] = useState('');
+  const [password, setPassword] = useState('');
+  const [confirmation, setConfirmation] = useState('');
+  const [stage, setStage] = useState(/** @type {'typing' | 'submitted' | 'sent'} */ ('typing'));
+
+  const problems = {
+    ...fieldErrors(signUpSchema, { email, password }),
+    ...(password.normalize() !== confirmation.normalize() && { confirmation: 'The passwords do not match.' }),
+  };
+  /** @type {import('../domain/types').FieldErrors} */
+  const shown = stage === 'typing' ? {} : problems;
+  const send = () => dispatch(signUp({ email, password }));
+  const toSignIn = () => navigation.popTo('SignIn');
+  function submit() {
+    setStage('submitted');
+    if (Object.keys(problems).length === 0) run(() => send().then(() => setStage('sent')));
+  }
+
+  if (stage === 'sent') {
+    const text = `We sent a link to ${email.trim()}. Open it to verify your address, then sign in.`;
+    return <CheckInbox text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
+  }
+  return (
+    <Screen title="Create account" onBack={toSignIn}>
+      <Form>
+        <EmailField
+          autoFocus
+          value={email}
+          onChange={setEmail}
+          error={shown.email}
+          onSubmitEditing={submit}
+        />
+        <PasswordField
+          isNew
+          placeholder={`At least ${LIMITS.passwordMin} characters`}
+          value={password}
+          onChange={setPassword}
+          error={shown.password}
+          onSubmitEditing={submit}
+        />
+        <PasswordField
+          isNew
+          label="Confirm password"
+          value={confirmation}
+          onChange={setConfirmation}
+          error={shown.confirmation}
+          onSubmitEditing={submit}
+        />
+        <ErrorText>{error?.message}</ErrorText>
+        <Button label="Create account" isBusy={isBusy} onPress={submit} />
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+// The only file that uses draggable-flatlist.
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { LIST_PROPS } from '../../components/CardList';
+import { Checkbox } from '../../components/Checkbox';
+import { Detail } from '../../components/Detail';
+import { EmptyState } from '../../components/EmptyState';
+import { relativeDay, shortDay } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { describeProgress } from '../../components/labels';
+import { CardSlice, Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { TOUCH_SIZE } from '../../components/theme';
+import { useFinishMilestone } from '../../components/useFinishMilestone';
+import { localDay } from '../../domain/days';
+import { completionTime } from '../../domain/ordering';
+import { useAppNavigation } from '../../navigation/routes';
+import { update } from '../../redux/edits/commit';
+import { moveMilestone } from '../../redux/edits/milestones';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
+import { selectMilestones, selectTaskGroups } from '../../redux/selectors/goals';
+
+/** @import { Milestone } from '../../domain/types' */
+
+/** Until a finger has moved this far, the list scrolls as usual. */
+const DRAG_START_DISTANCE = 8;
+
+/** @param {import('.').TabProps} props */
+export function MilestonesTab({ goalId, header }) {
+  const dispatch = useAppDispatch();
+  const milestones = useAppSelector((state) => selectMilestones(state, goalId));
+  return (
+    <DraggableFlatList
+      {...LIST_PROPS}
+      containerStyle={styles.list}
+      style={styles.list}
+      activationDistance={DRAG_START_DISTANCE}
+      data={milestones}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, drag }) => <MilestoneRow milestone={item} onDrag={drag} />}
+      onDragEnd={({ data, to }) => dispatch(moveMilestone(data[to].id, to))}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="milestone"
+          title="No milestones yet"
+          text="Add the checkpoints on the way to this goal."
+        />
+      }
+    />
+  );
+}
+
+/** @param {{ milestone: Milestone, onDrag: () => void }} props */
+function MilestoneRow({ milestone, onDrag }) {
+  const { id, goalId, title, dueDate } = milestone;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const finishMilestone = useFinishMilestone();
+  const today = useToday();
+  const groups = useAppSelector((state) => selectTaskGroups(state, goalId));
+  const index = groups.findIndex((group) => group.milestone?.id === id);
+  const progress = groups[index]?.progress;
+
+  const isDone = milestone.status === 'done';
+  const setStatus = (/** @type {Milestone['status']} */ status) =>
+    dispatch(update('milestone', id, { status }));
+  const toggle = () => (isDone ? setStatus('open') : finishMilestone(milestone, () => setStatus('done')));
+  const move = (/** @type {number} */ by) => () => dispatch(moveMilestone(id, index + by));
+  const tasks = progress?.total ? describeProgress(progress) : 'No tasks yet';
+
+  return (
+    <CardSlice isFirst={index === 0} isLast={!groups[index + 1]?.milestone}>
+      <Row
+        title={title}
+        isDone={isDone}
+        leading={<Checkbox label={title} isChecked={isDone} onChange={toggle} />}
+        detail={
+          <Detail text={isDone ? `Done ${shortDay(localDay(completionTime(milestone)), today)}` : tasks} />
+        }
+        aside={
+          !isDone &&
+          !!dueDate && (
+            <Text type="detail" color={dueDate < today ? 'danger' : 'muted'}>
+              {relativeDay(dueDate, today)}
+            </Text>
+          )
+        }
+        trailing={
+          // Screen readers get the row's actions, and keyboards the editor's Order field.
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID={`Drag ${title}`}
+            onPressIn={onDrag}
+            style={[styles.handle, GRABS_TOUCH]}
+          >
+            <Icon name="grip" size={18} />
+          </Pressable>
+        }
+        actions={{ 'Move up': move(-1), 'Move down': move(1) }}
+        onPress={() => navigation.navigate('MilestoneEditor', { id, goalId })}
+      />
+    </CardSlice>
+  );
+}
+
+/** Without it a browser scrolls the page instead. */
+const GRABS_TOUCH = /** @type {{}} */ (Platform.OS === 'web' ? { touchAction: 'none', cursor: 'grab' } : {});
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  handle: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,61 @@
+// What has been written about a goal: its notes and the check-ins that name it.
+import { CardList } from '../../components/CardList';
+import { CheckInRow } from '../../components/CheckInRow';
+import { Detail } from '../../components/Detail';
+import { EmptyState } from '../../components/EmptyState';
+import { dotted, relativeDay } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { firstLine, noteTitle } from '../../domain/content';
+import { localDay } from '../../domain/days';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectGoalCheckIns, selectGoalNotes } from '../../redux/selectors/goals';
+
+/** @param {import('.').TabProps} props */
+export function NotesTab({ goalId, header }) {
+  const items = useAppSelector((state) => selectGoalNotes(state, goalId));
+  const empty = (
+    <EmptyState
+      icon="note"
+      title="No notes yet"
+      text="Add a note to keep plans and ideas beside this goal."
+    />
+  );
+  return <CardList header={header} sections={[{ key: 'notes', items, Item: NoteRow }]} empty={empty} />;
+}
+
+/** @param {{ item: import('../../domain/types').Note }} props */
+function NoteRow({ item: note }) {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const isDraft = 'opened' in note;
+  const when = isDraft ? 'Draft on this device' : relativeDay(localDay(note.updatedAt), today);
+  return (
+    <Row
+      title={noteTitle(note)}
+      lines={2}
+      leading={<Icon name={isDraft ? 'alert' : 'note'} color={isDraft ? 'warning' : 'muted'} />}
+      detail={<Detail text={dotted(when, !!note.title && firstLine(note.body))} />}
+      onPress={() => navigation.navigate('NoteEditor', { id: note.id, goalId: note.goalId })}
+    />
+  );
+}
+
+/** @param {import('.').TabProps} props */
+export function CheckInsTab({ goalId, header }) {
+  const items = useAppSelector((state) => selectGoalCheckIns(state, goalId));
+  const empty = (
+    <EmptyState
+      icon="checkIn"
+      title="No check-ins yet"
+      text="When you check in, pick this goal under Related goals."
+    />
+  );
+  return (
+    <CardList header={header} sections={[{ key: 'checkIns', items, Item: DatedCheckIn }]} empty={empty} />
+  );
+}
+
+/** @param {{ item: import('../../domain/types').CheckIn }} props */
+const DatedCheckIn = ({ item }) => <CheckInRow checkIn={item} day={relativeDay(item.date, useToday())} />;

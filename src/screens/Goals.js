@@ -1,0 +1,97 @@
+import { memo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Card } from '../components/Card';
+import { LIST_PROPS } from '../components/CardList';
+import { Chip, ChipBar } from '../components/Chip';
+import { Detail } from '../components/Detail';
+import { EmptyState } from '../components/EmptyState';
+import { dotted, relativeDay } from '../components/format';
+import { Icon } from '../components/Icon';
+import { capitalised, GOAL_STATUS_OPTIONS } from '../components/labels';
+import { ProgressBar } from '../components/ProgressBar';
+import { TabScreen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { RADIUS, SPACE } from '../components/theme';
+import { Touchable } from '../components/Touchable';
+import { useAppNavigation } from '../navigation/routes';
+import { update } from '../redux/edits/commit';
+import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
+import { selectGoals } from '../redux/selectors/goals';
+
+/** @import { Goal } from '../domain/types' */
+
+const CARDS_ON_SCREEN = 6;
+const WHEN_EMPTY = {
+  active: 'Tap New goal to name something that matters to you.',
+  paused: 'Pause a goal in its editor to keep it off the Dashboard for a while.',
+  completed: 'Finish every step of a goal and it will be kept here.',
+  archived: 'Archive a goal in its editor to put it away without deleting it.',
+};
+
+export function Goals() {
+  const navigation = useAppNavigation();
+  const [status, setStatus] = useState(/** @type {Goal['status']} */ ('active'));
+  const goals = useAppSelector((state) => selectGoals(state, status));
+  return (
+    <TabScreen title="Goals" add={{ label: 'New goal', onPress: () => navigation.navigate('GoalEditor') }}>
+      <ChipBar>
+        {GOAL_STATUS_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            isOn={value === status}
+            onPress={() => setStatus(value)}
+          />
+        ))}
+      </ChipBar>
+      <FlatList
+        {...LIST_PROPS}
+        key={status}
+        initialNumToRender={CARDS_ON_SCREEN}
+        data={goals}
+        renderItem={({ item }) => <GoalCard goal={item} />}
+        ListEmptyComponent={<EmptyState icon="goal" title={`No ${status} goals`} text={WHEN_EMPTY[status]} />}
+      />
+    </TabScreen>
+  );
+}
+
+/** @param {{ goal: Goal }} props */
+function GoalCardView({ goal: { id, title, priority, targetDate, focused } }) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const target = targetDate ? relativeDay(targetDate, today) : 'No target date';
+  return (
+    <View style={styles.holder}>
+      <Touchable onPress={() => navigation.navigate('GoalDetail', { id })} style={styles.card}>
+        <Card>
+          <View style={styles.heading}>
+            <Text type="cardTitle">{title}</Text>
+            <Detail text={dotted(capitalised(priority), target)} priority={priority} />
+          </View>
+          <ProgressBar goalId={id} />
+        </Card>
+      </Touchable>
+      <Touchable
+        role="switch"
+        aria-label={`Focus on ${title}`}
+        aria-checked={focused}
+        onPress={() => dispatch(update('goal', id, { focused: !focused }))}
+        style={styles.star}
+      >
+        <Icon name="star" size={22} color={focused ? 'accent' : 'control'} isFilled={focused} />
+      </Touchable>
+    </View>
+  );
+}
+
+const GoalCard = memo(GoalCardView);
+
+const styles = StyleSheet.create({
+  holder: { marginBottom: SPACE.md },
+  card: { borderRadius: RADIUS.card },
+  heading: { gap: 2, paddingRight: 32 },
+  star: { position: 'absolute', top: 0, right: 0, padding: SPACE.lg, borderRadius: RADIUS.card },
+});

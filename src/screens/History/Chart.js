@@ -1,0 +1,111 @@
+import groupBy from 'lodash/groupBy';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Text } from '../../components/Text';
+import { useColors } from '../../components/theme';
+import { daysBetween } from '../../domain/days';
+import { meanRatings } from '../../redux/selectors/history';
+
+/** @import { ChartPoint } from '../../redux/selectors/history' */
+
+const SCALE = [5, 4, 3, 2, 1];
+const ROW_HEIGHT = 28;
+const HEIGHT = SCALE.length * ROW_HEIGHT;
+const EDGE = 6;
+/** More points than this make a scribble at a phone's width. */
+const MOST_POINTS = 90;
+/** Beyond this, dots would touch. */
+const MOST_DOTS = 35;
+/** A line is broken where this share of the period passed with no check-in. */
+const GAP_SHARE = 1 / 8;
+
+// Energy is drawn first and larger, so that both show where they are equal.
+const SERIES = /** @type {const} */ ({
+  energy: { color: 'info', dashes: '5 4', dotSize: 8 },
+  mood: { color: 'accent', dashes: undefined, dotSize: 5.5 },
+});
+
+/** @param {ChartPoint[]} points */
+export const daysPerPoint = (points) => (points.length > MOST_POINTS ? 7 : 1);
+
+/** @param {{ points: ChartPoint[], span: number, today: string }} props */
+export function Chart({ points, span, today }) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const step = daysPerPoint(points);
+  const plotted = Object.entries(
+    groupBy(points, ({ day }) => Math.floor(daysBetween(day, today) / step) * step),
+  ).map(([daysAgo, group]) => ({ daysAgo: Number(daysAgo), ...meanRatings(group) }));
+
+  const x = (/** @type {number} */ daysAgo) => width - EDGE - (daysAgo / (span - 1)) * (width - 2 * EDGE);
+  const y = (/** @type {number} */ rating) => (SCALE[0] - rating + 0.5) * ROW_HEIGHT;
+  const joinsPrevious = (/** @type {number} */ index) =>
+    index > 0 &&
+    index < plotted.length &&
+    plotted[index].daysAgo - plotted[index - 1].daysAgo <= span * GAP_SHARE;
+  const hasDot = (/** @type {number} */ index) =>
+    plotted.length <= MOST_DOTS || !(joinsPrevious(index) || joinsPrevious(index + 1));
+
+  const lines = /** @type {(keyof typeof SERIES)[]} */ (Object.keys(SERIES)).flatMap((name) => {
+    const { color, dashes, dotSize } = SERIES[name];
+    const places = plotted.map((point) => `${x(point.daysAgo).toFixed(1)} ${y(point[name]).toFixed(1)}`);
+    const line = places.map((place, index) => `${joinsPrevious(index) ? 'L' : 'M'}${place}`).join('');
+    const dots = places.map((place, index) => (hasDot(index) ? `M${place}h0.01` : '')).join('');
+    const pen = { stroke: colors[color], fill: 'none' };
+    return [
+      <Path key={name} d={line} {...pen} strokeWidth={2} strokeDasharray={dashes} strokeLinejoin="round" />,
+      <Path
+        key={`${name} dots`}
+        testID={`${name} dots`}
+        d={dots}
+        {...pen}
+        strokeWidth={dotSize}
+        strokeLinecap="round"
+      />,
+    ];
+  });
+
+  return (
+    <View style={styles.chart}>
+      <View style={styles.scale}>
+        {SCALE.map((rating) => (
+          <Text key={rating} type="detail" maxFontSizeMultiplier={1.4}>
+            {rating}
+          </Text>
+        ))}
+      </View>
+      <View
+        style={styles.plot}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        <Svg width={width} height={HEIGHT}>
+          <Path d={SCALE.map((rating) => `M0 ${y(rating)}H${width}`).join('')} stroke={colors.line} />
+          {lines}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+/** @param {{ series: keyof typeof SERIES, label: string }} props */
+export function LineSample({ series, label }) {
+  const { color, dashes } = SERIES[series];
+  return (
+    <View style={styles.sample}>
+      <Svg width={14} height={4}>
+        <Path d="M0 2H14" stroke={useColors()[color]} strokeWidth={2} strokeDasharray={dashes} />
+      </Svg>
+      <Text type="detail" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: HEIGHT, flexDirection: 'row' },
+  scale: { width: 16, justifyContent: 'space-around' },
+  plot: { flex: 1, overflow: 'hidden' },
+  sample: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

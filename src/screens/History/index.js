@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { CardList } from '../../components/CardList';
+import { CheckInRow } from '../../components/CheckInRow';
+import { Detail } from '../../components/Detail';
+import { EmptyState } from '../../components/EmptyState';
+import { dotted, fullDay, relativeDay } from '../../components/format';
+import { GoalSelect } from '../../components/GoalSelect';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { TabScreen } from '../../components/Screen';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectTimeline } from '../../redux/selectors/history';
+import { selectGoal } from '../../redux/selectors/records';
+import { ChartCard } from './ChartCard';
+
+const PAGE_SIZE = 40;
+
+export function History() {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [chosenGoal, setChosenGoal] = useState(/** @type {string | null} */ (null));
+  const [count, setCount] = useState(PAGE_SIZE);
+  const goalId = useAppSelector((state) => selectGoal(state, chosenGoal)?.id ?? null);
+  const { days, hasMore } = useAppSelector((state) => selectTimeline(state, goalId, count));
+
+  const sections = days.map((items) => {
+    const [{ day }] = items;
+    return { key: day, title: relativeDay(day, today, fullDay), items, Item: Entry };
+  });
+  return (
+    <TabScreen
+      title="History"
+      action={<GoalSelect isChip none="All goals" value={goalId} onChange={setChosenGoal} />}
+      add={{ label: 'Check in', onPress: () => navigation.navigate('CheckInEditor') }}
+    >
+      <CardList
+        key={goalId}
+        header={days.length > 0 ? <ChartCard goalId={goalId} /> : null}
+        sections={sections}
+        onEndReached={() => hasMore && setCount(count + PAGE_SIZE)}
+        empty={
+          <EmptyState
+            icon="chart"
+            title="No history yet"
+            text="Check in or finish a task, and it will show here."
+          />
+        }
+      />
+    </TabScreen>
+  );
+}
+
+/** @param {{ item: import('../../redux/selectors/history').Entry }} props */
+const Entry = ({ item }) =>
+  item.entity === 'checkIn' ? (
+    <CheckInRow checkIn={item.record} />
+  ) : (
+    <FinishedStep step={item.record} isMilestone={item.entity === 'milestone'} />
+  );
+
+/** @param {{ step: import('../../domain/types').Task | import('../../domain/types').Milestone, isMilestone: boolean }} props */
+function FinishedStep({ step: { id, title, goalId }, isMilestone }) {
+  const navigation = useAppNavigation();
+  const goal = useAppSelector((state) => selectGoal(state, goalId));
+  return (
+    <Row
+      title={title}
+      leading={
+        <Icon name={isMilestone ? 'milestone' : 'done'} color={isMilestone ? 'warning' : 'muted'} size={22} />
+      }
+      detail={<Detail text={dotted(isMilestone && 'Milestone', goal?.title ?? 'No goal')} />}
+      onPress={() =>
+        navigation.navigate(isMilestone ? 'MilestoneEditor' : 'TaskEditor', { id, goalId: goal?.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { DateField } from '../components/DateField';
+import { useConfirm } from '../components/Dialog';
+import { EditorScreen } from '../components/EditorScreen';
+import { TextField } from '../components/Field';
+import { STEP_STATUS_OPTIONS } from '../components/labels';
+import { SegmentedField } from '../components/Segmented';
+import { Select } from '../components/Select';
+import { useEditor } from '../components/useEditor';
+import { useFinishMilestone } from '../components/useFinishMilestone';
+import { blankMilestone } from '../domain/blanks';
+import { remove } from '../redux/edits/commit';
+import { moveMilestone } from '../redux/edits/milestones';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
+import { selectMilestones } from '../redux/selectors/goals';
+
+/** @param {import('../navigation/routes').ScreenProps<'MilestoneEditor'>} props */
+export function MilestoneEditor({ route }) {
+  const { id, goalId = '' } = route.params ?? {};
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const finishMilestone = useFinishMilestone();
+  const milestones = useAppSelector((state) => selectMilestones(state, goalId));
+  const [chosenPlace, setChosenPlace] = useState(/** @type {number | null} */ (null));
+  const editor = useEditor(
+    'milestone',
+    id,
+    (origin) => blankMilestone(origin, goalId, milestones),
+    chosenPlace !== null,
+  );
+  const { bind, opened, values } = editor;
+
+  const others = milestones.filter((milestone) => milestone.id !== values.id);
+  const places = [
+    { value: 0, label: '1 · First' },
+    ...others.map(({ title }, index) => ({ value: index + 1, label: `${index + 2} · After ${title}` })),
+  ];
+  const place = editor.isNew
+    ? others.length
+    : milestones.findIndex((milestone) => milestone.id === values.id);
+
+  function write() {
+    if (editor.save() && chosenPlace !== null) dispatch(moveMilestone(values.id, chosenPlace));
+  }
+  const save = () =>
+    values.status === 'done' && opened.status === 'open' ? finishMilestone(values, write) : write();
+  async function confirmDelete() {
+    const message = 'Its tasks stay with the goal, under Unassigned.';
+    if (!(await confirm({ title: 'Delete this milestone?', message, action: 'Delete' }))) return;
+    editor.leave();
+    dispatch(remove('milestone', values.id));
+  }
+
+  return (
+    <EditorScreen noun="milestone" editor={editor} onSave={save} onDelete={confirmDelete}>
+      <TextField label="Title" autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
+      <DateField label="Due date" shortcuts={['No date']} {...bind('dueDate')} />
+      <Select label="Order" options={places} value={chosenPlace ?? place} onChange={setChosenPlace} />
+      <SegmentedField label="Status" options={STEP_STATUS_OPTIONS} {...bind('status')} />
+      <TextField label="Description" multiline {...bind('description')} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { Message } from '../components/EmptyState';
+import { useColors } from '../components/theme';
+
+const PROBLEMS = {
+  unreadable: {
+    title: 'Your workspace could not be opened',
+    text: 'Nothing on this device has been changed or removed.',
+  },
+  newerFormat: {
+    title: 'Update the app',
+    text: 'This workspace was saved by a newer version. It has been left as it is.',
+  },
+  otherTab: {
+    title: 'Open in another tab',
+    text: 'Your workspace can be used in one tab at a time. Close the other one to continue here.',
+  },
+};
+
+/** @param {{ state: 'loading' | keyof typeof PROBLEMS, onRetry: () => void }} props */
+export function Opening({ state, onRetry }) {
+  const { accent } = useColors();
+  if (state === 'loading') {
+    return <ActivityIndicator aria-label="Opening your workspace" color={accent} style={styles.fill} />;
+  }
+  return (
+    <Message icon="alert" {...PROBLEMS[state]}>
+      {state === 'unreadable' && <Button label="Try again" onPress={onRetry} />}
+    </Message>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/Text';
+import { useRequest } from '../../components/useRequest';
+import { useAppDispatch } from '../../redux/hooks';
+import {
+  fetchProviders,
+  finishProviderSignIn,
+  PROVIDER_NAMES,
+  startProviderSignIn,
+} from '../../redux/providerSignIn';
+import { watchReturns } from '../../services/systemBrowser';
+import { useAskAboutData } from './useAskAboutData';
+
+const ASK_AGAIN_MS = 10_000;
+
+export function ProviderButtons() {
+  const dispatch = useAppDispatch();
+  const askAboutData = useAskAboutData();
+  const { run, error } = useRequest();
+  const [providers, setProviders] = useState(
+    /** @type {import('../../redux/providerSignIn').Provider[] | null} */ (null),
+  );
+
+  useEffect(() => {
+    if (providers) return;
+    // With no network there are no buttons yet; signing in by email says why.
+    const load = () => dispatch(fetchProviders()).then(setProviders, () => {});
+    load();
+    const timer = setInterval(load, ASK_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, providers]);
+
+  useEffect(
+    () => watchReturns((query) => run(() => dispatch(finishProviderSignIn(query, askAboutData)))),
+    [askAboutData, dispatch, run],
+  );
+
+  return (
+    <>
+      {providers?.map((provider) => (
+        <Button
+          key={provider}
+          kind="secondary"
+          label={`Continue with ${PROVIDER_NAMES[provider]}`}
+          onPress={() => run(() => dispatch(startProviderSignIn(provider)))}
+        />
+      ))}
+      <ErrorText>{error?.message}</ErrorText>
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import app from '../../../app.json';
+import { EmailField, PasswordField } from '../../components/AccountFields';
+import { Button } from '../../components/Button';
+import { CheckInbox } from '../../components/CheckInbox';
+import { Icon } from '../../components/Icon';
+import { Form, Screen } from '../../components/Screen';
+import { ErrorText, Text } from '../../components/Text';
+import { RADIUS, SPACE, themed } from '../../components/theme';
+import { useRequest } from '../../components/useRequest';
+import { signInSchema } from '../../domain/credentials';
+import { fieldErrors } from '../../domain/schemas';
+import { signIn, signUp } from '../../redux/account';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { KeptData } from './KeptData';
+import { ProviderButtons } from './ProviderButtons';
+import { useAskAboutData } from './useAskAboutData';
+
+/** @param {import('../../navigation/routes').ScreenProps<'SignIn'>} props */
+export function SignIn({ navigation }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const askAboutData = useAskAboutData();
+  const { run, isBusy, error } = useRequest();
+  const passwordInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  const [email, setEmail] = useState(useAppSelector((state) => state.workspace.owner?.email ?? ''));
+  const [password, setPassword] = useState('');
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const [wasLinkSent, setLinkSent] = useState(false);
+
+  const credentials = { email, password };
+  const problems = fieldErrors(signInSchema, credentials);
+  const shown = wasSubmitted ? problems : null;
+  function submit() {
+    setSubmitted(true);
+    if (!problems) run(() => dispatch(signIn(credentials, askAboutData)));
+  }
+
+  const sendLink = () => dispatch(signUp(credentials));
+  if (wasLinkSent) {
+    const back = () => setLinkSent(false);
+    return (
+      <CheckInbox
+        text={`We sent a new link to ${email.trim()}.`}
+        onResend={sendLink}
+        onBack={back}
+        onDone={back}
+      />
+    );
+  }
+
+  return (
+    <Screen onBack={null}>
+      <Form>
+        <View style={styles.welcome}>
+          <View style={styles.logo}>
+            <Icon name="logo" color="onAccent" size={32} />
+          </View>
+          <Text role="heading" type="title">
+            {app.displayName}
+          </Text>
+          <Text color="muted">Turn long-term goals into today’s next step.</Text>
+        </View>
+        <KeptData />
+        <EmailField
+          value={email}
+          onChange={setEmail}
+          error={shown?.email}
+          enterKeyHint="next"
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <PasswordField
+          ref={passwordInput}
+          value={password}
+          onChange={setPassword}
+          error={shown?.password}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+        <ErrorText>{error?.message}</ErrorText>
+        <Button label="Sign in" isBusy={isBusy} onPress={submit} />
+        {error?.code === 'email_unverified' && (
+          <Button
+            label="Send the link again"
+            kind="secondary"
+            onPress={() => run(() => sendLink().then(() => setLinkSent(true)))}
+          />
+        )}
+        <ProviderButtons />
+        <View style={styles.links}>
+          <Button label="Create account" kind="link" onPress={() => navigation.navigate('CreateAccount')} />
+          <Button label="Forgot password" kind="link" onPress={() => navigation.navigate('ForgotPassword')} />
+        </View>
+      </Form>
+    </Screen>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  welcome: { alignItems: 'flex-start', gap: SPACE.xs, marginBottom: SPACE.sm },
+  logo: {
+    marginBottom: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accent,
+  },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACE.md,
+  },
+}));

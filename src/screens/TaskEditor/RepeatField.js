@@ -1,0 +1,101 @@
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '../../components/Field';
+import { fullDay, weekdayName, weekdaysFrom } from '../../components/format';
+import { Select } from '../../components/Select';
+import { ErrorText, Text } from '../../components/Text';
+import { SPACE } from '../../components/theme';
+import { Tiles } from '../../components/Tiles';
+import { isDay } from '../../domain/days';
+import { nextDateIfAny, ruleFitting } from '../../domain/recurrence';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/selectors/records';
+
+/** @import { Recurrence } from '../../domain/types' */
+
+/** @type {{ value: Recurrence['kind'] | null, label: string }[]} */
+const KINDS = [
+  { value: null, label: 'Does not repeat' },
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'monthly', label: 'Monthly' },
+  { value: 'interval', label: 'Every few days' },
+];
+
+/**
+ * @param {object} props
+ * @param {Recurrence | null | undefined} props.value
+ * @param {string | null | undefined} props.dueDate
+ * @param {string} [props.error]
+ * @param {(rule: Recurrence | null) => void} props.onChange
+ */
+export function RepeatField({ value: rule, dueDate, error, onChange }) {
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const next = nextDateIfAny(rule, dueDate);
+  const firstDay = dueDate && isDay(dueDate) ? dueDate : today;
+  return (
+    <View style={styles.field}>
+      <Select
+        label="Repeat"
+        options={KINDS}
+        value={rule?.kind ?? null}
+        onChange={(kind) => onChange(kind && ruleFitting(kind, firstDay))}
+      />
+      {rule?.kind === 'weekly' && (
+        <Tiles
+          label="Weekdays"
+          role="checkbox"
+          options={weekdaysFrom(weekStart).map((value) => ({
+            value,
+            label: weekdayName(value, 'narrow'),
+            name: weekdayName(value, 'long'),
+          }))}
+          chosen={rule.weekdays}
+          onPress={(weekday) => onChange({ ...rule, weekdays: xor(rule.weekdays, [weekday]).sort() })}
+        />
+      )}
+      {rule?.kind === 'monthly' && (
+        <NumberField
+          label="Day of the month"
+          initial={rule.dayOfMonth}
+          onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth })}
+        />
+      )}
+      {rule?.kind === 'interval' && (
+        <NumberField
+          label="Days between"
+          initial={rule.intervalDays}
+          onChange={(intervalDays) => onChange({ ...rule, intervalDays })}
+        />
+      )}
+      <ErrorText>{error}</ErrorText>
+      {!!next && <Text type="detail">Next: {fullDay(next, today)}</Text>}
+    </View>
+  );
+}
+
+/**
+ * Keeps the text as typed, whatever number it makes. Full-width and Arabic digits count as digits.
+ * @param {{ label: string, initial: number, onChange: (value: number) => void }} props
+ */
+function NumberField({ label, initial, onChange }) {
+  const [text, setText] = useState(String(initial));
+  return (
+    <TextField
+      label={label}
+      inputMode="numeric"
+      value={text}
+      onChange={(typed) => {
+        setText(typed);
+        const digits = typed
+          .normalize('NFKC')
+          .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+        onChange(/^\s*\d+\s*$/.test(digits) ? Number(digits) : NaN);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

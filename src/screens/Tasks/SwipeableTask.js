@@ -1,0 +1,54 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../../components/Icon';
+import { TaskRow } from '../../components/TaskRow';
+import { Text } from '../../components/Text';
+import { SPACE, themed } from '../../components/theme';
+import { deleteTask, setTaskDone } from '../../redux/edits/tasks';
+import { useAppDispatch } from '../../redux/hooks';
+
+const SWIPE_DISTANCE = 96;
+
+/**
+ * Swipe right to complete, left to delete.
+ * @param {{ item: import('../../domain/types').Task }} props
+ */
+export function SwipeableTask({ item: task }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isSwiping = useRef(false);
+  const actions = {
+    Complete: () => dispatch(setTaskDone(task.id, true)),
+    Delete: () => dispatch(deleteTask(task.id)),
+  };
+  return (
+    <Swipeable
+      leftThreshold={SWIPE_DISTANCE}
+      rightThreshold={SWIPE_DISTANCE}
+      renderLeftActions={() => <Behind label="Complete" icon="check" style={styles.complete} />}
+      renderRightActions={() => <Behind label="Delete" icon="trash" style={styles.delete} />}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableWillOpen={(direction) => (direction === 'right' ? actions.Complete() : actions.Delete())}
+    >
+      <TaskRow task={task} actions={actions} isSwiping={() => isSwiping.current} />
+    </Swipeable>
+  );
+}
+
+/** @param {{ label: string, icon: 'check' | 'trash', style: import('react-native').ViewStyle }} props */
+const Behind = ({ label, icon, style }) => (
+  <View aria-hidden style={[useStyles().behind, style]}>
+    <Icon name={icon} color="onAccent" />
+    <Text type="strong" color="onAccent">
+      {label}
+    </Text>
+  </View>
+);
+
+const useStyles = themed((colors) => ({
+  behind: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  complete: { backgroundColor: colors.accent },
+  delete: { justifyContent: 'flex-end', backgroundColor: colors.danger },
+}));

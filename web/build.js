@@ -1,0 +1,61 @@
+// Builds the browser app into dist/, unless what is there is newer than every source.
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import babel from '@babel/core';
+import { build } from 'vite';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const outDir = path.join(root, 'dist');
+
+/** Our code has JSX in .js files, and these libraries need the worklets plugin or dragging does nothing. */
+const NEEDS_BABEL = /node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist)\//;
+
+/** @type {import('vite').Plugin} */
+const reactNativeSource = {
+  name: 'react-native-source',
+  enforce: 'pre',
+  async transform(code, filename) {
+    const isOurs = !path.relative(root, filename).includes('node_modules');
+    if (!filename.endsWith('.js') || !(isOurs || NEEDS_BABEL.test(filename))) return null;
+    const result = await babel.transformAsync(code, {
+      filename,
+      cwd: root,
+      configFile: false,
+      plugins: [
+        ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
+        'react-native-worklets/plugin',
+      ],
+    });
+    return result?.code;
+  },
+};
+
+function isUpToDate() {
+  const page = path.join(outDir, 'index.html');
+  const sources = ['src', 'web']
+    .map((folder) => path.join(root, folder))
+    .flatMap((folder) =>
+      readdirSync(folder, { recursive: true }).map((name) => path.join(folder, String(name))),
+    )
+    .concat(path.join(root, 'package.json'));
+  return existsSync(page) && sources.every((file) => statSync(file).mtimeMs < statSync(page).mtimeMs);
+}
+
+if (!isUpToDate()) {
+  console.error('Building the browser app…');
+  // The worklets plugin reads this, and would otherwise write file paths into the build.
+  process.env.NODE_ENV = 'production';
+  await build({
+    configFile: false,
+    root: path.join(root, 'web'),
+    logLevel: 'error',
+    plugins: [reactNativeSource],
+    define: { __DEV__: 'false', global: 'globalThis' },
+    resolve: {
+      alias: { 'react-native': 'react-native-web' },
+      extensions: ['.web.js', '.js', '.mjs', '.json'],
+    },
+    build: { outDir, emptyOutDir: true },
+  });
+}

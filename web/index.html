@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="/icon.svg" />
+    <title>Goal Workspace</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f6f5f1;
+        --focus: #176b52;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: -2px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #111513;
+          --focus: #63d0a7;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Goal Workspace needs JavaScript.</noscript>
+    <div id="root"></div>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>
