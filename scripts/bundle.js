@@ -18,6 +18,8 @@ for (const platform of ['android', 'ios']) {
     ...options,
     '--bundle-output',
     bundle,
+    '--assets-dest',
+    'build',
   ]);
   const hermesc = `node_modules/hermes-compiler/hermesc/${Reflect.get(COMPILER, process.platform)}`;
   execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);

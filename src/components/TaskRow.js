@@ -15,7 +15,7 @@ import { Text } from './Text';
  * @param {import('../domain/types').Task} props.task
  * @param {'goal' | 'date'} [props.omit] what the list around it already says
  * @param {Record<string, () => void>} [props.actions]
- * @param {() => boolean} [props.isSwiping] a mouse ends its swipe with a click, which must do nothing
+ * @param {boolean} [props.isSwiping] a mouse ends its swipe with a click, which must do nothing
  */
 function TaskRowView({ task, omit, actions, isSwiping }) {
   const dispatch = useAppDispatch();
@@ -27,15 +27,16 @@ function TaskRowView({ task, omit, actions, isSwiping }) {
   const isDone = task.status === 'done';
   const isOverdue = !isDone && !!dueDate && dueDate < today;
   const due = dueDate && relativeDay(dueDate, today);
+  const detail = omit === 'goal' ? capitalised(priority) : (goalTitle ?? 'No goal');
+  // What is written comes first, for voice control; then what only the dot, the colour and the icon show.
   const spoken = [
     title,
-    `${priority} priority`,
-    goalTitle,
-    due && `due ${due}`,
+    detail,
+    due,
+    omit !== 'goal' && `${priority} priority`,
     isOverdue && 'overdue',
     recurrence && 'repeats',
   ];
-  const detail = omit === 'goal' ? capitalised(priority) : (goalTitle ?? 'No goal');
 
   return (
     <Row
@@ -46,7 +47,7 @@ function TaskRowView({ task, omit, actions, isSwiping }) {
         <Checkbox
           label={title}
           isChecked={isDone}
-          onChange={(done) => isSwiping?.() || dispatch(setTaskDone(id, done))}
+          onChange={(done) => isSwiping || dispatch(setTaskDone(id, done))}
         />
       }
       detail={<Detail text={detail} priority={priority} repeats={!!recurrence} />}
@@ -59,7 +60,7 @@ function TaskRowView({ task, omit, actions, isSwiping }) {
         )
       }
       actions={actions}
-      onPress={() => isSwiping?.() || navigation.navigate('TaskEditor', { id })}
+      onPress={() => isSwiping || navigation.navigate('TaskEditor', { id })}
     />
   );
 }

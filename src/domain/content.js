@@ -1,5 +1,5 @@
 // What a person can see of a record, as against its bookkeeping.
-import isEqual from 'lodash/isEqual';
+import isEqual from 'lodash/isEqual.js';
 
 /** @import { Entity } from './types.js' */
 

@@ -42,7 +42,8 @@ function withConsequences(state, { entity, record }, now) {
   if (entity !== 'task') return [{ entity, record: withCompletionTime(record, now) }];
   const task = withCompletionTime(/** @type {Task} */ (record), now);
   const seriesId = task.seriesId ?? (task.recurrence ? task.id : null);
-  return [{ entity, record: { ...task, seriesId } }, ...seriesWrites(state, task)];
+  // The next occurrence goes first: a device that sees only half of the pair then cannot end or double the series.
+  return [...seriesWrites(state, task), { entity, record: { ...task, seriesId } }];
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
@@ -17,7 +17,7 @@ const SWIPE_DISTANCE = 96;
 export function SwipeableTask({ item: task }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const isSwiping = useRef(false);
+  const [isSwiping, setSwiping] = useState(false);
   const actions = {
     Complete: () => dispatch(setTaskDone(task.id, true)),
     Delete: () => dispatch(deleteTask(task.id)),
@@ -26,24 +26,31 @@ export function SwipeableTask({ item: task }) {
     <Swipeable
       leftThreshold={SWIPE_DISTANCE}
       rightThreshold={SWIPE_DISTANCE}
-      renderLeftActions={() => <Behind label="Complete" icon="check" style={styles.complete} />}
-      renderRightActions={() => <Behind label="Delete" icon="trash" style={styles.delete} />}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
+      renderLeftActions={() => <Behind label="Complete" icon="check" style={isSwiping && styles.complete} />}
+      renderRightActions={() => <Behind label="Delete" icon="trash" style={isSwiping && styles.delete} />}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={(direction) => (direction === 'right' ? actions.Complete() : actions.Delete())}
     >
-      <TaskRow task={task} actions={actions} isSwiping={() => isSwiping.current} />
+      <TaskRow task={task} actions={actions} isSwiping={isSwiping} />
     </Swipeable>
   );
 }
 
-/** @param {{ label: string, icon: 'check' | 'trash', style: import('react-native').ViewStyle }} props */
+/**
+ * At rest it is empty and only holds its width, which is what a swipe measures.
+ * @param {{ label: string, icon: 'check' | 'trash', style: import('react-native').ViewStyle | false }} props
+ */
 const Behind = ({ label, icon, style }) => (
   <View aria-hidden style={[useStyles().behind, style]}>
-    <Icon name={icon} color="onAccent" />
-    <Text type="strong" color="onAccent">
-      {label}
-    </Text>
+    {style && (
+      <>
+        <Icon name={icon} color="onAccent" />
+        <Text type="strong" color="onAccent">
+          {label}
+        </Text>
+      </>
+    )}
   </View>
 );
 
