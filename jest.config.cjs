@@ -32,6 +32,8 @@ module.exports = {
       displayName: 'app',
       testMatch: testsIn('screens'),
       preset: '@react-native/jest-preset',
+      // Under React Native's export conditions axios would have no way to make a real request here.
+      moduleNameMapper: { '^axios$': require.resolve('axios') },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeModules.js'],
     },

@@ -4,7 +4,7 @@ import { readSettings } from '../../server/settings.js';
 import { createClient, scratchFolder } from './client.js';
 
 /** The real server in this process, on a loopback port and by default an in-memory database. */
-export async function startServer({ env, file = ':memory:', port = 0, adjust } = {}) {
+export async function startServer({ env, file = ':memory:', port = 0, adjust, webRoot } = {}) {
   const scratch = scratchFolder();
   const settings = readSettings({
     DATA_DIR: scratch.folder,
@@ -15,7 +15,7 @@ export async function startServer({ env, file = ':memory:', port = 0, adjust } =
   adjust?.(settings);
   let output = '';
   const db = await openDatabase(file);
-  const app = await buildApp({ settings, db, log: (line) => (output += `${line}\n`) });
+  const app = await buildApp({ settings, db, webRoot, log: (line) => (output += `${line}\n`) });
   const url = await app.listen({ host: '127.0.0.1', port });
   return {
     ...createClient(url, () => output),

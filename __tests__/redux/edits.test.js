@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import { remove, update } from '../../src/redux/edits/commit';
+import { saveEditor } from '../../src/redux/edits/saveEditor';
+import { setTaskDone } from '../../src/redux/edits/tasks';
+import { selectQuietGoals } from '../../src/redux/selectors/dashboard';
+import { groupsOf } from '../../src/redux/selectors/groups';
+import { editTable, EMPTY_TABLE } from '../../src/redux/table';
+import { aCheckIn, aGoal, aMilestone, aNote, aTask, editOf, timeIn } from '../support/records';
+import { setUpDevices, syncInTurn } from '../support/syncWorld';
+
+const world = setUpDevices();
+const openTasks = (device) => device.all('task').filter(({ status }) => status === 'open');
+const daily = () => aTask({ dueDate: '2027-01-02', recurrence: { kind: 'daily' } });
+
+describe('repeating tasks', () => {
+  test.each([false, true])(
+    'case 3: complete, reopen, complete leaves one open task (syncing: %s)',
+    async (syncs) => {
+      const task = aTask({ dueDate: '2027-01-04', recurrence: { kind: 'weekly', weekdays: [1, 4] } });
+      const [a, b] = await world.devicesWith([task]);
+      for (const isDone of [true, false, true]) {
+        a.dispatch(setTaskDone(task.id, isDone));
+        expect(openTasks(a)).toHaveLength(1);
+        if (syncs) await a.sync();
+      }
+      await syncInTurn(a, b);
+      expect(openTasks(b)).toMatchObject([{ dueDate: '2027-01-07' }]);
+      expect(a.notices()).toEqual([]);
+    },
+  );
+
+  test('cases 4 and 5: the next follows the due date, and editing a finished one adds none', async () => {
+    const task = daily();
+    const [device] = await world.devicesWith([task], 1);
+    device.dispatch(setTaskDone(task.id, true));
+    const [next] = openTasks(device);
+    expect(next.dueDate).toBe('2027-01-03');
+    device.dispatch(remove('task', next.id));
+    device.save(task, { priority: 'high' });
+    expect(openTasks(device)).toEqual([]);
+  });
+
+  test('reopening leaves a next task that was edited, and completing again keeps it', async () => {
+    const task = daily();
+    const [device] = await world.devicesWith([task], 1);
+    device.dispatch(setTaskDone(task.id, true));
+    device.save(openTasks(device)[0], { notes: 'Bring water' });
+    device.dispatch(setTaskDone(task.id, false));
+    expect(openTasks(device)).toHaveLength(2);
+    device.dispatch(setTaskDone(task.id, true));
+    expect(openTasks(device)).toMatchObject([{ notes: 'Bring water' }]);
+  });
+});
+
+describe('an editor that was open while its record changed', () => {
+  async function saveOver(record, theirs, ours, entity = 'goal') {
+    const [device] = await world.devicesWith([record], 1);
+    const opened = device.get(record);
+    if (theirs) await world.account.push([editOf(record, theirs)]);
+    else device.dispatch(remove(entity, record.id));
+    await device.sync();
+    expect(device.dispatch(saveEditor(entity, opened, { ...opened, ...ours }))).toBeNull();
+    return [device.get(record), device.notices()];
+  }
+
+  test('writes only its own fields', async () => {
+    expect(await saveOver(aGoal(), { why: 'Theirs' }, { title: 'Ours' })).toMatchObject([
+      { why: 'Theirs', title: 'Ours' },
+      [],
+    ]);
+  });
+
+  test('keeps what it overwrites as a notice', async () => {
+    const result = await saveOver(aGoal(), { title: 'Theirs' }, { title: 'Ours' });
+    expect(result).toMatchObject([{ title: 'Ours' }, [{ lost: { title: 'Theirs' }, fields: ['title'] }]]);
+  });
+
+  test('brings a deleted record back, and says so', async () => {
+    expect(await saveOver(aGoal(), null, { title: 'Ours' })).toMatchObject([
+      { title: 'Ours' },
+      [{ lost: { deleted: true } }],
+    ]);
+  });
+
+  test('wins whole when the two edits together would be invalid', async () => {
+    const result = await saveOver(
+      aTask({ dueDate: '2027-01-05' }),
+      { dueDate: null },
+      { recurrence: { kind: 'daily' } },
+      'task',
+    );
+    expect(result).toMatchObject([
+      { dueDate: '2027-01-05', recurrence: { kind: 'daily' } },
+      [{ lost: { dueDate: null } }],
+    ]);
+  });
+});
+
+test('"Mark goal complete?" is raised only where the last step was ticked', async () => {
+  const goal = aGoal();
+  const milestone = aMilestone(goal);
+  const [a, b] = await world.devicesWith([goal, milestone]);
+  a.dispatch(update('milestone', milestone.id, { status: 'done' }));
+  await syncInTurn(a, b);
+  expect([a, b].map((device) => device.state().status.finishedGoalId)).toEqual([goal.id, null]);
+});
+
+test('a change to a milestone, task, note or check-in counts as its goal’s activity', async () => {
+  const [quiet, ...busy] = Array.from({ length: 5 }, () => aGoal({ updatedAt: timeIn(-20) }));
+  const activity = [
+    aMilestone(busy[0]),
+    aTask({ goalId: busy[1].id }),
+    aNote(busy[2]),
+    aCheckIn({ goalIds: [busy[3].id] }),
+  ];
+  const [device] = await world.devicesWith([quiet, ...busy, ...activity], 1);
+  expect(selectQuietGoals(device.state()).map(({ id }) => id)).toEqual([quiet.id]);
+});
+
+test('groups kept up edit by edit equal groups made from scratch', () => {
+  const edit = fc.record({
+    id: fc.constantFrom('a01', 'b01', 'c01', 'a02', 'aff'),
+    goalId: fc.constantFrom('x', 'y', null),
+    deleted: fc.boolean(),
+  });
+  const selectGroups = groupsOf('task', (task) => task.goalId);
+  const property = fc.property(fc.array(fc.array(edit)), (batches) => {
+    let task = EMPTY_TABLE;
+    for (const batch of batches) {
+      const editor = editTable(task);
+      batch.forEach(editor.put);
+      task = editor.finish();
+      const groups = selectGroups({ workspace: { tables: { task } } });
+      for (const key of ['x', 'y']) {
+        const expected = task.flat().filter((row) => row.goalId === key && !row.deleted);
+        expect(new Set(groups.get(key))).toEqual(new Set(expected));
+      }
+    }
+  });
+  fc.assert(property);
+});

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { aCheckIn, aGoal, aNote, aTask, deleteOf, editOf, timeIn, upsert } from '../support/records';
+import { startServer } from '../support/server';
+
+let server, account;
+beforeAll(async () => {
+  server = await startServer();
+});
+beforeEach(async () => {
+  account = await server.newAccount();
+});
+afterAll(() => server.stop());
+
+const results = async (...changes) => (await account.push(changes)).data.results;
+const stored = (record) => ({ ...record, userId: account.user.id });
+
+test('a result names the replaced copy only when it was not the base, and the server’s copy only when it differs', async () => {
+  const goal = aGoal();
+  const [create, edit, rival, late] = [
+    upsert(goal),
+    editOf(goal, { title: 'B' }),
+    editOf(goal, { title: 'C', version: 3 }),
+    editOf(goal, { title: 'D' }),
+  ];
+  expect(await results(create, edit, rival, late)).toEqual([
+    { id: create.id, status: 'applied' },
+    { id: edit.id, status: 'applied' },
+    { id: rival.id, status: 'applied', replaced: stored(edit.payload) },
+    { id: late.id, status: 'conflict', record: stored(rival.payload) },
+  ]);
+});
+
+test('a repeat is answered from its receipt, with the current copy, and changes nothing', async () => {
+  const goal = aGoal();
+  const overwrite = upsert({ ...goal, version: 2, title: 'B' });
+  const removal = deleteOf(overwrite.payload);
+  const { mark } = (await account.push([upsert(goal), overwrite, removal])).data;
+  expect((await account.push([overwrite])).data).toEqual({
+    mark,
+    results: [
+      {
+        id: overwrite.id,
+        status: 'applied',
+        replaced: stored(goal),
+        record: { ...removal.payload, deleted: true },
+      },
+    ],
+  });
+});
+
+test.each([
+  ['title', () => upsert(aGoal({ title: '   ' }))],
+  ['dueDate', () => upsert(aTask({ dueDate: '2027-02-29' }))],
+  ['dueDate', () => upsert(aTask({ recurrence: { kind: 'daily' } }))],
+  ['recurrence.weekdays.0', () => upsert(aTask({ recurrence: { kind: 'weekly', weekdays: [7] } }))],
+  ['mood', () => upsert(aCheckIn({ mood: 6 }))],
+  ['body', () => upsert(aNote(aGoal(), { body: 'x'.repeat(20_001) }))],
+  ['payload.updatedAt', () => upsert(aGoal({ updatedAt: 'yesterday' }))],
+  ['entity', () => ({ ...upsert(aGoal()), entity: 'constructor' })],
+  ['entityId', () => ({ ...upsert(aGoal()), entityId: randomUUID() })],
+  ['entityId', () => ({ ...upsert(aGoal()), entityId: {} })],
+  ['entityId', () => upsert({ id: randomUUID(), weekStart: 1, version: 1, updatedAt: timeIn(0) })],
+  ['op', () => deleteOf({ id: account.user.id, weekStart: 1, version: 1, updatedAt: timeIn(0) })],
+])('a change with a bad %s is rejected by name, and the next one applies', async (field, change) => {
+  expect(await results(change(), upsert(aGoal()))).toMatchObject([
+    { status: 'rejected', error: expect.stringMatching(`^${field}: `) },
+    { status: 'applied' },
+  ]);
+});
+
+test('text comes back exactly, optional fields may be left out, and unknown ones are dropped', async () => {
+  const task = {
+    id: randomUUID(),
+    title: `'); DROP TABLE records; -- <b>"\\ \0 \ud83c مرحبا 👩‍👩‍👧`,
+    priority: 'low',
+    status: 'open',
+    version: 1,
+    updatedAt: timeIn(0),
+  };
+  await account.seed([{ ...task, userId: 'someone else', deleted: true, extra: 1 }]);
+  expect(await account.copies()).toEqual([stored(task)]);
+});
+
+test('pages follow the limit, stop near 1 MiB, and give an edited record once', async () => {
+  const notes = Array.from({ length: 80 }, () => aNote(aGoal(), { body: 'x'.repeat(20_000) }));
+  await account.seed(notes);
+  await account.push([editOf(notes[0], { title: 'Last' })]);
+  expect((await account.pull({ limit: 3 })).data).toMatchObject({ changes: { length: 3 }, more: true });
+  expect((await account.pull()).data.changes).toHaveLength(52);
+  expect((await account.copies()).map(({ id }) => id)).toEqual(
+    [...notes.slice(1), notes[0]].map(({ id }) => id),
+  );
+});
+
+test('an empty account’s cursor and mark stay valid', async () => {
+  const [{ cursor }, { mark }] = [(await account.pull()).data, (await account.push([])).data];
+  await account.seed([aGoal()]);
+  expect((await account.pull({ since: cursor, mark })).data.changes).toHaveLength(1);
+});
+
+test('a cursor or mark that was not issued to this account gets 410, and changes nothing', async () => {
+  const other = await server.newAccount();
+  const [{ cursor }, { mark }] = [(await other.pull()).data, (await other.push([])).data];
+  const requests = [
+    account.pull({ since: cursor }),
+    account.pull({ since: 'x' }),
+    account.pull({ mark }),
+    account.push([upsert(aGoal())], mark),
+  ];
+  for (const { status, data } of await Promise.all(requests))
+    expect([status, data.error]).toEqual([410, 'unknown_cursor']);
+  expect(await account.copies()).toEqual([]);
+});
+
+test('one account cannot read or change another’s records, even under the same ids', async () => {
+  const goal = aGoal({ title: 'Private' });
+  const change = upsert(goal);
+  await account.push([change]);
+  const other = await server.newAccount();
+  expect(await other.copies()).toEqual([]);
+
+  const lookalike = { ...change, payload: { ...goal, title: 'Mine', userId: account.user.id } };
+  const reply = await other.push([lookalike, deleteOf(goal)]);
+  expect(JSON.stringify(reply.data)).not.toContain('Private');
+  await server.http.delete('/account', { headers: other.headers });
+  expect(await account.copies()).toEqual([stored(goal)]);
+  expect((await server.http.get('/sync')).status).toBe(401);
+});

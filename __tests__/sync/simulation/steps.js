@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+
+const device = fc.nat(2);
+/** Chooses among whatever records the device has by then. */
+const pick = fc.nat(5);
+const entity = fc.constantFrom('goal', 'milestone', 'task', 'task', 'note', 'checkIn');
+
+const fate = fc.oneof(
+  { weight: 5, arbitrary: fc.constant('delivered') },
+  fc.constantFrom('lostReply', 'lostReply', 'heldReply'),
+  fc.constantFrom('lostRequest', 'timeout', 'serverError', 'heldRequest', 'crashBeforeReply'),
+);
+
+const step = (weight, kind, fields) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), device, ...fields }),
+});
+
+export const anyStep = fc.oneof(
+  step(2, 'create', { entity, pick }),
+  step(8, 'edit', { entity, pick, field: pick }),
+  step(2, 'openEditor', { entity, pick }),
+  step(2, 'saveEditor', { field: pick }),
+  step(2, 'remove', { entity, pick }),
+  step(6, 'toggleTask', { pick }),
+  step(1, 'undo'),
+  step(1, 'moveMilestone', { pick, to: fc.nat(2) }),
+  step(1, 'setWeekStart', { pick }),
+  step(10, 'sync', { fates: fc.array(fate, { maxLength: 3 }) }),
+  step(2, 'release'),
+  step(1, 'toggleNetwork'),
+  step(1, 'expireTokens'),
+  step(1, 'setClock', { days: fc.constantFrom(-400, -1, 0, 1, 400, 'stopped') }),
+  step(1, 'stallDisk'),
+  step(1, 'restart'),
+);
