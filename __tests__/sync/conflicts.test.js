@@ -39,6 +39,19 @@ test('an unedited repeat that loses to an edited copy of itself raises no notice
   expect([b.get(next).notes, a.notices(), b.notices()]).toEqual(['Bring water', [], []]);
 });
 
+test('a reopening that loses is shown, since it took the next occurrence with it', async () => {
+  const [a, b] = await world.devicesWith([daily()]);
+  const openTask = () => a.all('task').find(({ status }) => status === 'open');
+  a.dispatch(setTaskDone(openTask().id, true));
+  const second = openTask();
+  a.dispatch(setTaskDone(second.id, true));
+  await syncInTurn(a, b);
+  b.dispatch(setTaskDone(second.id, false));
+  for (const notes of ['Felt good', 'Felt great']) a.save(second, { notes });
+  await syncInTurn(a, b);
+  expect(b.notices()).toMatchObject([{ lost: { id: second.id, status: 'open' } }]);
+});
+
 test('case 13: three offline edits beat one, and the winner is shown what it replaced', async () => {
   const goal = aGoal();
   const [a, b] = await world.devicesWith([goal]);

@@ -40,6 +40,8 @@ function withoutUneditedRepeats(notices, tables) {
   return notices.filter((notice) => {
     const task = lostTask(notice);
     if (!task?.seriesId || notice.isGone || notice.cause !== 'overwritten') return true;
+    // A reopened task looks unedited too, but reopening withdrew its successor: the series may have ended.
+    if (task.version > 1 && notice.fields.includes('status')) return true;
     tasks ??= [...tables.task.flat().map(live), ...[...tables.notices.flat(), ...notices].map(lostTask)];
     return !tasks.some((other) => other?.seriesId === task.seriesId && other && isUneditedAfter(task, other));
   });

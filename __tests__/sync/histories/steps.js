@@ -16,7 +16,7 @@ const step = (weight, kind, fields) => ({
   arbitrary: fc.record({ kind: fc.constant(kind), device, ...fields }),
 });
 
-export const anyStep = fc.oneof(
+const anyStep = fc.oneof(
   step(2, 'create', { entity, pick }),
   step(8, 'edit', { entity, pick, field: pick }),
   step(2, 'openEditor', { entity, pick }),
@@ -34,3 +34,5 @@ export const anyStep = fc.oneof(
   step(1, 'stallDisk'),
   step(1, 'restart'),
 );
+
+export const anySteps = (maxLength) => fc.array(anyStep, { maxLength, size: 'max' });
