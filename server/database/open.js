@@ -7,6 +7,23 @@ import * as firstRelease from './migrations/001-first-release.js';
 
 const MIGRATIONS = { '001-first-release': firstRelease };
 
+/** Longer statements list a batch's rows, and seldom come again. */
+const LONGEST_REUSED_SQL = 400;
+
+/**
+ * Kysely prepares every query afresh, which costs more than running a small one.
+ * @param {Sqlite.Database} sqlite
+ */
+function reuseStatements(sqlite) {
+  const prepare = sqlite.prepare.bind(sqlite);
+  const statements = new Map();
+  sqlite.prepare = (text) => {
+    const statement = statements.get(text) ?? prepare(text);
+    if (text.length <= LONGEST_REUSED_SQL) statements.set(text, statement);
+    return statement;
+  };
+}
+
 /** @param {string} file a path, or `:memory:` */
 export async function openDatabase(file) {
   const sqlite = new Sqlite(file, { timeout: 1000 });
@@ -14,6 +31,8 @@ export async function openDatabase(file) {
   // A commit returns only once it is on the disk.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+
+  reuseStatements(sqlite);
 
   /** @type {Db} */
   const db = new Kysely({ dialect: new SqliteDialect({ database: sqlite }) });

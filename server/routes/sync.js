@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../src/domain/limits.js';
 import { uuid } from '../../src/domain/schemas.js';
+import { shareCommits } from '../database/shareCommits.js';
 import { ApiError, parseRequest } from '../errors.js';
 import { pull } from '../sync/pull.js';
 import { push } from '../sync/push.js';
@@ -26,13 +27,14 @@ export async function syncRoutes(app, { db, settings }) {
     keyGenerator: (request) => request.getDecorator('userId'),
   });
   app.addHook('onRequest', limitByAccount);
+  const inSharedCommit = shareCommits(db);
 
   app.post('/sync', { bodyLimit: LIMITS.pushBytes }, async (request) => {
     const body = parseRequest(pushSchema, request.body);
     if (body.changes.length > LIMITS.changesPerPush) {
       throw new ApiError(413, 'too_large', `Send at most ${LIMITS.changesPerPush} changes at a time.`);
     }
-    return db.transaction().execute((transaction) => push(transaction, request.getDecorator('userId'), body));
+    return inSharedCommit((transaction) => push(transaction, request.getDecorator('userId'), body));
   });
 
   app.get('/sync', async (request, reply) => {
