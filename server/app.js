@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import { isLoopback } from '../src/domain/addresses.js';
 import { createPasswordChecker } from './auth/passwords.js';
 import { authenticate } from './auth/sessions.js';
@@ -69,9 +69,10 @@ export async function buildApp({ settings, db, log, webRoot }) {
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);
 
-  await app.register(helmet, {
+  const secureHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
   });
+  app.addHook('onRequest', (request, reply, done) => secureHeaders(request.raw, reply.raw, () => done()));
   await app.register(rateLimit, {
     global: false,
     timeWindow: 60_000,

@@ -6,6 +6,9 @@ import { buildApp } from './app.js';
 import { openDatabase } from './database/open.js';
 import { readSettings, SettingError } from './settings.js';
 
+/** A connection that never sends its request must not hold up a stop for ever. */
+const STOP_WITHIN_MS = 8000;
+
 /** @param {string} line */
 const log = (line) => void process.stdout.write(`${line}\n`);
 
@@ -33,7 +36,12 @@ async function start() {
   await blaming('HOST or PORT', () => app.listen({ host: settings.host, port: settings.port }));
 
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => app.close().then(() => db.destroy()));
+    process.once(signal, async () => {
+      const deadline = setTimeout(() => app.server.closeAllConnections(), STOP_WITHIN_MS);
+      await app.close();
+      clearTimeout(deadline);
+      await db.destroy();
+    });
   }
   log(`Goal Workspace is running at ${settings.publicUrl ?? app.listeningOrigin}`);
   log(`Its data is in ${settings.dataDir}`);

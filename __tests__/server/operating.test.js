@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
+import net from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -58,6 +59,13 @@ test('its files, the outbox included, are readable by their owner only', async (
   for (const file of paths) expect(statSync(file).mode.toString(8)).toMatch(/00$/);
 });
 
+test('/health fails once the database does not answer', async () => {
+  server = await startServer();
+  expect((await server.http.get('/health')).status).toBe(200);
+  await server.db.destroy();
+  expect((await server.http.get('/health')).status).toBe(503);
+});
+
 test('SIGTERM finishes an open request, then stops cleanly', async () => {
   server = await spawnServer({ env });
   const { headers } = await server.newAccount();
@@ -77,6 +85,14 @@ test('SIGTERM finishes an open request, then stops cleanly', async () => {
   const [reply] = await once(request, 'response');
   reply.resume();
   expect([reply.statusCode, await stopped]).toEqual([200, 0]);
+});
+
+test('a connection that says nothing does not keep it from stopping', async () => {
+  server = await spawnServer({ env });
+  const silent = net.connect(new URL(server.url).port, '127.0.0.1').on('error', () => {});
+  await server.http.get('/health');
+  expect(await server.stop()).toBe(0);
+  silent.destroy();
 });
 
 test('20 kills during pushes lose no acknowledged change', async () => {

@@ -112,6 +112,19 @@ test('a cursor or mark that was not issued to this account gets 410, and changes
   expect(await account.copies()).toEqual([]);
 });
 
+test('pushes that share a commit do not share a refusal', async () => {
+  const send = (mark) =>
+    server.app.inject({
+      method: 'POST',
+      url: '/sync',
+      headers: account.headers,
+      payload: { changes: [upsert(aGoal())], mark },
+    });
+  const replies = await Promise.all([send(), send('unknown'), send()]);
+  expect(replies.map(({ statusCode }) => statusCode)).toEqual([200, 410, 200]);
+  expect(await account.copies()).toHaveLength(2);
+});
+
 test('one account cannot read or change another’s records, even under the same ids', async () => {
   const goal = aGoal({ title: 'Private' });
   const change = upsert(goal);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { drawMark } from '../sync/marks.js';
+import { insertMark } from '../sync/queries.js';
 import { DAY_MS, sha256 } from './tokens.js';
 
 /** @import { Db, UserRow } from '../database/tables.js' */
@@ -35,10 +36,7 @@ async function claimAddress(transaction, email, credentials) {
   const start = { counter: 0, mark: drawMark(0) };
   const user = { id: randomUUID(), email, createdAt: new Date().toISOString(), ...credentials, ...start };
   await transaction.insertInto('users').values(user).execute();
-  await transaction
-    .insertInto('marks')
-    .values({ userId: user.id, ...start })
-    .execute();
+  await insertMark(transaction, { userId: user.id, ...start });
   return user;
 }
 

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { compiledOnce } from '../database/compiledOnce.js';
 
 /** @import { Db, TokenRow } from '../database/tables.js' */
 
@@ -17,6 +18,10 @@ export const LIFETIME_MS = {
 
 /** @param {string} text */
 export const sha256 = (text) => hash('sha256', text, 'base64url');
+
+const selectToken = compiledOnce((db, /** @type {string} */ digest) =>
+  db.selectFrom('tokens').selectAll().where('hash', '=', digest),
+);
 
 /**
  * Returns a new token, and stores only its hash.
@@ -40,7 +45,7 @@ export async function issueToken(db, kind, about) {
  * @param {string} token
  */
 export async function findToken(db, kind, token) {
-  const row = await db.selectFrom('tokens').selectAll().where('hash', '=', sha256(token)).executeTakeFirst();
+  const [row] = await selectToken(db, sha256(token));
   return row?.kind === kind && row.expiresAt > Date.now() ? row : undefined;
 }
 

@@ -4,7 +4,7 @@ import * as credentials from '../../src/domain/credentials.js';
 import { findUser, isVerified, signUp } from '../auth/accounts.js';
 import { hashPassword, wrongCredentials } from '../auth/passwords.js';
 import { findToken, issueToken, spendToken } from '../auth/tokens.js';
-import { ApiError, parseRequest } from '../errors.js';
+import { ApiError, describeFault, parseRequest } from '../errors.js';
 import { messagePage, passwordPage } from '../pages.js';
 
 /** @import { Db, UserRow } from '../database/tables.js' */
@@ -47,7 +47,7 @@ const LINKS = {
 const invalidLink = () => new ApiError(400, 'invalid_token', `${EXPIRED.title}. ${EXPIRED.text}`);
 
 /** @type {import('../app.js').Routes} */
-export async function mailedLinkRoutes(app, { db, mailer, passwords, publicUrl, limitByAddress }) {
+export async function mailedLinkRoutes(app, { db, log, mailer, passwords, publicUrl, limitByAddress }) {
   const limited = { onRequest: limitByAddress };
 
   /**
@@ -74,8 +74,11 @@ export async function mailedLinkRoutes(app, { db, mailer, passwords, publicUrl, 
       'email',
       parseRequest(credentials.resetRequestSchema, request.body).email,
     );
-    if (user) await mailLink('reset', user);
-    return reply.status(202).send({});
+    // Answered first: the time that storing a link takes would tell who has an account.
+    reply.status(202).send({});
+    if (user)
+      await mailLink('reset', user).catch((fault) => log(`Mail was not sent: ${describeFault(fault)}`));
+    return reply;
   });
 
   /**

@@ -2,6 +2,7 @@
 // A database restored from a backup lacks the marks drawn since, even once its counter has caught up.
 import { randomUUID } from 'node:crypto';
 import { ApiError, signInEnded } from '../errors.js';
+import { selectMark, selectPosition } from './queries.js';
 
 /** @import { Db } from '../database/tables.js' */
 
@@ -21,21 +22,12 @@ export const unknownCursor = () =>
  * @param {(string | null | undefined)[]} presented
  */
 export async function readPosition(transaction, userId, presented) {
-  const position = await transaction
-    .selectFrom('users')
-    .select(['counter', 'mark'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
+  const [position] = await selectPosition(transaction, userId);
   if (!position) throw signInEnded();
 
   for (const mark of presented) {
     if (!mark || mark === position.mark) continue;
-    const issued = await transaction
-      .selectFrom('marks')
-      .select('mark')
-      .where('userId', '=', userId)
-      .where('counter', '=', counterOf(mark))
-      .executeTakeFirst();
+    const [issued] = await selectMark(transaction, userId, counterOf(mark));
     if (issued?.mark !== mark) throw unknownCursor();
   }
   return position;

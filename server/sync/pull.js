@@ -1,6 +1,9 @@
 import { counterOf, readPosition, unknownCursor } from './marks.js';
+import { selectRecordsAfter } from './queries.js';
 
 const PAGE_BYTES = 1024 * 1024;
+/** Few enough that the longest notes do not fill the memory. */
+const ROWS_PER_READ = 125;
 
 /**
  * A cursor is the counter of the last record sent, and the account's mark at that time.
@@ -22,23 +25,19 @@ function readCursor(cursor) {
 export async function pull(transaction, userId, { since, mark, limit }) {
   const cursor = readCursor(since);
   const position = await readPosition(transaction, userId, [cursor.mark, mark]);
-  const rows = transaction
-    .selectFrom('records')
-    .select(['entity', 'json', 'counter'])
-    .where('userId', '=', userId)
-    .where('counter', '>', cursor.after)
-    .orderBy('counter')
-    .limit(limit)
-    .stream();
 
   const changes = [];
   let last = cursor.after;
   let bytes = 0;
-  for await (const { entity, json, counter } of rows) {
-    changes.push(`{"entity":"${entity}","record":${json}}`);
-    last = counter;
-    bytes += Buffer.byteLength(json);
-    if (bytes >= PAGE_BYTES) break;
+  while (last < position.counter && changes.length < limit && bytes < PAGE_BYTES) {
+    const range = { userId, after: last, limit: Math.min(ROWS_PER_READ, limit - changes.length) };
+    const rows = await selectRecordsAfter(transaction, range);
+    if (rows.length === 0) last = position.counter;
+    for (const { entity, json, counter } of rows) {
+      changes.push(`{"entity":"${entity}","record":${json}}`);
+      last = counter;
+      if ((bytes += Buffer.byteLength(json)) >= PAGE_BYTES) break;
+    }
   }
   return `{"changes":[${changes}],"cursor":"${last}.${position.mark}","more":${last < position.counter}}`;
 }

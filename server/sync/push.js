@@ -1,5 +1,6 @@
 import { hasStamp, wins } from '../../src/domain/copies.js';
 import { drawMark, readPosition } from './marks.js';
+import * as queries from './queries.js';
 import { readChange } from './readChange.js';
 
 /** @import { ChangeResult } from '../../src/domain/types.js' */
@@ -63,22 +64,11 @@ export async function push(transaction, userId, { changes, mark }) {
   const results = changes.map(settle);
   if (newRecords.size === 0) return { results, mark: position.mark };
 
-  const newPosition = { counter, mark: drawMark(counter) };
-  await transaction
-    .insertInto('records')
-    .values([...newRecords.values()])
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(({ ref }) => ({ json: ref('excluded.json'), counter: ref('excluded.counter') })),
-    )
-    .execute();
-  await transaction.insertInto('receipts').values(newReceipts).execute();
-  await transaction
-    .insertInto('marks')
-    .values({ userId, ...newPosition })
-    .execute();
-  await transaction.updateTable('users').set(newPosition).where('id', '=', userId).execute();
+  const newPosition = { userId, counter, mark: drawMark(counter) };
+  await queries.upsertRecords(transaction, [...newRecords.values()]);
+  await queries.insertReceipts(transaction, newReceipts);
+  await queries.insertMark(transaction, newPosition);
+  await queries.updatePosition(transaction, newPosition);
   return { results, mark: newPosition.mark };
 }
 
@@ -90,18 +80,8 @@ export async function push(transaction, userId, { changes, mark }) {
 async function readAffectedRows(transaction, userId, changes) {
   const recordIds = changes.map(({ entityId }) => (typeof entityId === 'string' ? entityId : ''));
   const changeIds = changes.map(({ id }) => id);
-  const records = await transaction
-    .selectFrom('records')
-    .select(['id', 'entity', 'json'])
-    .where('userId', '=', userId)
-    .where('id', 'in', recordIds)
-    .execute();
-  const receipts = await transaction
-    .selectFrom('receipts')
-    .select(['id', 'replaced'])
-    .where('userId', '=', userId)
-    .where('id', 'in', changeIds)
-    .execute();
+  const records = await queries.selectRecords(transaction, userId, recordIds);
+  const receipts = await queries.selectReceipts(transaction, userId, changeIds);
   return {
     records: new Map(records.map((row) => [row.id, row])),
     receipts: new Map(receipts.map(({ id, replaced }) => [id, { replaced }])),
