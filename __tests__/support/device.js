@@ -37,7 +37,7 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
         secrets: { ...secrets, write: whileRunning(secrets.write) },
         claimWorkspace: async () => {},
         exports: {
-          share: async (_name, json) => (device.exported = JSON.parse(json)),
+          share: async (_name, pieces) => (device.exported = JSON.parse([...pieces].join(''))),
           remove: async () => {},
         },
       });

@@ -32,7 +32,7 @@ jest.mock('react-native-fs', () => {
     exists: async (folder) => under(folder).length > 0,
     mkdir: async () => {},
     unlink: async (folder) => under(folder).forEach((path) => mockPhone.files.delete(path)),
-    writeFile: async (path, text) => mockPhone.files.set(path, text),
+    appendFile: async (path, text) => mockPhone.files.set(path, (mockPhone.files.get(path) ?? '') + text),
   };
 });
 

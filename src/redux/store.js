@@ -1,6 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { createAuthApi } from '../services/authApi';
+import { removeSignIn } from '../services/session';
 import { statusReducer, storageChanged, writeFailingChanged } from './statusSlice';
 import { createEngine, NewerFormatError } from './storageEngine';
 import { createSyncLoop } from './sync/loop';
@@ -80,6 +81,8 @@ export function createStore(device) {
     });
     store.dispatch(storageChanged('ready'));
     if (store.getState().workspace.isSignedIn) services.sync.start();
+    // The iOS keychain outlives an uninstall. If this fails, the token is still never used.
+    else removeSignIn(device.secrets).catch(() => {});
   }
 
   function close() {

@@ -1,4 +1,4 @@
-import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from 'react-native-fs';
+import { appendFile, CachesDirectoryPath, exists, mkdir, unlink } from 'react-native-fs';
 import Share from 'react-native-share';
 
 const FOLDER = `${CachesDirectoryPath}/exports`;
@@ -10,11 +10,11 @@ export async function removeExports() {
 /**
  * The file stays until the next export or sign-out, since the app it went to may read it late.
  * @param {string} name
- * @param {string} json
+ * @param {Iterable<string>} pieces
  */
-export async function shareExport(name, json) {
+export async function shareExport(name, pieces) {
   await removeExports();
   await mkdir(FOLDER);
-  await writeFile(`${FOLDER}/${name}`, json, 'utf8');
+  for (const piece of pieces) await appendFile(`${FOLDER}/${name}`, piece, 'utf8');
   await Share.open({ url: `file://${FOLDER}/${name}`, type: 'application/json', failOnCancel: false });
 }

@@ -4,8 +4,8 @@ const DOWNLOAD_START_MS = 60_000;
 export async function removeExports() {}
 
 /** @type {typeof import('./exportFile').shareExport} */
-export async function shareExport(name, json) {
-  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+export async function shareExport(name, pieces) {
+  const href = URL.createObjectURL(new Blob([...pieces], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }

@@ -3,7 +3,7 @@ import { live } from '../../domain/copies';
 import { compareText } from '../../domain/ordering';
 import { findRow } from '../table';
 
-/** @import { Entity, Records, Task, Tombstone } from '../../domain/types' */
+/** @import { Entity, Records, Tombstone } from '../../domain/types' */
 /** @import { State } from '../store' */
 /** @typedef {string | null | undefined} Id */
 
@@ -25,17 +25,6 @@ export const selectGoal = (state, id) => selectRecord(state, 'goal', id);
  */
 export const selectLive = (state, entity) =>
   /** @type {any[]} */ (state.workspace.tables[entity].flat().filter(live));
-
-/**
- * A link to a record that is gone, or to another goal's milestone, reads as no link.
- * @param {State} state
- * @param {Task} task
- */
-export function selectLinks(state, task) {
-  const goalId = selectGoal(state, task.goalId)?.id ?? null;
-  const milestone = selectRecord(state, 'milestone', task.milestoneId);
-  return { goalId, milestoneId: milestone?.goalId === goalId ? milestone.id : null };
-}
 
 /** @param {State} state */
 export const selectWeekStart = (state) =>

@@ -51,6 +51,7 @@ export function createRound(store, session, save) {
       };
     }
     report(pushAnswered({ changes, ...answer, at: new Date().toISOString() }));
+    report(syncChanged('fine'));
   }
 
   /**
