@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { DialogProvider } from './components/Dialog';
 import { GoalCompletePrompt } from './components/GoalCompletePrompt';
 import { COLUMN_WIDTH, themed } from './components/theme';
+import { UndoTimer } from './components/UndoBar';
 import { Navigator } from './navigation/Navigator';
 import { useAppDispatch, useAppSelector } from './redux/hooks';
 import { connectivityChanged, keepUpToDate } from './redux/lifecycle';
@@ -14,6 +15,7 @@ import { createStore } from './redux/store';
 import { Opening } from './screens/Opening';
 import { watchConnectivity } from './services/connectivity';
 import { device } from './services/device';
+import { askBeforeClosing } from './services/window';
 
 export function App() {
   const styles = useStyles();
@@ -48,11 +50,15 @@ function Workspace({ onRetry }) {
   useEffect(() => (isInFront ? dispatch(keepUpToDate()) : undefined), [dispatch, isInFront]);
   useEffect(() => watchConnectivity((isConnected) => dispatch(connectivityChanged(isConnected))), [dispatch]);
 
+  const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
+  useEffect(() => (isWriteFailing ? askBeforeClosing() : undefined), [isWriteFailing]);
+
   if (storage !== 'ready') return <Opening state={storage} onRetry={onRetry} />;
   return (
     <>
       <Navigator />
       <GoalCompletePrompt />
+      <UndoTimer />
     </>
   );
 }

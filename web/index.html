@@ -20,6 +20,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 2px solid var(--focus);
         outline-offset: -2px;

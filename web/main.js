@@ -1,9 +1,8 @@
-import { AppRegistry } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { AppRegistry, InteractionManager } from 'react-native';
 import app from '../app.json';
 import { App } from '../src/App';
 
-// Takes covered screens out of the page, where the keyboard could otherwise reach them.
-enableScreens();
+// With no deadline, lists wait for an idle callback to draw more rows, and Chromium can withhold it.
+InteractionManager.setDeadline(8);
 AppRegistry.registerComponent(app.name, () => App);
 AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') });

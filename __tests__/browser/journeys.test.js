@@ -67,8 +67,10 @@ test('someone signs up, plans, works offline, and finds it all in a second profi
 
   await tab('Tasks');
   await first.drag(text('Rent a cello'), 30, 0);
-  await page.waitForTimeout(500);
+  await text('Complete').waitFor({ state: 'hidden' });
   expect(await checkboxes(first)).toBe('Rent a cello,Sell the piano');
+  await text('Rent a cello').click();
+  await press('Back');
   await first.drag(text('Rent a cello'), 170, 0);
   await see('Completed: Rent a cello');
   await first.drag(text('Sell the piano'), -170, 0);
@@ -120,6 +122,43 @@ test('a finger drags a milestone and swipes a task', async () => {
   await slide(person.page.getByTestId('Drag One'), 0, 90);
   await holds(person.account, { title: 'One', order: 1 });
   expect(person.errors).toEqual([]);
+});
+
+test('milestones can be dragged, and dragged again, far down a long list', async () => {
+  const goal = aGoal();
+  const person = await signedInWith([
+    goal,
+    ...Array.from({ length: 40 }, (_, order) => aMilestone(goal, { title: `M${order}`, order })),
+  ]);
+  await person.tab('Goals');
+  await person.text(goal.title).click();
+  await person.text('M0').hover();
+  await person.page.mouse.wheel(0, 900);
+  for (const order of [19, 21]) {
+    await person.page.waitForTimeout(1000);
+    await person.drag(person.page.getByTestId('Drag M17'), 0, 150);
+    await holds(person.account, { title: 'M17', order });
+  }
+  expect(person.errors).toEqual([]);
+});
+
+test('a long list is as it was left after a visit to an editor', async () => {
+  const { page, press, text } = await signedInWith(
+    Array.from({ length: 200 }, (_, index) => aTask({ title: `T${100 + index}`, dueDate: dayIn(0) })),
+  );
+  const onScreen = async () => {
+    await page.waitForTimeout(700);
+    const isInView = (boxes) =>
+      boxes.filter((box) => Math.abs(box.getBoundingClientRect().y - 420) < 300).map((box) => box.ariaLabel);
+    return page.getByRole('checkbox').evaluateAll(isInView);
+  };
+  await text('T100').hover();
+  for (let turn = 0; turn < 4; turn++) await page.mouse.wheel(0, 600).then(onScreen);
+  const before = await onScreen();
+  await text(before[3]).click();
+  await onScreen();
+  await press('Back');
+  expect(await onScreen()).toEqual(before);
 });
 
 test.each(['Google', 'GitHub'])('%s sign-in leads to the Dashboard', async (name) => {

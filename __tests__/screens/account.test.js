@@ -78,6 +78,14 @@ test('Sign in says what is wrong, and offers no provider that the server lacks',
   await see(/^No connection/);
 });
 
+test('a token that the keychain kept through an uninstall is removed, not used', async () => {
+  const { user, refreshToken } = await world.server.newAccount();
+  phone.keychain.set('signIn', JSON.stringify({ userId: user.id, refreshToken }));
+  launch();
+  await expectDeviceWiped();
+  expect(phone.network.count('POST /auth/refresh')).toBe(0);
+});
+
 test('a forgotten password is reset through its mail', async () => {
   const { user } = await world.server.newAccount();
   launch();

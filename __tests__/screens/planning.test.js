@@ -30,7 +30,7 @@ const milestonesOf = (goal, count) =>
 test('a goal is planned from the empty Dashboard, and reaches the server', async () => {
   await openWith();
   await press('Add your first goal');
-  await type('Title', '  Learn the cello ');
+  await type('Title', '  Learn the\r\ncello ');
   await type('Why it matters', 'For the sound.');
   await press('High', 'radio');
   await pickDate('Target date', 2031, 3, 18);

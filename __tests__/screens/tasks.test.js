@@ -64,7 +64,7 @@ test('a repeat that cannot work says why beside its field', async () => {
   await press('Save');
   await see('Choose at least one weekday.');
 
-  await choose('Repeat', 'Every few days');
+  await choose('Repeat', 'Every N days');
   await type('Days between', '1.5');
   await press('Save');
   await see('Enter a whole number from 1 to 3650.');

@@ -11,11 +11,17 @@ export function Detail({ text, priority, repeats }) {
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      {priority && <View style={[styles.dot, styles[priority]]} />}
+      {priority && (
+        <View role="img" aria-label={`${priority} priority`} style={[styles.dot, styles[priority]]} />
+      )}
       <Text type="detail" numberOfLines={2} style={styles.text}>
         {text}
       </Text>
-      {repeats && <Icon name="repeat" size={13} />}
+      {repeats && (
+        <View role="img" aria-label="repeats">
+          <Icon name="repeat" size={13} />
+        </View>
+      )}
     </View>
   );
 }

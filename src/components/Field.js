@@ -39,7 +39,7 @@ export function TextField({ label, error, value, onChange, multiline, ...props }
         style={[
           styles.box,
           styles.text,
-          multiline && styles.tall,
+          multiline && !props.onSubmitEditing && styles.tall,
           isFocused && styles.focused,
           !!error && styles.wrong,
         ]}
@@ -48,6 +48,21 @@ export function TextField({ label, error, value, onChange, multiline, ...props }
     </Field>
   );
 }
+
+/**
+ * One line of text that wraps when it is long. Enter saves.
+ * @param {Omit<Parameters<typeof TextField>[0], 'label'> & { onSubmitEditing: () => void }} props
+ */
+export const TitleField = ({ onChange, ...props }) => (
+  <TextField
+    label="Title"
+    multiline
+    blurOnSubmit
+    enterKeyHint="done"
+    onChange={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
+    {...props}
+  />
+);
 
 /**
  * The look of a field whose value is picked rather than typed.

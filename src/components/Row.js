@@ -17,7 +17,6 @@ export function CardSlice({ isFirst, isLast, children }) {
 /**
  * @typedef {object} RowProps
  * @property {string} title
- * @property {string} [name] spoken in place of the row's text
  * @property {ReactNode} leading
  * @property {ReactNode} [detail]
  * @property {ReactNode} [aside]
@@ -29,20 +28,19 @@ export function CardSlice({ isFirst, isLast, children }) {
  */
 
 /** @param {RowProps} props */
-export function Row({ title, name, leading, detail, aside, trailing, isDone, lines, onPress, actions = {} }) {
+export function Row({ title, leading, detail, aside, trailing, isDone, lines, onPress, actions = {} }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.leading}>{leading}</View>
       <Touchable
-        aria-label={name}
         onPress={onPress}
         style={[styles.body, !trailing && styles.toEdge]}
         accessibilityActions={Object.keys(actions).map((action) => ({ name: action, label: action }))}
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
       >
         <View style={styles.texts}>
-          <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines}>
+          <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines} style={styles.title}>
             {title}
           </Text>
           {detail}
@@ -68,5 +66,7 @@ const useStyles = themed((colors) => ({
   leading: { width: 52, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 10 },
   toEdge: { paddingRight: SPACE.lg },
+  // A right-to-left title stays beside its checkbox.
+  title: { alignSelf: 'flex-start', maxWidth: '100%' },
   texts: { flex: 1, gap: 1 },
 }));

@@ -28,20 +28,10 @@ function TaskRowView({ task, omit, actions, isSwiping }) {
   const isOverdue = !isDone && !!dueDate && dueDate < today;
   const due = dueDate && relativeDay(dueDate, today);
   const detail = omit === 'goal' ? capitalised(priority) : (goalTitle ?? 'No goal');
-  // What is written comes first, for voice control; then what only the dot, the colour and the icon show.
-  const spoken = [
-    title,
-    detail,
-    due,
-    omit !== 'goal' && `${priority} priority`,
-    isOverdue && 'overdue',
-    recurrence && 'repeats',
-  ];
 
   return (
     <Row
       title={title}
-      name={spoken.filter(Boolean).join(', ')}
       isDone={isDone}
       leading={
         <Checkbox

@@ -11,17 +11,23 @@ import { Touchable } from './Touchable';
 
 const SHOWN_MS = 6000;
 
-export function UndoBar() {
-  const styles = useStyles();
+/** Apart from the bar, which each screen has its own of. */
+export function UndoTimer() {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const offer = useAppSelector((state) => (isFocused ? state.status.undo : null));
+  const offer = useAppSelector((state) => state.status.undo);
   useEffect(() => {
     if (!offer) return;
     const timer = setTimeout(() => dispatch(undoOffered(null)), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [dispatch, offer]);
+  return null;
+}
 
+export function UndoBar() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const offer = useAppSelector((state) => (isFocused ? state.status.undo : null));
   if (!offer) return null;
   return (
     <View role="status" aria-live="polite" style={styles.bar}>

@@ -16,7 +16,7 @@ import { Settings } from '../screens/Settings';
 import { SignIn } from '../screens/SignIn';
 import { TaskEditor } from '../screens/TaskEditor';
 import { linking } from './linking';
-import { Tabs } from './Tabs';
+import { DETACHES_COVERED_SCREENS, Tabs } from './Tabs';
 
 /** @type {ReturnType<typeof createStackNavigator<import('./routes').Routes>>} */
 const Stack = createStackNavigator();
@@ -37,7 +37,7 @@ export function Navigator() {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator detachInactiveScreens={DETACHES_COVERED_SCREENS} screenOptions={SCREEN_OPTIONS}>
         {isInside ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

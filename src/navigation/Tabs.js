@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useColors } from '../components/theme';
@@ -10,6 +12,9 @@ import { Tasks } from '../screens/Tasks';
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
 
+/** A browser measures a detached list's rows as nothing, and the list comes back with holes. */
+export const DETACHES_COVERED_SCREENS = Platform.OS !== 'web';
+
 /** @param {import('../components/Icon').IconName} name */
 const withIcon = (name) => ({
   tabBarIcon: (/** @type {{ focused: boolean }} */ { focused }) => (
@@ -17,11 +22,24 @@ const withIcon = (name) => ({
   ),
 });
 
+/** In a browser the keyboard could reach a covered tab. */
+const COVERED = /** @type {{}} */ (Platform.OS === 'web' ? { visibility: 'hidden' } : {});
+
+/** @param {import('react').PropsWithChildren} props */
+const TabLayer = ({ children }) => (
+  <View style={[StyleSheet.absoluteFill, !useIsFocused() && COVERED]}>{children}</View>
+);
+
+/** @param {import('react').PropsWithChildren} screen */
+const layOutTab = ({ children }) => <TabLayer>{children}</TabLayer>;
+
 export function Tabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      detachInactiveScreens={DETACHES_COVERED_SCREENS}
+      screenLayout={layOutTab}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

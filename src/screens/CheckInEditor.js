@@ -2,7 +2,6 @@ import xor from 'lodash/xor';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../components/Chip';
 import { DateField } from '../components/DateField';
-import { useConfirm } from '../components/Dialog';
 import { EditorScreen } from '../components/EditorScreen';
 import { Field, TextField } from '../components/Field';
 import { Text } from '../components/Text';
@@ -10,13 +9,11 @@ import { Tiles } from '../components/Tiles';
 import { useEditor } from '../components/useEditor';
 import { blankCheckIn } from '../domain/blanks';
 import { remove } from '../redux/edits/commit';
-import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
+import { useAppSelector, useToday } from '../redux/hooks';
 import { selectAllGoals } from '../redux/selectors/goals';
 
 /** @param {import('../navigation/routes').ScreenProps<'CheckInEditor'>} props */
 export function CheckInEditor({ navigation, route }) {
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const today = useToday();
   const editor = useEditor('checkIn', route.params?.id, (origin) => blankCheckIn(origin, today));
   const { bind, change, opened, values } = editor;
@@ -26,15 +23,13 @@ export function CheckInEditor({ navigation, route }) {
 
   const save = () =>
     editor.save(editor.isNew ? () => navigation.popTo('Tabs', { screen: 'History' }) : undefined);
-  async function confirmDelete() {
-    const message = 'It will be removed from History and the chart.';
-    if (!(await confirm({ title: 'Delete this check-in?', message, action: 'Delete' }))) return;
-    editor.leave();
-    dispatch(remove('checkIn', values.id));
-  }
+  const deletion = {
+    action: remove('checkIn', values.id),
+    warning: 'It will be removed from History and the chart.',
+  };
 
   return (
-    <EditorScreen noun="check-in" editor={editor} onSave={save} onDelete={confirmDelete}>
+    <EditorScreen noun="check-in" editor={editor} onSave={save} deletion={deletion}>
       <DateField label="Date" shortcuts={['Today', 'Yesterday']} {...bind('date')} />
       <Rating label="Mood" ends={['Low', 'Great']} {...bind('mood')} />
       <Rating label="Energy" ends={['Drained', 'Full']} {...bind('energy')} />

@@ -34,7 +34,7 @@ export function CreateAccount({ navigation }) {
   }
 
   if (stage === 'sent') {
-    const text = `We sent a link to ${email.trim()}. Open it to verify your address, then sign in.`;
+    const text = `We sent a link to ${email.trim()}. Open it to verify your address.`;
     return <CheckInbox text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
   }
   return (

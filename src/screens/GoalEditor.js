@@ -1,34 +1,29 @@
 import { Chip, ChipGroup } from '../components/Chip';
 import { DateField } from '../components/DateField';
-import { useConfirm } from '../components/Dialog';
 import { EditorScreen } from '../components/EditorScreen';
-import { Field, TextField } from '../components/Field';
+import { Field, TextField, TitleField } from '../components/Field';
 import { GOAL_STATUS_OPTIONS, PRIORITY_OPTIONS } from '../components/labels';
 import { SegmentedField } from '../components/Segmented';
 import { useEditor } from '../components/useEditor';
 import { blankGoal } from '../domain/blanks';
 import { deleteGoal } from '../redux/edits/goals';
-import { useAppDispatch } from '../redux/hooks';
 
 /** @param {import('../navigation/routes').ScreenProps<'GoalEditor'>} props */
 export function GoalEditor({ navigation, route }) {
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const editor = useEditor('goal', route.params?.id, blankGoal);
   const { bind, values } = editor;
   const { id, focused } = values;
 
   const save = () => editor.save(() => navigation.popTo('GoalDetail', { id }));
-  async function remove() {
-    const message = 'Its milestones, tasks and notes are deleted with it. Check-ins stay.';
-    if (!(await confirm({ title: 'Delete this goal?', message, action: 'Delete' }))) return;
-    editor.leave(() => navigation.popTo('Tabs'));
-    dispatch(deleteGoal(id));
-  }
+  const deletion = {
+    action: deleteGoal(id),
+    warning: 'Its milestones, tasks and notes are deleted with it. Check-ins stay.',
+    navigate: () => navigation.popTo('Tabs'),
+  };
 
   return (
-    <EditorScreen noun="goal" editor={editor} onSave={save} onDelete={remove}>
-      <TextField label="Title" autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
+    <EditorScreen noun="goal" editor={editor} onSave={save} deletion={deletion}>
+      <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
       <TextField label="Why it matters" multiline {...bind('why')} />
       <SegmentedField label="Priority" options={PRIORITY_OPTIONS} {...bind('priority')} />
       <DateField label="Target date" shortcuts={['No date']} {...bind('targetDate')} />

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { DateField } from '../components/DateField';
-import { useConfirm } from '../components/Dialog';
 import { EditorScreen } from '../components/EditorScreen';
-import { TextField } from '../components/Field';
+import { TextField, TitleField } from '../components/Field';
 import { STEP_STATUS_OPTIONS } from '../components/labels';
 import { SegmentedField } from '../components/Segmented';
 import { Select } from '../components/Select';
@@ -18,7 +17,6 @@ import { selectMilestones } from '../redux/selectors/goals';
 export function MilestoneEditor({ route }) {
   const { id, goalId = '' } = route.params ?? {};
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const finishMilestone = useFinishMilestone();
   const milestones = useAppSelector((state) => selectMilestones(state, goalId));
   const [chosenPlace, setChosenPlace] = useState(/** @type {number | null} */ (null));
@@ -44,16 +42,14 @@ export function MilestoneEditor({ route }) {
   }
   const save = () =>
     values.status === 'done' && opened.status === 'open' ? finishMilestone(values, write) : write();
-  async function confirmDelete() {
-    const message = 'Its tasks stay with the goal, under Unassigned.';
-    if (!(await confirm({ title: 'Delete this milestone?', message, action: 'Delete' }))) return;
-    editor.leave();
-    dispatch(remove('milestone', values.id));
-  }
+  const deletion = {
+    action: remove('milestone', values.id),
+    warning: 'Its tasks stay with the goal, under Unassigned.',
+  };
 
   return (
-    <EditorScreen noun="milestone" editor={editor} onSave={save} onDelete={confirmDelete}>
-      <TextField label="Title" autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
+    <EditorScreen noun="milestone" editor={editor} onSave={save} deletion={deletion}>
+      <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
       <DateField label="Due date" shortcuts={['No date']} {...bind('dueDate')} />
       <Select label="Order" options={places} value={chosenPlace ?? place} onChange={setChosenPlace} />
       <SegmentedField label="Status" options={STEP_STATUS_OPTIONS} {...bind('status')} />

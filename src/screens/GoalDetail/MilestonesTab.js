@@ -23,7 +23,9 @@ import { selectMilestones, selectTaskGroups } from '../../redux/selectors/goals'
 /** @import { Milestone } from '../../domain/types' */
 
 /** Until a finger has moved this far, the list scrolls as usual. */
-const DRAG_START_DISTANCE = 8;
+const DRAG_START_DISTANCE = 20;
+/** A drop is saved only once its spring has come to rest. */
+const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22 };
 
 /** @param {import('.').TabProps} props */
 export function MilestonesTab({ goalId, header }) {
@@ -33,12 +35,14 @@ export function MilestonesTab({ goalId, header }) {
     <DraggableFlatList
       {...LIST_PROPS}
       containerStyle={styles.list}
-      style={styles.list}
+      style={[styles.list, IN_BROWSER.scroller]}
       activationDistance={DRAG_START_DISTANCE}
+      {...IN_BROWSER.list}
+      animationConfig={QUICK_SPRING}
       data={milestones}
       keyExtractor={({ id }) => id}
       renderItem={({ item, drag }) => <MilestoneRow milestone={item} onDrag={drag} />}
-      onDragEnd={({ data, to }) => dispatch(moveMilestone(data[to].id, to))}
+      onDragEnd={({ from, to }) => dispatch(moveMilestone(milestones[from]?.id, to))}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
@@ -93,7 +97,7 @@ function MilestoneRow({ milestone, onDrag }) {
             tabIndex={-1}
             testID={`Drag ${title}`}
             onPressIn={onDrag}
-            style={[styles.handle, GRABS_TOUCH]}
+            style={[styles.handle, IN_BROWSER.handle]}
           >
             <Icon name="grip" size={18} />
           </Pressable>
@@ -105,8 +109,18 @@ function MilestoneRow({ milestone, onDrag }) {
   );
 }
 
-/** Without it a browser scrolls the page instead. */
-const GRABS_TOUCH = /** @type {{}} */ (Platform.OS === 'web' ? { touchAction: 'none', cursor: 'grab' } : {});
+/** @type {Partial<Record<string, {}>>} */
+const IN_BROWSER = Platform.select({
+  default: {},
+  web: {
+    // Or a finger on it scrolls the page.
+    handle: { touchAction: 'none', cursor: 'grab', userSelect: 'none' },
+    // Rows are measured against positioned ancestors, and the scrolled distance must not count.
+    scroller: { position: 'static', transform: 'none' },
+    // The scroller's own gesture cancels a drag if it starts first, or if the list scrolls meanwhile.
+    list: { autoscrollSpeed: 0, activationDistance: 1 },
+  },
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1 },

@@ -14,9 +14,9 @@ const ROW_HEIGHT = 28;
 const HEIGHT = SCALE.length * ROW_HEIGHT;
 const EDGE = 6;
 /** More points than this make a scribble at a phone's width. */
-const MOST_POINTS = 90;
-/** Beyond this, dots would touch. */
-const MOST_DOTS = 35;
+const MOST_POINTS = 45;
+/** Over a period longer than a month, more dots than this would crowd. */
+const MOST_DOTS = 12;
 /** A line is broken where this share of the period passed with no check-in. */
 const GAP_SHARE = 1 / 8;
 
@@ -45,7 +45,7 @@ export function Chart({ points, span, today }) {
     index < plotted.length &&
     plotted[index].daysAgo - plotted[index - 1].daysAgo <= span * GAP_SHARE;
   const hasDot = (/** @type {number} */ index) =>
-    plotted.length <= MOST_DOTS || !(joinsPrevious(index) || joinsPrevious(index + 1));
+    span <= 31 || plotted.length <= MOST_DOTS || !(joinsPrevious(index) || joinsPrevious(index + 1));
 
   const lines = /** @type {(keyof typeof SERIES)[]} */ (Object.keys(SERIES)).flatMap((name) => {
     const { color, dashes, dotSize } = SERIES[name];

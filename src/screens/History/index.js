@@ -43,7 +43,11 @@ export function History() {
           <EmptyState
             icon="chart"
             title="No history yet"
-            text="Check in or finish a task, and it will show here."
+            text={
+              goalId
+                ? 'Finish one of this goal’s tasks, or name it in a check-in.'
+                : 'Check in, or finish a task.'
+            }
           />
         }
       />

@@ -20,7 +20,7 @@ const KINDS = [
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Weekly' },
   { value: 'monthly', label: 'Monthly' },
-  { value: 'interval', label: 'Every few days' },
+  { value: 'interval', label: 'Every N days' },
 ];
 
 /**

@@ -1,6 +1,6 @@
 import { DateField } from '../../components/DateField';
 import { EditorScreen } from '../../components/EditorScreen';
-import { TextField } from '../../components/Field';
+import { TextField, TitleField } from '../../components/Field';
 import { GoalSelect } from '../../components/GoalSelect';
 import { PRIORITY_OPTIONS, STEP_STATUS_OPTIONS } from '../../components/labels';
 import { SegmentedField } from '../../components/Segmented';
@@ -8,27 +8,22 @@ import { Select } from '../../components/Select';
 import { useEditor } from '../../components/useEditor';
 import { blankTask } from '../../domain/blanks';
 import { deleteTask } from '../../redux/edits/tasks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectMilestones } from '../../redux/selectors/goals';
 import { RepeatField } from './RepeatField';
 
 /** @param {import('../../navigation/routes').ScreenProps<'TaskEditor'>} props */
 export function TaskEditor({ route: { params = {} } }) {
-  const dispatch = useAppDispatch();
   const editor = useEditor('task', params.id, (origin) => blankTask(origin, params));
   const { bind, values } = editor;
   const milestones = useAppSelector((state) => selectMilestones(state, values.goalId ?? ''));
   const milestoneOptions = milestones.map(({ id, title }) => ({ value: id, label: title }));
 
   const save = () => editor.save();
-  function remove() {
-    editor.leave();
-    dispatch(deleteTask(values.id));
-  }
 
   return (
-    <EditorScreen noun="task" editor={editor} onSave={save} onDelete={remove}>
-      <TextField label="Title" autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
+    <EditorScreen noun="task" editor={editor} onSave={save} deletion={{ action: deleteTask(values.id) }}>
+      <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
       <GoalSelect
         none="No goal"
         {...bind('goalId')}

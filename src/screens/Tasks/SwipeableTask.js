@@ -24,6 +24,8 @@ export function SwipeableTask({ item: task }) {
   };
   return (
     <Swipeable
+      overshootLeft={false}
+      overshootRight={false}
       leftThreshold={SWIPE_DISTANCE}
       rightThreshold={SWIPE_DISTANCE}
       renderLeftActions={() => <Behind label="Complete" icon="check" style={isSwiping && styles.complete} />}
@@ -55,7 +57,14 @@ const Behind = ({ label, icon, style }) => (
 );
 
 const useStyles = themed((colors) => ({
-  behind: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  // Both sides are drawn at once, so each keeps to its half.
+  behind: {
+    width: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
   complete: { backgroundColor: colors.accent },
   delete: { justifyContent: 'flex-end', backgroundColor: colors.danger },
 }));
