@@ -1,0 +1,41 @@
+// Each folder of fixtures is what one release stored for one account. Add a folder for each release
+// that changes a format, and never edit one.
+import { readdirSync, readFileSync } from 'node:fs';
+import { exportWorkspace } from '../../src/redux/exportWorkspace';
+import { closeDevices, createDevice } from '../support/device';
+import { createDisk } from '../support/disk';
+import { startServer } from '../support/server';
+
+const FIXTURES = '__tests__/release/fixtures';
+
+describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
+  const read = (name) => readFileSync(`${FIXTURES}/${release}/${name}`);
+  const exported = { ...JSON.parse(read('export.json')), exportedAt: expect.any(String) };
+  let server, device;
+  beforeEach(async () => {
+    server = await startServer({ file: read('workspace.sqlite') });
+    device = createDevice(server.url, { disk: createDisk(JSON.parse(read('device.json'))) });
+    await (await device.launch()).sync();
+  });
+  afterEach(() => {
+    closeDevices();
+    return server.stop();
+  });
+
+  test('opens whole on the device, and exports the same', async () => {
+    await device.dispatch(exportWorkspace());
+    expect(device.exported).toEqual(exported);
+    expect([device.queue().length, device.notices().length, exported.drafts.length]).toEqual([2, 1, 1]);
+  });
+
+  test('opens on the server, where sync carries on from where it was', async () => {
+    await device.signIn(exported.user.email);
+    expect([device.queue(), device.notices().length, server.output().includes(' 410 ')]).toEqual([
+      [],
+      1,
+      false,
+    ]);
+    const records = ['goals', 'milestones', 'tasks', 'checkIns', 'notes'].flatMap((list) => exported[list]);
+    expect(await (await server.logIn(exported.user.email)).copies()).toEqual(expect.arrayContaining(records));
+  });
+});
