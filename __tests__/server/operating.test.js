@@ -1,13 +1,13 @@
 // The server as a process, on real files.
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import net from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import { generate as selfSigned } from 'selfsigned';
 import { PASSWORD, scratchFolder, until } from '../support/client';
 import { closeDevices, createDevice, signedInDevice } from '../support/device';
 import { aGoal, aNote, aTask, upsert } from '../support/records';
@@ -175,10 +175,11 @@ describe('deleting an account', () => {
 
 test('the app syncs with the server over TLS', async () => {
   const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) => path.join(scratch.folder, name));
-  const request =
-    'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...request.split(' '), '-out', TLS_CERT, '-keyout', TLS_KEY], { stdio: 'pipe' });
-  const trusting = { httpsAgent: new https.Agent({ ca: readFileSync(TLS_CERT) }) };
+  const extensions = [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }];
+  const pems = await selfSigned([{ name: 'commonName', value: 'test' }], { algorithm: 'sha256', extensions });
+  writeFileSync(TLS_CERT, pems.cert);
+  writeFileSync(TLS_KEY, pems.private);
+  const trusting = { httpsAgent: new https.Agent({ ca: pems.cert }) };
   server = await spawnServer({ env: { ...env, TLS_CERT, TLS_KEY }, http: trusting });
   expect(server.url).toMatch(/^https:/);
 
