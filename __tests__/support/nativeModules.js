@@ -43,3 +43,12 @@ const LIBRARY_WARNINGS =
   /InteractionManager has been deprecated|outdated JSX transform|Dependencies should only be used/;
 const { warn } = console;
 console.warn = (message, ...rest) => LIBRARY_WARNINGS.test(message) || warn(message, ...rest);
+
+// The phone is set to US English, whatever this computer is set to.
+const { DateTimeFormat, NumberFormat } = Intl;
+jest
+  .spyOn(Intl, 'DateTimeFormat')
+  .mockImplementation((locale = 'en-US', options) => new DateTimeFormat(locale, options));
+jest.spyOn(Number.prototype, 'toLocaleString').mockImplementation(function (locale = 'en-US') {
+  return new NumberFormat(locale).format(this);
+});
