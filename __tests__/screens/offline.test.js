@@ -13,6 +13,7 @@ import {
   setOnline,
   setUpApp,
   signIn,
+  tap,
   tick,
   type,
   world,
@@ -72,6 +73,27 @@ test('a losing edit is shown with its values until it is dismissed, and never ag
   restart();
   await openGoal('Theirs');
   expect(isShown('Updated on another device')).toBe(false);
+});
+
+test.each([
+  ['Notes', 'Delete note', (goal) => aNote(goal, { title: 'Doomed' }), 'body'],
+  ['Milestones', 'Delete milestone', (goal) => aMilestone(goal, { title: 'Doomed' }), 'description'],
+])('%s: deleting in an editor shows what arrived while it was open', async (tab, button, make, text) => {
+  const goal = aGoal();
+  const record = make(goal);
+  const account = await openWith([goal, record]);
+  await openGoal(goal.title);
+  await press(tab, 'tab');
+  await tap('Doomed');
+  await control('button', button);
+  await account.push([editOf(record, { [text]: 'Written elsewhere' })]);
+  setOnline(true);
+  await waitFor(() => expect(phone.disk.text()).toContain('Written elsewhere'));
+  await press(button);
+  await press('Delete');
+  await onServer({ id: record.id, deleted: true });
+  await press(/^Updated on another device/);
+  await see('Written elsewhere');
 });
 
 test('a first sync shows its progress instead of an empty state', async () => {

@@ -130,6 +130,7 @@ test('a note saves after a pause and on leaving, and an untitled one shows its f
   await press('Delete note');
   await press('Delete');
   await see('No notes yet');
+  expect(isShown('Updated on another device')).toBe(false);
 });
 
 test('case 10: a note typed just before the app is killed in the background is there', async () => {

@@ -1,29 +1,27 @@
 import { StyleSheet, View } from 'react-native';
-import { useAppDispatch } from '../redux/hooks';
 import { Button } from './Button';
 import { useConfirm } from './Dialog';
 import { Form, Screen } from './Screen';
 import { ErrorText } from './Text';
 import { SPACE } from './theme';
 
+/** @import { Deletion } from './useEditor' */
+
 /**
  * @param {object} props
  * @param {string} props.noun
- * @param {{ isNew: boolean, hasErrors: boolean, leave: (navigate?: () => void) => void }} props.editor
+ * @param {{ isNew: boolean, hasErrors: boolean, remove: (deletion: Deletion) => void }} props.editor
  * @param {() => void} props.onSave
- * @param {{ action: import('../redux/store').Thunk, warning?: string, navigate?: () => void }} props.deletion
- *   With no warning it does not ask first.
+ * @param {Deletion & { warning?: string }} props.deletion With no warning it does not ask first.
  * @param {import('react').ReactNode} props.children
  */
 export function EditorScreen({ noun, editor, onSave, deletion, children }) {
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   async function onDelete() {
-    const { action, warning, navigate } = deletion;
+    const { warning } = deletion;
     if (warning && !(await confirm({ title: `Delete this ${noun}?`, message: warning, action: 'Delete' })))
       return;
-    editor.leave(navigate);
-    dispatch(action);
+    editor.remove(deletion);
   }
 
   const title = `${editor.isNew ? 'New' : 'Edit'} ${noun}`;

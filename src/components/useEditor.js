@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { differingFields } from '../domain/content';
 import { useAppNavigation } from '../navigation/routes';
-import { saveEditor } from '../redux/edits/saveEditor';
+import { keepUnseenChanges, saveEditor } from '../redux/edits/saveEditor';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectRecord } from '../redux/selectors/records';
 import { editingChanged } from '../redux/statusSlice';
@@ -11,6 +11,8 @@ import { askBeforeClosing } from '../services/window';
 import { useConfirm } from './Dialog';
 
 /** @import { Entity, FieldErrors, Records } from '../domain/types' */
+
+/** @typedef {{ action: import('../redux/store').Thunk, navigate?: () => void }} Deletion */
 
 /** The id is drawn when an editor opens, so that a double tap on Save makes one record. */
 export const newOrigin = () => ({ id: uuid(), now: new Date().toISOString() });
@@ -86,7 +88,13 @@ export function useEditor(entity, id, makeBlank, hasOtherChanges) {
     values,
     hasErrors: Object.keys(errors).length > 0,
     change,
-    leave,
+    /** @param {Deletion} deletion */
+    remove: ({ action, navigate }) =>
+      leave(() => {
+        (navigate ?? navigation.goBack)();
+        dispatch(keepUnseenChanges(entity, opened));
+        dispatch(action);
+      }),
     /**
      * The props that tie a control to a field.
      * @template {keyof Records[E] & string} Field

@@ -25,6 +25,10 @@ const withFields = (target, source, fields) => ({
   ...Object.fromEntries(fields.map((field) => [field, source[field] ?? null])),
 });
 
+/** @type {(entity: Entity, lost: Copy, kept: Copy | undefined) => ReturnType<typeof noticesFor>} */
+const overwriting = (entity, lost, kept) =>
+  noticesFor({ id: uuid(), at: new Date().toISOString(), entity, cause: 'overwritten', lost }, kept);
+
 /**
  * @param {State} state
  * @param {Entity} entity
@@ -79,16 +83,20 @@ export const saveEditor = (entity, opened, values) => (dispatch, getState) => {
   if (before && overwritten.length === 0) return null;
   const collided =
     !before || differingFields(entity, before, tidy(opened)).some((field) => overwritten.includes(field));
-  const loss = {
-    id: uuid(),
-    at: new Date().toISOString(),
-    entity,
-    cause: /** @type {const} */ ('overwritten'),
-  };
-  dispatch(
-    commit([{ entity, record }], current && collided ? noticesFor({ ...loss, lost: current }, record) : []),
-  );
+  dispatch(commit([{ entity, record }], current && collided ? overwriting(entity, current, record) : []));
   return null;
+};
+
+/**
+ * For deleting from an editor: a change that arrived while it was open has not been seen, so it becomes a notice.
+ * @param {Entity} entity
+ * @param {Records[Entity]} opened
+ * @returns {Thunk}
+ */
+export const keepUnseenChanges = (entity, opened) => (dispatch, getState) => {
+  const current = selectRecord(getState(), entity, opened.id);
+  if (!current || differingFields(entity, tidy(current), tidy(opened)).length === 0) return;
+  dispatch(commit([], overwriting(entity, current, undefined)));
 };
 
 /**

@@ -5,30 +5,23 @@ import { GoalSelect } from '../../components/GoalSelect';
 import { Screen } from '../../components/Screen';
 import { ErrorText, Text, TYPE } from '../../components/Text';
 import { SPACE, themed, useColors } from '../../components/theme';
-import { remove } from '../../redux/edits/commit';
-import { draftDropped } from '../../redux/events';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectRecord } from '../../redux/selectors/records';
 import { useAutosave } from './useAutosave';
 
 /** @param {import('../../navigation/routes').ScreenProps<'NoteEditor'>} props */
-export function NoteEditor({ navigation, route: { params = {} } }) {
+export function NoteEditor({ route: { params = {} } }) {
   const styles = useStyles();
   const { muted } = useColors();
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { values, errors, isPending, change, cancel } = useAutosave(params);
+  const { values, errors, isPending, change, deleteNote } = useAutosave(params);
   const isStored = useAppSelector(
     (state) => !!selectRecord(state, 'note', values.id) && !state.status.isWriteFailing,
   );
 
   async function confirmDelete() {
-    if (!(await confirm({ title: 'Delete this note?', message: 'This cannot be undone.', action: 'Delete' })))
-      return;
-    cancel();
-    navigation.goBack();
-    dispatch(draftDropped(values.id));
-    dispatch(remove('note', values.id));
+    const question = { title: 'Delete this note?', message: 'This cannot be undone.', action: 'Delete' };
+    if (await confirm(question)) deleteNote();
   }
 
   const action = (

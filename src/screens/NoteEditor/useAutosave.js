@@ -4,7 +4,9 @@ import { useEffect, useRef, useState } from 'react';
 import { newOrigin, useHoldOpen } from '../../components/useEditor';
 import { blankNote } from '../../domain/blanks';
 import { useAppNavigation } from '../../navigation/routes';
-import { saveNote } from '../../redux/edits/saveEditor';
+import { remove } from '../../redux/edits/commit';
+import { keepUnseenChanges, saveNote } from '../../redux/edits/saveEditor';
+import { draftDropped } from '../../redux/events';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectDrafts, selectRecord } from '../../redux/selectors/records';
 
@@ -60,7 +62,13 @@ export function useAutosave({ id, goalId = '' }) {
     values,
     errors,
     isPending: kept !== values,
-    cancel: save.cancel,
+    deleteNote() {
+      save.cancel();
+      navigation.goBack();
+      dispatch(draftDropped(values.id));
+      dispatch(keepUnseenChanges('note', lastSaved.current));
+      dispatch(remove('note', values.id));
+    },
     /** @param {Partial<Note>} fields */
     change(fields) {
       const next = { ...values, ...fields };
