@@ -191,7 +191,7 @@ test('a second tab waits until the first is closed', async () => {
   const { page, context } = await signedInWith([]);
   const second = await context.newPage();
   await second.goto(server.url);
-  await second.getByText('Open in another tab').waitFor();
+  await second.getByText('Already open in another tab').waitFor();
   await page.close();
   expect(await second.getByRole('heading', { level: 1 }).textContent()).toBe('Dashboard');
 });

@@ -13,7 +13,7 @@ const PROBLEMS = {
     text: 'This workspace was saved by a newer version. It has been left as it is.',
   },
   otherTab: {
-    title: 'Open in another tab',
+    title: 'Already open in another tab',
     text: 'Your workspace can be used in one tab at a time. Close the other one to continue here.',
   },
 };
