@@ -1,6 +1,9 @@
 /** Imports run one way: screens → redux → services → domain, and server → domain. */
 const forbid = (files, patterns) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns }] } });
 const UI = ['**/screens/**', '**/components/**', '**/navigation/**'];
+const BEYOND_CONTROLS = 'forms records shell screens navigation redux services'
+  .split(' ')
+  .map((name) => `**/${name}/**`);
 
 module.exports = {
   root: true,
@@ -20,6 +23,9 @@ module.exports = {
     forbid(['src/domain/**'], ['../*', 'react*', '@reduxjs/*', 'node:*']),
     forbid(['src/services/**'], [...UI, '**/redux/**']),
     forbid(['src/redux/**'], UI),
+    // Plain controls know no store and no route, and nothing of the components that do.
+    forbid(['src/components/ui/**'], [...BEYOND_CONTROLS, 'react-redux', '@react-navigation/*']),
+    forbid(['src/components/{forms,records,shell}/**'], ['**/screens/**']),
     forbid(['server/**'], [...UI, '**/redux/**', '**/services/**']),
   ],
 };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { remove, update } from '../../src/redux/edits/commit';
 import { saveEditor } from '../../src/redux/edits/saveEditor';
 import { setTaskDone } from '../../src/redux/edits/tasks';
+import { remove, update } from '../../src/redux/edits/write';
 import { selectQuietGoals } from '../../src/redux/selectors/dashboard';
 import { groupsOf } from '../../src/redux/selectors/groups';
 import { editTable, EMPTY_TABLE } from '../../src/redux/table';

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { remove } from '../../src/redux/edits/commit';
 import { setTaskDone } from '../../src/redux/edits/tasks';
+import { remove } from '../../src/redux/edits/write';
 import { until } from '../support/client';
 import { aGoal, aNote, aTask } from '../support/records';
 import { setUpDevices } from '../support/syncWorld';

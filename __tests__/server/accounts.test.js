@@ -1,5 +1,5 @@
-import { PASSWORD } from '../support/client';
 import { cleanUp } from '../../server/database/cleanUp';
+import { PASSWORD } from '../support/client';
 import { startServer } from '../support/server';
 
 const MINUTE = 60_000;

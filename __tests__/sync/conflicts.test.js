@@ -1,7 +1,7 @@
-import { remove } from '../../src/redux/edits/commit';
 import { deleteGoal } from '../../src/redux/edits/goals';
 import { moveMilestone } from '../../src/redux/edits/milestones';
 import { setTaskDone } from '../../src/redux/edits/tasks';
+import { remove } from '../../src/redux/edits/write';
 import { edited } from '../../src/redux/events';
 import { selectMilestones } from '../../src/redux/selectors/goals';
 import { loseReply } from '../support/network';

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import app from '../../app.json';
-import { useColors } from '../components/theme';
+import { useColors } from '../components/ui/theme';
 import { useAppSelector } from '../redux/hooks';
 import { CheckInEditor } from '../screens/CheckInEditor';
 import { CreateAccount } from '../screens/CreateAccount';

@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
-import { useColors } from '../components/theme';
+import { Icon } from '../components/ui/Icon';
+import { useColors } from '../components/ui/theme';
 import { Dashboard } from '../screens/Dashboard';
 import { Goals } from '../screens/Goals';
 import { History } from '../screens/History';
@@ -15,7 +15,7 @@ const BAR_HEIGHT = 60;
 /** A browser measures a detached list's rows as nothing, and the list comes back with holes. */
 export const DETACHES_COVERED_SCREENS = Platform.OS !== 'web';
 
-/** @param {import('../components/Icon').IconName} name */
+/** @param {import('../components/ui/Icon').IconName} name */
 const withIcon = (name) => ({
   tabBarIcon: (/** @type {{ focused: boolean }} */ { focused }) => (
     <Icon name={name} color={focused ? 'accent' : 'muted'} size={22} />

@@ -29,7 +29,7 @@ export const serverForgot = createAction('workspace/serverForgot');
 /** @type {Event<string[]>} */
 export const noticesDismissed = createAction('workspace/noticesDismissed');
 
-/** @type {Event<import('./state').Draft>} */
+/** @type {Event<import('./workspace').Draft>} */
 export const draftKept = createAction('workspace/draftKept');
 
 /** @type {Event<string>} */

@@ -3,12 +3,12 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { createAuthApi } from '../services/authApi';
 import { removeSignIn } from '../services/session';
 import { statusReducer, storageChanged, writeFailingChanged } from './statusSlice';
-import { createEngine, NewerFormatError } from './storageEngine';
+import { createEngine, NewerFormatError } from './storage/engine';
 import { createSyncLoop } from './sync/loop';
 import { workspaceReducer } from './workspaceReducer';
 
 /** @import { Device } from '../services/device' */
-/** @typedef {{ workspace: import('./state').Workspace, status: import('./statusSlice').Status }} State */
+/** @typedef {{ workspace: import('./workspace').Workspace, status: import('./statusSlice').Status }} State */
 
 /**
  * What thunks get as their third argument.

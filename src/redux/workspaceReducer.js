@@ -1,12 +1,12 @@
 // A plain reducer: Immer would walk and freeze years of records on the first tap.
 import { copyIn } from '../domain/copies';
 import * as events from './events';
-import { changeTables, EMPTY_WORKSPACE } from './state';
-import { takePulledCopies, takeResults } from './sync/replies';
 import { enqueue } from './sync/queue';
+import { takePulledCopies, takeResults } from './sync/replies';
 import { EMPTY_TABLE } from './table';
+import { changeTables, EMPTY_WORKSPACE } from './workspace';
 
-/** @import { Workspace } from './state' */
+/** @import { Workspace } from './workspace' */
 
 /**
  * Changes the records and queues the changes, in one step.

@@ -1,14 +1,14 @@
 import xor from 'lodash/xor';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup } from '../components/Chip';
-import { DateField } from '../components/DateField';
-import { EditorScreen } from '../components/EditorScreen';
-import { Field, TextField } from '../components/Field';
-import { Text } from '../components/Text';
-import { Tiles } from '../components/Tiles';
-import { useEditor } from '../components/useEditor';
+import { DateField } from '../components/forms/DateField';
+import { EditorScreen } from '../components/forms/EditorScreen';
+import { useEditor } from '../components/forms/useEditor';
+import { Chip, ChipGroup } from '../components/ui/Chip';
+import { Field, TextField } from '../components/ui/Field';
+import { Text } from '../components/ui/Text';
+import { Tiles } from '../components/ui/Tiles';
 import { blankCheckIn } from '../domain/blanks';
-import { remove } from '../redux/edits/commit';
+import { remove } from '../redux/edits/write';
 import { useAppSelector, useToday } from '../redux/hooks';
 import { selectAllGoals } from '../redux/selectors/goals';
 
@@ -60,7 +60,7 @@ export function CheckInEditor({ navigation, route }) {
   );
 }
 
-/** @param {import('../components/Field').Labelled & { ends: string[], value: unknown, onChange: (value: number) => void }} props */
+/** @param {import('../components/ui/Field').Labelled & { ends: string[], value: unknown, onChange: (value: number) => void }} props */
 function Rating({ label, error, ends, value, onChange }) {
   const options = [1, 2, 3, 4, 5].map((score) => ({
     value: score,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { EmailField, PasswordField } from '../components/AccountFields';
-import { Button } from '../components/Button';
-import { CheckInbox } from '../components/CheckInbox';
-import { Form, Screen } from '../components/Screen';
-import { ErrorText } from '../components/Text';
-import { useRequest } from '../components/useRequest';
+import { EmailField, PasswordField } from '../components/forms/AccountFields';
+import { MailSent } from '../components/forms/MailSent';
+import { Form, Screen } from '../components/shell/Screen';
+import { Button } from '../components/ui/Button';
+import { ErrorText } from '../components/ui/Text';
+import { useRequest } from '../components/ui/useRequest';
 import { signUpSchema } from '../domain/credentials';
 import { LIMITS } from '../domain/limits';
 import { fieldErrors } from '../domain/schemas';
@@ -35,7 +35,7 @@ export function CreateAccount({ navigation }) {
 
   if (stage === 'sent') {
     const text = `We sent a link to ${email.trim()}. Open it to verify your address.`;
-    return <CheckInbox text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
+    return <MailSent text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
   }
   return (
     <Screen title="Create account" onBack={toSignIn}>

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { Button } from '../components/Button';
-import { CardList } from '../components/CardList';
-import { Chip } from '../components/Chip';
-import { Detail } from '../components/Detail';
-import { EmptyState } from '../components/EmptyState';
-import { counted, longDay } from '../components/format';
-import { Icon } from '../components/Icon';
-import { Row } from '../components/Row';
-import { TabScreen } from '../components/Screen';
-import { TaskRow } from '../components/TaskRow';
-import { Text } from '../components/Text';
-import { RADIUS, SPACE, themed } from '../components/theme';
+import { EmptyState } from '../components/records/EmptyState';
+import { TaskRow } from '../components/records/TaskRow';
+import { TabScreen } from '../components/shell/Screen';
+import { Button } from '../components/ui/Button';
+import { CardList } from '../components/ui/CardList';
+import { Chip } from '../components/ui/Chip';
+import { Detail } from '../components/ui/Detail';
+import { counted, longDay } from '../components/ui/format';
+import { Icon } from '../components/ui/Icon';
+import { Row } from '../components/ui/Row';
+import { Text } from '../components/ui/Text';
+import { RADIUS, SPACE, themed } from '../components/ui/theme';
 import { useAppNavigation } from '../navigation/routes';
 import { focusToggled } from '../redux/events';
 import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
@@ -28,7 +28,7 @@ export function Dashboard() {
   const tasks = useAppSelector(selectDashboardTasks);
   const quietGoals = useAppSelector(selectQuietGoals);
 
-  /** @type {import('../components/CardList').Section<any>[]} */
+  /** @type {import('../components/ui/CardList').Section<any>[]} */
   const sections = [
     { key: 'overdue', title: 'Overdue', color: 'danger', items: tasks.overdue, Item: DatedTask },
     { key: 'today', title: 'Due today', items: tasks.today, Item: TodaysTask },

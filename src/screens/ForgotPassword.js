@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { EmailField } from '../components/AccountFields';
-import { Button } from '../components/Button';
-import { CheckInbox } from '../components/CheckInbox';
-import { Form, Screen } from '../components/Screen';
-import { ErrorText, Text } from '../components/Text';
-import { useRequest } from '../components/useRequest';
+import { EmailField } from '../components/forms/AccountFields';
+import { MailSent } from '../components/forms/MailSent';
+import { Form, Screen } from '../components/shell/Screen';
+import { Button } from '../components/ui/Button';
+import { ErrorText, Text } from '../components/ui/Text';
+import { useRequest } from '../components/ui/useRequest';
 import { resetRequestSchema } from '../domain/credentials';
 import { fieldErrors } from '../domain/schemas';
 import { requestReset } from '../redux/account';
@@ -27,7 +27,7 @@ export function ForgotPassword({ navigation }) {
 
   if (stage === 'sent') {
     const text = `If ${email.trim()} has an account, a link to choose a new password is on its way.`;
-    return <CheckInbox text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
+    return <MailSent text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
   }
   return (
     <Screen title="Forgot password" onBack={toSignIn}>

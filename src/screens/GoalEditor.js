@@ -1,10 +1,10 @@
-import { Chip, ChipGroup } from '../components/Chip';
-import { DateField } from '../components/DateField';
-import { EditorScreen } from '../components/EditorScreen';
-import { Field, TextField, TitleField } from '../components/Field';
-import { GOAL_STATUS_OPTIONS, PRIORITY_OPTIONS } from '../components/labels';
-import { SegmentedField } from '../components/Segmented';
-import { useEditor } from '../components/useEditor';
+import { DateField } from '../components/forms/DateField';
+import { EditorScreen } from '../components/forms/EditorScreen';
+import { useEditor } from '../components/forms/useEditor';
+import { GOAL_STATUS_OPTIONS, PRIORITY_OPTIONS } from '../components/records/labels';
+import { Chip, ChipGroup } from '../components/ui/Chip';
+import { Field, TextField, TitleField } from '../components/ui/Field';
+import { SegmentedField } from '../components/ui/Segmented';
 import { blankGoal } from '../domain/blanks';
 import { deleteGoal } from '../redux/edits/goals';
 

@@ -1,20 +1,20 @@
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Card } from '../components/Card';
-import { LIST_PROPS } from '../components/CardList';
-import { Chip, ChipBar } from '../components/Chip';
-import { Detail } from '../components/Detail';
-import { EmptyState } from '../components/EmptyState';
-import { dotted, relativeDay } from '../components/format';
-import { Icon } from '../components/Icon';
-import { capitalised, GOAL_STATUS_OPTIONS } from '../components/labels';
-import { ProgressBar } from '../components/ProgressBar';
-import { TabScreen } from '../components/Screen';
-import { Text } from '../components/Text';
-import { RADIUS, SPACE } from '../components/theme';
-import { Touchable } from '../components/Touchable';
+import { EmptyState } from '../components/records/EmptyState';
+import { GoalProgress } from '../components/records/GoalProgress';
+import { capitalised, GOAL_STATUS_OPTIONS } from '../components/records/labels';
+import { TabScreen } from '../components/shell/Screen';
+import { Card } from '../components/ui/Card';
+import { LIST_PROPS } from '../components/ui/CardList';
+import { Chip, ChipBar } from '../components/ui/Chip';
+import { Detail } from '../components/ui/Detail';
+import { dotted, relativeDay } from '../components/ui/format';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { RADIUS, SPACE } from '../components/ui/theme';
+import { Touchable } from '../components/ui/Touchable';
 import { useAppNavigation } from '../navigation/routes';
-import { update } from '../redux/edits/commit';
+import { update } from '../redux/edits/write';
 import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
 import { selectGoals } from '../redux/selectors/goals';
 
@@ -71,7 +71,7 @@ function GoalCardView({ goal: { id, title, priority, targetDate, focused } }) {
             <Text type="cardTitle">{title}</Text>
             <Detail text={dotted(capitalised(priority), target)} priority={priority} />
           </View>
-          <ProgressBar goalId={id} />
+          <GoalProgress goalId={id} />
         </Card>
       </Touchable>
       <Touchable

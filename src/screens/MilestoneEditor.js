@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { DateField } from '../components/DateField';
-import { EditorScreen } from '../components/EditorScreen';
-import { TextField, TitleField } from '../components/Field';
-import { STEP_STATUS_OPTIONS } from '../components/labels';
-import { SegmentedField } from '../components/Segmented';
-import { Select } from '../components/Select';
-import { useEditor } from '../components/useEditor';
-import { useFinishMilestone } from '../components/useFinishMilestone';
+import { DateField } from '../components/forms/DateField';
+import { EditorScreen } from '../components/forms/EditorScreen';
+import { useEditor } from '../components/forms/useEditor';
+import { STEP_STATUS_OPTIONS } from '../components/records/labels';
+import { useFinishMilestone } from '../components/records/useFinishMilestone';
+import { TextField, TitleField } from '../components/ui/Field';
+import { SegmentedField } from '../components/ui/Segmented';
+import { Select } from '../components/ui/Select';
 import { blankMilestone } from '../domain/blanks';
-import { remove } from '../redux/edits/commit';
 import { moveMilestone } from '../redux/edits/milestones';
+import { remove } from '../redux/edits/write';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectMilestones } from '../redux/selectors/goals';
 

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { Message } from '../components/EmptyState';
-import { useColors } from '../components/theme';
+import { Button } from '../components/ui/Button';
+import { Message } from '../components/ui/Message';
+import { useColors } from '../components/ui/theme';
 
 const PROBLEMS = {
   unreadable: {

@@ -1,11 +1,11 @@
 // What someone does in the app, through the same actions as the screens. Every text is unique,
 // and the ledger is told whenever a person knowingly changes or deletes one.
-import { remove } from '../../../src/redux/edits/commit';
 import { deleteGoal } from '../../../src/redux/edits/goals';
 import { moveMilestone } from '../../../src/redux/edits/milestones';
 import { setWeekStart } from '../../../src/redux/edits/preferences';
 import { saveEditor } from '../../../src/redux/edits/saveEditor';
 import { deleteTask, setTaskDone, undo } from '../../../src/redux/edits/tasks';
+import { remove } from '../../../src/redux/edits/write';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask } from '../../support/records';
 
 const TEXT_FIELDS = {

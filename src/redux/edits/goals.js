@@ -1,7 +1,7 @@
 import { draftDropped } from '../events';
 import { selectGoalCheckIns, selectGoalTasks, selectMilestones, selectNotesByGoal } from '../selectors/goals';
 import { selectDrafts, selectGoal } from '../selectors/records';
-import { commit, deletion } from './commit';
+import { commit, deletion } from './write';
 
 /**
  * Deletes a goal with its milestones, tasks and notes, and unlinks its check-ins.

@@ -1,6 +1,6 @@
 import { selectGoalTasks, selectMilestones } from '../selectors/goals';
 import { selectRecord } from '../selectors/records';
-import { commit } from './commit';
+import { commit } from './write';
 
 /** @import { Milestone } from '../../domain/types' */
 /** @import { Thunk } from '../store' */

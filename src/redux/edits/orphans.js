@@ -3,7 +3,7 @@ import { noticesFor } from '../../domain/notices';
 import { draftDropped } from '../events';
 import { selectMilestonesByGoal, selectNotesByGoal } from '../selectors/goals';
 import { selectCopy, selectDrafts } from '../selectors/records';
-import { commit, deletion } from './commit';
+import { commit, deletion } from './write';
 
 /** @import { Milestone, Note } from '../../domain/types' */
 

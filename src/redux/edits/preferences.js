@@ -1,4 +1,4 @@
-import { commit } from './commit';
+import { commit } from './write';
 
 /**
  * @param {number} weekStart 0 is Sunday

@@ -7,7 +7,7 @@ import { fieldErrors, recordSchemas } from '../../domain/schemas';
 import { draftDropped, draftKept } from '../events';
 import { selectGoals, selectMilestones } from '../selectors/goals';
 import { selectCopy, selectGoal, selectRecord } from '../selectors/records';
-import { commit } from './commit';
+import { commit } from './write';
 
 /** @import { Copy, Entity, FieldErrors, Goal, Milestone, Note, Records } from '../../domain/types' */
 /** @import { State, Thunk } from '../store' */

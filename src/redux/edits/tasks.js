@@ -1,6 +1,6 @@
 import { selectRecord } from '../selectors/records';
 import { undoOffered } from '../statusSlice';
-import { commit, remove, update } from './commit';
+import { commit, remove, update } from './write';
 
 /** @import { Thunk } from '../store' */
 

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays, daysBetween, localDay } from '../../domain/days';
-import { isOnDashboard } from '../../domain/states';
+import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
 import { selectCheckInsByMonth } from './history';
 import { selectOpenTasksByDay, UNDATED } from './tasks';

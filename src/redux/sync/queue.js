@@ -2,10 +2,10 @@ import { v4 as uuid } from 'uuid';
 import { stampOf } from '../../domain/copies';
 import { LIMITS } from '../../domain/limits';
 import { ENTITIES } from '../../domain/schemas';
-import { changeTables } from '../state';
+import { changeTables } from '../workspace';
 
 /** @import { Change, Copy, Entity, Stamp, User } from '../../domain/types' */
-/** @import { Workspace } from '../state' */
+/** @import { Workspace } from '../workspace' */
 
 /** A UTF-16 unit takes three bytes at worst. */
 const BATCH_LENGTH = LIMITS.pushBytes / 3 - 1000;

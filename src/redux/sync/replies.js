@@ -3,12 +3,12 @@ import isEqual from 'lodash/isEqual';
 import { copyIn, live } from '../../domain/copies';
 import { noticesFor } from '../../domain/notices';
 import { isUneditedAfter } from '../../domain/recurrence';
-import { changeTables } from '../state';
+import { changeTables } from '../workspace';
 
 /** @import { Notice } from '../../domain/notices' */
 /** @import { Change, ChangeResult, Task } from '../../domain/types' */
 /** @import * as events from '../events' */
-/** @import { Workspace } from '../state' */
+/** @import { Workspace } from '../workspace' */
 
 /**
  * The notice for the copy that lost, if one did.

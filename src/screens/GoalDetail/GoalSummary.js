@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Detail } from '../../components/Detail';
-import { counted, dotted, shortDay } from '../../components/format';
-import { capitalised } from '../../components/labels';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../components/theme';
+import { GoalProgress } from '../../components/records/GoalProgress';
+import { capitalised } from '../../components/records/labels';
+import { Detail } from '../../components/ui/Detail';
+import { counted, dotted, shortDay } from '../../components/ui/format';
+import { Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
 import { daysBetween, localDay } from '../../domain/days';
 import { useToday } from '../../redux/hooks';
 
@@ -50,7 +50,7 @@ export function GoalSummary({ goal }) {
           {description}
         </Text>
       )}
-      <ProgressBar goalId={id} />
+      <GoalProgress goalId={id} />
     </View>
   );
 }

@@ -1,22 +1,22 @@
 // The only file that uses draggable-flatlist.
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { LIST_PROPS } from '../../components/CardList';
-import { Checkbox } from '../../components/Checkbox';
-import { Detail } from '../../components/Detail';
-import { EmptyState } from '../../components/EmptyState';
-import { relativeDay, shortDay } from '../../components/format';
-import { Icon } from '../../components/Icon';
-import { describeProgress } from '../../components/labels';
-import { CardSlice, Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { TOUCH_SIZE } from '../../components/theme';
-import { useFinishMilestone } from '../../components/useFinishMilestone';
+import { EmptyState } from '../../components/records/EmptyState';
+import { describeProgress } from '../../components/records/labels';
+import { useFinishMilestone } from '../../components/records/useFinishMilestone';
+import { LIST_PROPS } from '../../components/ui/CardList';
+import { Checkbox } from '../../components/ui/Checkbox';
+import { Detail } from '../../components/ui/Detail';
+import { relativeDay, shortDay } from '../../components/ui/format';
+import { Icon } from '../../components/ui/Icon';
+import { CardSlice, Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { TOUCH_SIZE } from '../../components/ui/theme';
 import { localDay } from '../../domain/days';
 import { completionTime } from '../../domain/ordering';
 import { useAppNavigation } from '../../navigation/routes';
-import { update } from '../../redux/edits/commit';
 import { moveMilestone } from '../../redux/edits/milestones';
+import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectMilestones, selectTaskGroups } from '../../redux/selectors/goals';
 
@@ -113,7 +113,7 @@ function MilestoneRow({ milestone, onDrag }) {
 const IN_BROWSER = Platform.select({
   default: {},
   web: {
-    // Or a finger on it scrolls the page.
+    // Without `touchAction`, a finger on the handle would scroll the page and not drag.
     handle: { touchAction: 'none', cursor: 'grab', userSelect: 'none' },
     // Rows are measured against positioned ancestors, and the scrolled distance must not count.
     scroller: { position: 'static', transform: 'none' },

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { CardList } from '../../components/CardList';
-import { EmptyState } from '../../components/EmptyState';
-import { TaskRow } from '../../components/TaskRow';
+import { EmptyState } from '../../components/records/EmptyState';
+import { TaskRow } from '../../components/records/TaskRow';
+import { Button, IconButton } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectTaskGroups } from '../../redux/selectors/goals';

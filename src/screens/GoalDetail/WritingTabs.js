@@ -1,11 +1,11 @@
 // What has been written about a goal: its notes and the check-ins that name it.
-import { CardList } from '../../components/CardList';
-import { CheckInRow } from '../../components/CheckInRow';
-import { Detail } from '../../components/Detail';
-import { EmptyState } from '../../components/EmptyState';
-import { dotted, relativeDay } from '../../components/format';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { CheckInRow } from '../../components/records/CheckInRow';
+import { EmptyState } from '../../components/records/EmptyState';
+import { CardList } from '../../components/ui/CardList';
+import { Detail } from '../../components/ui/Detail';
+import { dotted, relativeDay } from '../../components/ui/format';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Row';
 import { firstLine, noteTitle } from '../../domain/content';
 import { localDay } from '../../domain/days';
 import { useAppNavigation } from '../../navigation/routes';

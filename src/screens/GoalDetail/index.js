@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Message } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { SPACE } from '../../components/theme';
+import { Screen } from '../../components/shell/Screen';
+import { Button } from '../../components/ui/Button';
+import { Message } from '../../components/ui/Message';
+import { Segmented } from '../../components/ui/Segmented';
+import { SPACE } from '../../components/ui/theme';
 import { useAppSelector } from '../../redux/hooks';
 import { selectGoalTasks, selectMilestones } from '../../redux/selectors/goals';
 import { selectGoal } from '../../redux/selectors/records';

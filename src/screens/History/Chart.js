@@ -2,8 +2,8 @@ import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Text } from '../../components/Text';
-import { useColors } from '../../components/theme';
+import { Text } from '../../components/ui/Text';
+import { useColors } from '../../components/ui/theme';
 import { daysBetween } from '../../domain/days';
 import { meanRatings } from '../../redux/selectors/history';
 

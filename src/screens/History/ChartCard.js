@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { counted, shortDay } from '../../components/format';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../components/theme';
+import { Card } from '../../components/ui/Card';
+import { counted, shortDay } from '../../components/ui/format';
+import { Segmented } from '../../components/ui/Segmented';
+import { Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
 import { addDays } from '../../domain/days';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { meanRatings, selectChartPoints } from '../../redux/selectors/history';

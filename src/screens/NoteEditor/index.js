@@ -1,10 +1,10 @@
 import { TextInput, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { useConfirm } from '../../components/Dialog';
-import { GoalSelect } from '../../components/GoalSelect';
-import { Screen } from '../../components/Screen';
-import { ErrorText, Text, TYPE } from '../../components/Text';
-import { SPACE, themed, useColors } from '../../components/theme';
+import { GoalSelect } from '../../components/forms/GoalSelect';
+import { Screen } from '../../components/shell/Screen';
+import { IconButton } from '../../components/ui/Button';
+import { useConfirm } from '../../components/ui/Dialog';
+import { ErrorText, Text, TYPE } from '../../components/ui/Text';
+import { SPACE, themed, useColors } from '../../components/ui/theme';
 import { useAppSelector } from '../../redux/hooks';
 import { selectRecord } from '../../redux/selectors/records';
 import { useAutosave } from './useAutosave';

@@ -1,11 +1,11 @@
 import { useAppState } from '@react-native-community/hooks/lib/useAppState';
 import debounce from 'lodash/debounce';
 import { useEffect, useRef, useState } from 'react';
-import { newOrigin, useHoldOpen } from '../../components/useEditor';
+import { newOrigin, useHoldOpen } from '../../components/forms/useEditor';
 import { blankNote } from '../../domain/blanks';
 import { useAppNavigation } from '../../navigation/routes';
-import { remove } from '../../redux/edits/commit';
 import { keepUnseenChanges, saveNote } from '../../redux/edits/saveEditor';
+import { remove } from '../../redux/edits/write';
 import { draftDropped } from '../../redux/events';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectDrafts, selectRecord } from '../../redux/selectors/records';

@@ -1,6 +1,6 @@
 // A notice in words.
-import { shortDay, weekdayName } from '../../components/format';
-import { capitalised } from '../../components/labels';
+import { capitalised } from '../../components/records/labels';
+import { shortDay, weekdayName } from '../../components/ui/format';
 import { noteTitle } from '../../domain/content';
 import { selectRecord } from '../../redux/selectors/records';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/Field';
-import { ErrorText, Text } from '../../components/Text';
-import { useRequest } from '../../components/useRequest';
+import { Button } from '../../components/ui/Button';
+import { TextField } from '../../components/ui/Field';
+import { ErrorText, Text } from '../../components/ui/Text';
+import { useRequest } from '../../components/ui/useRequest';
 import { deleteAccount } from '../../redux/account';
 import { useAppDispatch } from '../../redux/hooks';
 import { Section } from './Section';

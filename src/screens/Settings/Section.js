@@ -1,5 +1,5 @@
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
 
 /** @param {import('react').PropsWithChildren<{ title: string }>} props */
 export const Section = ({ title, children }) => (

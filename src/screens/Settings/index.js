@@ -1,11 +1,11 @@
 import app from '../../../app.json';
-import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Dialog';
-import { counted, weekdayName, weekdaysFrom } from '../../components/format';
-import { Form, Screen } from '../../components/Screen';
-import { Select } from '../../components/Select';
-import { ErrorText, Text } from '../../components/Text';
-import { useRequest } from '../../components/useRequest';
+import { Form, Screen } from '../../components/shell/Screen';
+import { Button } from '../../components/ui/Button';
+import { useConfirm } from '../../components/ui/Dialog';
+import { counted, weekdayName, weekdaysFrom } from '../../components/ui/format';
+import { Select } from '../../components/ui/Select';
+import { ErrorText, Text } from '../../components/ui/Text';
+import { useRequest } from '../../components/ui/useRequest';
 import { signOut } from '../../redux/account';
 import { setWeekStart } from '../../redux/edits/preferences';
 import { exportWorkspace } from '../../redux/exportWorkspace';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Dialog';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE, themed } from '../../components/theme';
+import { Button } from '../../components/ui/Button';
+import { useConfirm } from '../../components/ui/Dialog';
+import { Text } from '../../components/ui/Text';
+import { RADIUS, SPACE, themed } from '../../components/ui/theme';
 import { wipeDevice } from '../../redux/account';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 

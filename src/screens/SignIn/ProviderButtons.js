@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/Text';
-import { useRequest } from '../../components/useRequest';
+import { Button } from '../../components/ui/Button';
+import { ErrorText } from '../../components/ui/Text';
+import { useRequest } from '../../components/ui/useRequest';
 import { useAppDispatch } from '../../redux/hooks';
 import {
   fetchProviders,

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import app from '../../../app.json';
-import { EmailField, PasswordField } from '../../components/AccountFields';
-import { Button } from '../../components/Button';
-import { CheckInbox } from '../../components/CheckInbox';
-import { Icon } from '../../components/Icon';
-import { Form, Screen } from '../../components/Screen';
-import { ErrorText, Text } from '../../components/Text';
-import { RADIUS, SPACE, themed } from '../../components/theme';
-import { useRequest } from '../../components/useRequest';
+import { EmailField, PasswordField } from '../../components/forms/AccountFields';
+import { MailSent } from '../../components/forms/MailSent';
+import { Form, Screen } from '../../components/shell/Screen';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ErrorText, Text } from '../../components/ui/Text';
+import { RADIUS, SPACE, themed } from '../../components/ui/theme';
+import { useRequest } from '../../components/ui/useRequest';
 import { signInSchema } from '../../domain/credentials';
 import { fieldErrors } from '../../domain/schemas';
 import { signIn, signUp } from '../../redux/account';
@@ -41,7 +41,7 @@ export function SignIn({ navigation }) {
   if (wasLinkSent) {
     const back = () => setLinkSent(false);
     return (
-      <CheckInbox
+      <MailSent
         text={`We sent a new link to ${email.trim()}.`}
         onResend={sendLink}
         onBack={back}

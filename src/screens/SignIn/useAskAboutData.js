@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useAsk } from '../../components/Dialog';
+import { useAsk } from '../../components/ui/Dialog';
 
 const DISCARD = /** @type {const} */ ({ label: 'Remove it and sign in', value: 'discard', kind: 'danger' });
 

@@ -1,12 +1,12 @@
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../components/Field';
-import { fullDay, weekdayName, weekdaysFrom } from '../../components/format';
-import { Select } from '../../components/Select';
-import { ErrorText, Text } from '../../components/Text';
-import { SPACE } from '../../components/theme';
-import { Tiles } from '../../components/Tiles';
+import { TextField } from '../../components/ui/Field';
+import { fullDay, weekdayName, weekdaysFrom } from '../../components/ui/format';
+import { Select } from '../../components/ui/Select';
+import { ErrorText, Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
+import { Tiles } from '../../components/ui/Tiles';
 import { isDay } from '../../domain/days';
 import { nextDateIfAny, ruleFitting } from '../../domain/recurrence';
 import { useAppSelector, useToday } from '../../redux/hooks';

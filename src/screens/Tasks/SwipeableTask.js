@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon } from '../../components/Icon';
-import { TaskRow } from '../../components/TaskRow';
-import { Text } from '../../components/Text';
-import { SPACE, themed } from '../../components/theme';
+import { TaskRow } from '../../components/records/TaskRow';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { SPACE, themed } from '../../components/ui/theme';
 import { deleteTask, setTaskDone } from '../../redux/edits/tasks';
 import { useAppDispatch } from '../../redux/hooks';
 

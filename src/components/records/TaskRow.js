@@ -1,18 +1,18 @@
 import { memo } from 'react';
-import { useAppNavigation } from '../navigation/routes';
-import { setTaskDone } from '../redux/edits/tasks';
-import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
-import { selectGoal } from '../redux/selectors/records';
-import { Checkbox } from './Checkbox';
-import { Detail } from './Detail';
-import { relativeDay } from './format';
+import { useAppNavigation } from '../../navigation/routes';
+import { setTaskDone } from '../../redux/edits/tasks';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
+import { selectGoal } from '../../redux/selectors/records';
+import { Checkbox } from '../ui/Checkbox';
+import { Detail } from '../ui/Detail';
+import { relativeDay } from '../ui/format';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 import { capitalised } from './labels';
-import { Row } from './Row';
-import { Text } from './Text';
 
 /**
  * @param {object} props
- * @param {import('../domain/types').Task} props.task
+ * @param {import('../../domain/types').Task} props.task
  * @param {'goal' | 'date'} [props.omit] what the list around it already says
  * @param {Record<string, () => void>} [props.actions]
  * @param {boolean} [props.isSwiping] a mouse ends its swipe with a click, which must do nothing

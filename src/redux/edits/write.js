@@ -1,6 +1,6 @@
 // The one path by which a person's edit enters the workspace.
 import { isUneditedAfter, nextOccurrence } from '../../domain/recurrence';
-import { isUnderWay, withCompletionTime } from '../../domain/states';
+import { isUnderWay, withCompletionTime } from '../../domain/status';
 import { edited } from '../events';
 import { selectProgress } from '../selectors/goals';
 import { selectCopy, selectGoal, selectRecord } from '../selectors/records';

@@ -5,7 +5,7 @@ import { RADIUS, themed } from './theme';
 
 /**
  * The small line under a title. The priority dot differs in shape as well as in colour.
- * @param {{ text: string, priority?: import('../domain/types').Priority, repeats?: boolean }} props
+ * @param {{ text: string, priority?: import('../../domain/types').Priority, repeats?: boolean }} props
  */
 export function Detail({ text, priority, repeats }) {
   const styles = useStyles();

@@ -1,15 +1,15 @@
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useAppNavigation } from '../navigation/routes';
-import { useAppSelector } from '../redux/hooks';
-import { selectNotices } from '../redux/selectors/records';
-import { counted } from './format';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { SPACE, themed, TOUCH_SIZE } from './theme';
-import { Touchable } from './Touchable';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../redux/hooks';
+import { selectNotices } from '../../redux/selectors/records';
+import { counted } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { SPACE, themed, TOUCH_SIZE } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
-/** @param {import('../redux/store').State} state */
+/** @param {import('../../redux/store').State} state */
 function selectWarning({ status, workspace }) {
   if (status.isWriteFailing)
     return 'Changes can’t be stored on this device. Free some space, and keep the app open.';

@@ -1,16 +1,6 @@
 // The words for the values of records.
-import { GOAL_STATUSES, PRIORITIES } from '../domain/schemas';
-import { counted } from './format';
-
-/**
- * The props of a control that picks one value.
- * @template Value
- * @typedef {object} Choice
- * @property {string} label
- * @property {{ value: Value, label: string }[]} options
- * @property {Value} value
- * @property {(value: Value) => void} onChange
- */
+import { GOAL_STATUSES, PRIORITIES } from '../../domain/schemas';
+import { counted } from '../ui/format';
 
 /** @param {string} word */
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
@@ -22,6 +12,6 @@ export const PRIORITY_OPTIONS = optionsFor(PRIORITIES);
 export const GOAL_STATUS_OPTIONS = optionsFor(GOAL_STATUSES);
 export const STEP_STATUS_OPTIONS = optionsFor(/** @type {const} */ (['open', 'done']));
 
-/** @param {import('../domain/progress').Progress} progress */
+/** @param {import('../../domain/progress').Progress} progress */
 export const describeProgress = ({ done, total, unit }) =>
   total === 0 ? 'No steps yet' : `${done.toLocaleString()} of ${counted(total, unit)}`;

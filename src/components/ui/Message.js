@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useAppSelector } from '../redux/hooks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
@@ -26,15 +25,6 @@ export function Message({ icon, title, text, children }) {
       {children}
     </View>
   );
-}
-
-/**
- * A list is not known to be empty until the first sync has finished.
- * @param {Props} props
- */
-export function EmptyState(props) {
-  if (useAppSelector((state) => state.workspace.hasSynced)) return <Message {...props} />;
-  return <Message icon="sync" title="Fetching your workspace" text="It will appear here as it arrives." />;
 }
 
 const useStyles = themed((colors) => ({

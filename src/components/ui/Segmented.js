@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 /**
  * @template Value
- * @param {import('./labels').Choice<Value> & { isTabs?: boolean }} props
+ * @param {import('./Field').Choice<Value> & { isTabs?: boolean }} props
  */
 export function Segmented({ label, options, value, onChange, isTabs }) {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function Segmented({ label, options, value, onChange, isTabs }) {
 
 /**
  * @template Value
- * @param {import('./labels').Choice<Value> & { error?: string }} props
+ * @param {import('./Field').Choice<Value> & { error?: string }} props
  */
 export const SegmentedField = ({ error, ...props }) => (
   <Field label={props.label} error={error}>

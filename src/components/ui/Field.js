@@ -5,6 +5,15 @@ import { ErrorText, Text, TYPE } from './Text';
 import { RADIUS, SPACE, themed, useColors } from './theme';
 
 /** @typedef {{ label: string, error?: string | null }} Labelled */
+/**
+ * The props of a control that picks one value.
+ * @template Value
+ * @typedef {object} Choice
+ * @property {string} label
+ * @property {{ value: Value, label: string }[]} options
+ * @property {Value} value
+ * @property {(value: Value) => void} onChange
+ */
 
 /** @param {import('react').PropsWithChildren<Labelled>} props */
 export function Field({ label, error, children }) {

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { undo } from '../redux/edits/tasks';
-import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { undoOffered } from '../redux/statusSlice';
-import { capitalised } from './labels';
-import { Text } from './Text';
-import { RADIUS, SPACE, themed } from './theme';
-import { Touchable } from './Touchable';
+import { undo } from '../../redux/edits/tasks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { undoOffered } from '../../redux/statusSlice';
+import { capitalised } from '../records/labels';
+import { Text } from '../ui/Text';
+import { RADIUS, SPACE, themed } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 const SHOWN_MS = 6000;
 

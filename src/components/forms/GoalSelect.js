@@ -1,6 +1,6 @@
-import { useAppSelector } from '../redux/hooks';
-import { selectAllGoals } from '../redux/selectors/goals';
-import { Select } from './Select';
+import { useAppSelector } from '../../redux/hooks';
+import { selectAllGoals } from '../../redux/selectors/goals';
+import { Select } from '../ui/Select';
 
 /**
  * @param {object} props

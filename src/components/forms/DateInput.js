@@ -1,11 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { localDay, localNoon } from '../domain/days';
-import { useAppSelector, useToday } from '../redux/hooks';
-import { selectWeekStart } from '../redux/selectors/records';
-import { useColors } from './theme';
-import { Touchable } from './Touchable';
+import { localDay, localNoon } from '../../domain/days';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/selectors/records';
+import { useColors } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 /**
  * @typedef {object} DateInputProps

@@ -1,6 +1,6 @@
 // Days and numbers as people read them, in the device's locale.
 import memoize from 'lodash/memoize';
-import { addDays, daysBetween } from '../domain/days';
+import { addDays, daysBetween } from '../../domain/days';
 
 const A_SUNDAY = '2023-01-01';
 

@@ -1,11 +1,11 @@
-import { firstLine } from '../domain/content';
-import { useAppNavigation } from '../navigation/routes';
-import { Detail } from './Detail';
-import { dotted } from './format';
-import { Icon } from './Icon';
-import { Row } from './Row';
+import { firstLine } from '../../domain/content';
+import { useAppNavigation } from '../../navigation/routes';
+import { Detail } from '../ui/Detail';
+import { dotted } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
 
-/** @param {{ checkIn: import('../domain/types').CheckIn, day?: string }} props */
+/** @param {{ checkIn: import('../../domain/types').CheckIn, day?: string }} props */
 export function CheckInRow({ checkIn: { id, mood, energy, progress, accomplishments, challenges }, day }) {
   const navigation = useAppNavigation();
   return (

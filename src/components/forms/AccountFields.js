@@ -1,5 +1,5 @@
 // The email and password fields, set up for password managers.
-import { TextField } from './Field';
+import { TextField } from '../ui/Field';
 
 /** @typedef {Omit<Parameters<typeof TextField>[0], 'label'>} Props */
 

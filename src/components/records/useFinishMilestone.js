@@ -1,14 +1,14 @@
-import { finishMilestone } from '../redux/edits/milestones';
-import { useAppDispatch } from '../redux/hooks';
-import { useAsk } from './Dialog';
-import { counted } from './format';
+import { finishMilestone } from '../../redux/edits/milestones';
+import { useAppDispatch } from '../../redux/hooks';
+import { useAsk } from '../ui/Dialog';
+import { counted } from '../ui/format';
 
 /** Returns a function that asks about a milestone's open tasks before `markDone` runs. */
 export function useFinishMilestone() {
   const dispatch = useAppDispatch();
   const ask = useAsk();
   return (
-    /** @type {import('../domain/types').Milestone} */ milestone,
+    /** @type {import('../../domain/types').Milestone} */ milestone,
     /** @type {() => void} */ markDone,
   ) => {
     const askAboutTasks = (/** @type {number} */ count) =>

@@ -1,15 +1,15 @@
-import { addDays, isDay } from '../domain/days';
-import { useToday } from '../redux/hooks';
-import { Chip, ChipGroup } from './Chip';
+import { addDays, isDay } from '../../domain/days';
+import { useToday } from '../../redux/hooks';
+import { Chip, ChipGroup } from '../ui/Chip';
+import { Field, PickedValue } from '../ui/Field';
+import { fullDay } from '../ui/format';
 import { DateInput } from './DateInput';
-import { Field, PickedValue } from './Field';
-import { fullDay } from './format';
 
 /** Days from today. */
 const SHORTCUTS = { Yesterday: -1, Today: 0, Tomorrow: 1, 'No date': null };
 
 /**
- * @param {import('./Field').Labelled
+ * @param {import('../ui/Field').Labelled
  *   & Pick<import('./DateInput').DateInputProps, 'value' | 'onChange'>
  *   & { shortcuts: (keyof typeof SHORTCUTS)[] }} props
  */

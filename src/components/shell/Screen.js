@@ -1,11 +1,11 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button, IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { SPACE } from '../ui/theme';
 import { NoticeBanner, StatusBanner } from './Banners';
-import { Button, IconButton } from './Button';
-import { Text } from './Text';
-import { SPACE } from './theme';
-import { UndoBar } from './UndoBar';
+import { UndoBar } from './Toast';
 
 /** @import { PropsWithChildren, ReactNode } from 'react' */
 /** @typedef {PropsWithChildren<{ title?: string, action?: ReactNode, add?: { label: string, onPress: () => void } | false }>} Props */

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { update } from '../redux/edits/commit';
-import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { selectGoal } from '../redux/selectors/records';
-import { goalFinished } from '../redux/statusSlice';
-import { useAsk } from './Dialog';
+import { update } from '../../redux/edits/write';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectGoal } from '../../redux/selectors/records';
+import { goalFinished } from '../../redux/statusSlice';
+import { useAsk } from '../ui/Dialog';
 
 /** Asks once the last step of a goal has been ticked, on whichever screen that happened. */
 export function GoalCompletePrompt() {

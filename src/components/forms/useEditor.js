@@ -1,18 +1,18 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { differingFields } from '../domain/content';
-import { useAppNavigation } from '../navigation/routes';
-import { keepUnseenChanges, saveEditor } from '../redux/edits/saveEditor';
-import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { selectRecord } from '../redux/selectors/records';
-import { editingChanged } from '../redux/statusSlice';
-import { askBeforeClosing } from '../services/window';
-import { useConfirm } from './Dialog';
+import { differingFields } from '../../domain/content';
+import { useAppNavigation } from '../../navigation/routes';
+import { keepUnseenChanges, saveEditor } from '../../redux/edits/saveEditor';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectRecord } from '../../redux/selectors/records';
+import { editingChanged } from '../../redux/statusSlice';
+import { askBeforeClosing } from '../../services/window';
+import { useConfirm } from '../ui/Dialog';
 
-/** @import { Entity, FieldErrors, Records } from '../domain/types' */
+/** @import { Entity, FieldErrors, Records } from '../../domain/types' */
 
-/** @typedef {{ action: import('../redux/store').Thunk, navigate?: () => void }} Deletion */
+/** @typedef {{ action: import('../../redux/store').Thunk, navigate?: () => void }} Deletion */
 
 /** The id is drawn when an editor opens, so that a double tap on Save makes one record. */
 export const newOrigin = () => ({ id: uuid(), now: new Date().toISOString() });
@@ -39,7 +39,7 @@ export function useHoldOpen(isUnsaved) {
  * @template {Entity} E
  * @param {E} entity
  * @param {string | undefined} id
- * @param {(origin: import('../domain/blanks').Origin) => Records[E]} makeBlank
+ * @param {(origin: import('../../domain/blanks').Origin) => Records[E]} makeBlank
  * @param {boolean} [hasOtherChanges] in a control that is not one of the record's fields
  */
 export function useEditor(entity, id, makeBlank, hasOtherChanges) {

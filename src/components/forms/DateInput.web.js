@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, useColors } from './theme';
+import { RADIUS, SPACE, useColors } from '../ui/theme';
 
 /** @type {import('react').CSSProperties} */
 const COVERING = {

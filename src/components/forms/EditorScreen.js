@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from './Button';
-import { useConfirm } from './Dialog';
-import { Form, Screen } from './Screen';
-import { ErrorText } from './Text';
-import { SPACE } from './theme';
+import { Form, Screen } from '../shell/Screen';
+import { Button } from '../ui/Button';
+import { useConfirm } from '../ui/Dialog';
+import { ErrorText } from '../ui/Text';
+import { SPACE } from '../ui/theme';
 
 /** @import { Deletion } from './useEditor' */
 

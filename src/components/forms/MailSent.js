@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { Button } from './Button';
-import { Message } from './EmptyState';
-import { Form, Screen } from './Screen';
-import { ErrorText, Text } from './Text';
-import { useRequest } from './useRequest';
+import { Form, Screen } from '../shell/Screen';
+import { Button } from '../ui/Button';
+import { Message } from '../ui/Message';
+import { ErrorText, Text } from '../ui/Text';
+import { useRequest } from '../ui/useRequest';
 
 /** @param {{ text: string, onResend: () => Promise<unknown>, onBack: () => void, onDone: () => void }} props */
-export function CheckInbox({ text, onResend, onBack, onDone }) {
+export function MailSent({ text, onResend, onBack, onDone }) {
   const { run, isBusy, error } = useRequest();
   const [wasResent, setResent] = useState(false);
   return (

@@ -1,9 +1,9 @@
 // The storage behind redux-persist. It writes only the buckets that changed, and never writes
 // over something that it could not read.
 import chunk from 'lodash/chunk';
-import { EMPTY_WORKSPACE } from './state';
+import { EMPTY_WORKSPACE } from '../workspace';
 
-/** @import { Tables, Workspace } from './state' */
+/** @import { Tables, Workspace } from '../workspace' */
 
 const FORMAT = 1;
 const HEADER_KEY = 'header';
@@ -32,7 +32,7 @@ function splitIntoParts(text) {
 }
 
 /**
- * @param {import('../services/device').Device['storage']} storage
+ * @param {import('../../services/device').Device['storage']} storage
  * @param {(isFailing: boolean) => void} onWritten
  */
 export function createEngine(storage, onWritten) {

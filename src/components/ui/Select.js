@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 /**
  * Picks one of a list. A value that is not in the list shows as the option whose value is null.
  * @template Value
- * @param {import('./labels').Choice<Value> & { error?: string, isChip?: boolean }} props
+ * @param {import('./Field').Choice<Value> & { error?: string, isChip?: boolean }} props
  */
 export function Select({ label, options, value, onChange, error, isChip }) {
   const styles = useStyles();

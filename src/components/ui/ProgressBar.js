@@ -1,15 +1,10 @@
 import { View } from 'react-native';
-import { useAppSelector } from '../redux/hooks';
-import { selectProgress } from '../redux/selectors/goals';
-import { describeProgress } from './labels';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 
-/** @param {{ goalId: string }} props */
-export function ProgressBar({ goalId }) {
+/** @param {{ percent: number, caption: string }} props */
+export function ProgressBar({ percent, caption }) {
   const styles = useStyles();
-  const progress = useAppSelector((state) => selectProgress(state, goalId));
-  const { percent } = progress;
   return (
     <View style={styles.progress}>
       <View
@@ -24,7 +19,7 @@ export function ProgressBar({ goalId }) {
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
       <View style={styles.caption}>
-        <Text type="detail">{describeProgress(progress)}</Text>
+        <Text type="detail">{caption}</Text>
         <Text type="strong">{percent}%</Text>
       </View>
     </View>
