@@ -20,7 +20,10 @@ module.exports = {
     },
     { files: ['*.cjs'], parserOptions: { ecmaVersion: 2022 } },
     { files: ['src/**'], rules: { 'no-console': 'error' } },
-    forbid(['src/domain/**'], ['../*', 'react*', '@reduxjs/*', 'node:*']),
+    forbid(
+      ['src/domain/**'],
+      [...UI, '**/redux/**', '**/services/**', '**/server/**', 'react*', '@reduxjs/*', 'node:*'],
+    ),
     forbid(['src/services/**'], [...UI, '**/redux/**']),
     forbid(['src/redux/**'], UI),
     // Plain controls know no store and no route, and nothing of the components that do.

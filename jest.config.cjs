@@ -11,6 +11,7 @@ const UNTRANSPILED = [
   'cookie',
   'immer',
   'lucide-react-native',
+  'node-diff3',
   'react-redux',
   'uuid',
 ];

@@ -3,6 +3,7 @@ import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
 import helmet from 'helmet';
 import { isLoopback } from '../src/domain/addresses.js';
+import { PROTOCOL } from '../src/domain/protocol.js';
 import { createPasswordChecker } from './auth/passwords.js';
 import { authenticate } from './auth/sessions.js';
 import { cleanUp } from './database/cleanUp.js';
@@ -53,10 +54,10 @@ export async function buildApp({ settings, db, log, webRoot }) {
    * @param {FastifyReply} reply
    */
   function sendError(error, _request, reply) {
-    const { status, code, message, retryAfter } = toApiError(error);
+    const { status, code, message, retryAfter, details } = toApiError(error);
     if (status === 500) log(`Request failed: ${describeFault(error)}`);
     if (retryAfter) reply.header('retry-after', retryAfter);
-    reply.status(status).send({ error: code, message });
+    reply.status(status).send({ error: code, message, ...details });
   }
 
   const app = Fastify({
@@ -82,7 +83,7 @@ export async function buildApp({ settings, db, log, webRoot }) {
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     if (request.protocol === 'https' || isLoopback(request.ip) || request.url === '/health') return;
-    // Not a 400, which would tell the app that its change is at fault.
+    // Not a 400, which would tell a 0.1.0 app that its change is at fault.
     throw new ApiError(
       403,
       'https_required',
@@ -115,6 +116,7 @@ export async function buildApp({ settings, db, log, webRoot }) {
       .catch(() => Promise.reject(new ApiError(503, 'unavailable', 'The database does not answer.')));
     return { status: 'ok' };
   });
+  app.get('/protocol', async () => ({ protocol: PROTOCOL }));
   for (const routes of [signInRoutes, mailedLinkRoutes, oauthRoutes]) app.register(routes, context);
   app.register(async (signedIn) => {
     signedIn.decorateRequest('userId', '');

@@ -6,13 +6,14 @@ export class ApiError extends Error {
    * @param {number} status
    * @param {string} code
    * @param {string} message
-   * @param {number} [retryAfter] in seconds
+   * @param {{ retryAfter?: number, details?: object }} [more] seconds until a retry, and further fields for the reply
    */
-  constructor(status, code, message, retryAfter) {
+  constructor(status, code, message, { retryAfter, details } = {}) {
     super(message);
     this.status = status;
     this.code = code;
     this.retryAfter = retryAfter;
+    this.details = details;
   }
 }
 
@@ -20,7 +21,9 @@ export class ApiError extends Error {
 export function rateLimited(ms) {
   const minutes = Math.ceil(ms / 60_000);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-  return new ApiError(429, 'rate_limited', `Too many attempts. Try again in ${wait}.`, Math.ceil(ms / 1000));
+  return new ApiError(429, 'rate_limited', `Too many attempts. Try again in ${wait}.`, {
+    retryAfter: Math.ceil(ms / 1000),
+  });
 }
 
 export const signInEnded = () => new ApiError(401, 'invalid_token', 'Sign in again.');

@@ -4,15 +4,18 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { GoalCompletePrompt } from './components/shell/GoalQuestion';
-import { UndoTimer } from './components/shell/Toast';
+import { ErrorBoundary } from './components/shell/ErrorBoundary';
+import { GoalQuestion } from './components/shell/GoalQuestion';
+import { ToastTimers } from './components/shell/Toast';
 import { DialogProvider } from './components/ui/Dialog';
+import { TapGuard } from './components/ui/TapGuard';
 import { COLUMN_WIDTH, themed } from './components/ui/theme';
 import { Navigator } from './navigation/Navigator';
 import { useAppDispatch, useAppSelector } from './redux/hooks';
 import { connectivityChanged, keepUpToDate } from './redux/lifecycle';
 import { createStore } from './redux/store';
 import { Opening } from './screens/Opening';
+import { Damaged } from './screens/Opening/Damaged';
 import { watchConnectivity } from './services/connectivity';
 import { device } from './services/device';
 import { askBeforeClosing } from './services/window';
@@ -31,19 +34,21 @@ export function App() {
       <GestureHandlerRootView style={styles.window}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider>
-          <View role="main" style={styles.column}>
-            <DialogProvider>
-              <Workspace onRetry={store.open} />
-            </DialogProvider>
-          </View>
+          <TapGuard>
+            <View role="main" style={styles.column}>
+              <DialogProvider>
+                <Workspace onRetry={store.open} onReplaceDamaged={store.replaceDamaged} />
+              </DialogProvider>
+            </View>
+          </TapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>
   );
 }
 
-/** @param {{ onRetry: () => void }} props */
-function Workspace({ onRetry }) {
+/** @param {{ onRetry: () => void, onReplaceDamaged: () => void }} props */
+function Workspace({ onRetry, onReplaceDamaged }) {
   const dispatch = useAppDispatch();
   const storage = useAppSelector((state) => state.status.storage);
   const isInFront = useAppState() !== 'background';
@@ -53,13 +58,14 @@ function Workspace({ onRetry }) {
   const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
   useEffect(() => (isWriteFailing ? askBeforeClosing() : undefined), [isWriteFailing]);
 
-  if (storage !== 'ready') return <Opening state={storage} onRetry={onRetry} />;
+  if (storage === 'damaged') return <Damaged onReplace={onReplaceDamaged} />;
+  if (storage !== 'ready' && storage !== 'current') return <Opening state={storage} onRetry={onRetry} />;
   return (
-    <>
+    <ErrorBoundary>
       <Navigator />
-      <GoalCompletePrompt />
-      <UndoTimer />
-    </>
+      <GoalQuestion />
+      <ToastTimers />
+    </ErrorBoundary>
   );
 }
 

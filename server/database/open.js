@@ -2,10 +2,11 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, sql, SqliteDialect } from 'kysely';
 import * as firstRelease from './migrations/001-first-release.js';
+import * as lineage from './migrations/002-lineage.js';
 
 /** @import { Db } from './tables.js' */
 
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = { '001-first-release': firstRelease, '002-lineage': lineage };
 
 /** Longer statements list a batch's rows, and seldom come again. */
 const LONGEST_REUSED_SQL = 400;

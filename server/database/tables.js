@@ -28,6 +28,8 @@
  * @property {import('../../src/domain/types.js').Entity} entity
  * @property {number} counter
  * @property {string} json
+ * @property {number | null} storedAt Null for a copy that was resent after a restore, or stored by 0.1.0.
+ * @property {string | null} ancestor JSON: the stamp and `storedAt` of a copy that this one succeeded.
  */
 
 /**

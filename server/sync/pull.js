@@ -1,20 +1,9 @@
-import { counterOf, readPosition, unknownCursor } from './marks.js';
+import { readCursor, readPosition } from './marks.js';
 import { selectRecordsAfter } from './queries.js';
 
 const PAGE_BYTES = 1024 * 1024;
 /** Few enough that the longest notes do not fill the memory. */
 const ROWS_PER_READ = 125;
-
-/**
- * A cursor is the counter of the last record sent, and the account's mark at that time.
- * @param {string | undefined} cursor
- */
-function readCursor(cursor) {
-  if (!cursor) return { after: 0 };
-  const [, after, mark] = cursor.match(/^(\d{1,15})\.(.+)$/) ?? [];
-  if (!mark || Number(after) > counterOf(mark)) throw unknownCursor();
-  return { after: Number(after), mark };
-}
 
 /**
  * One page of changes as JSON text. Records are stored as JSON, so they pass through unparsed.

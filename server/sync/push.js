@@ -1,5 +1,6 @@
 import { hasStamp, wins } from '../../src/domain/copies.js';
-import { drawMark, readPosition } from './marks.js';
+import { columnsAfter, lineageOf } from './lineage.js';
+import { drawMark, readCursor, readPosition } from './marks.js';
 import * as queries from './queries.js';
 import { readChange } from './readChange.js';
 
@@ -11,10 +12,11 @@ import { readChange } from './readChange.js';
  * Applies a batch of changes, with one read and one write of each table.
  * @param {Db} transaction
  * @param {string} userId
- * @param {{ changes: SentChange[], mark?: string | null }} batch
+ * @param {{ changes: SentChange[], mark?: string | null, since?: string | null }} batch
+ * @param {number} startedAt when this server started
  */
-export async function push(transaction, userId, { changes, mark }) {
-  const position = await readPosition(transaction, userId, [mark]);
+export async function push(transaction, userId, { changes, mark, since }, startedAt) {
+  const position = await readPosition(transaction, userId, [mark, readCursor(since).mark]);
   if (changes.length === 0) return { results: [], mark: position.mark };
 
   const { records, receipts } = await readAffectedRows(transaction, userId, changes);
@@ -23,6 +25,7 @@ export async function push(transaction, userId, { changes, mark }) {
   /** @type {import('../database/tables.js').Tables['receipts'][]} */
   const newReceipts = [];
   let { counter } = position;
+  const now = Date.now();
 
   /**
    * @param {SentChange} change
@@ -38,7 +41,7 @@ export async function push(transaction, userId, { changes, mark }) {
     const read = readChange(change, userId);
     if ('error' in read) return { id, status: 'rejected', error: read.error, record: current };
 
-    const { entity, copy, base } = read;
+    const { entity, copy, base, onlyOnBase, lostBase } = read;
     const json = JSON.stringify(copy);
     const record = stored?.json === json ? undefined : current;
     const receipt = receipts.get(id);
@@ -50,10 +53,13 @@ export async function push(transaction, userId, { changes, mark }) {
         replaced: receipt.replaced ? JSON.parse(receipt.replaced) : undefined,
       };
     }
-    if (current && !wins(copy, current)) return { id, status: 'conflict', record };
+    if (stored && !(onlyOnBase ? hasStamp(current, base) : wins(copy, current))) {
+      return { id, status: 'conflict', record, ...(record && onlyOnBase && { lineage: lineageOf(stored) }) };
+    }
 
     const replaced = stored && !hasStamp(current, base) ? stored.json : null;
-    const row = { userId, id: copy.id, entity, json, counter: ++counter };
+    const lineage = columnsAfter(stored && { ...stored, copy: current }, { copy, lostBase, now, startedAt });
+    const row = { userId, id: copy.id, entity, json, counter: ++counter, ...lineage };
     records.set(row.id, row);
     newRecords.set(row.id, row);
     receipts.set(id, { replaced });

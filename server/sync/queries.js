@@ -25,7 +25,7 @@ export const selectRecordsAfter = compiledOnce(
 export const selectRecords = compiledOnce((db, /** @type {string} */ userId, /** @type {string[]} */ ids) =>
   db
     .selectFrom('records')
-    .select(['id', 'entity', 'json'])
+    .select(['id', 'entity', 'json', 'storedAt', 'ancestor'])
     .where('userId', '=', userId)
     .where('id', 'in', ids),
 );
@@ -39,9 +39,12 @@ export const upsertRecords = compiledOnce((db, /** @type {Tables['records'][]} *
     .insertInto('records')
     .values(rows)
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'id'])
-        .doUpdateSet(({ ref }) => ({ json: ref('excluded.json'), counter: ref('excluded.counter') })),
+      conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
+        json: ref('excluded.json'),
+        counter: ref('excluded.counter'),
+        storedAt: ref('excluded.storedAt'),
+        ancestor: ref('excluded.ancestor'),
+      })),
     ),
 );
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { ENTITIES, recordSchemas, stampEntries, uuid } from '../../src/domain/schemas.js';
+import { DESCRIPTORS, ENTITIES } from '../../src/domain/entities/index.js';
+import { stampEntries, uuid } from '../../src/domain/schemas.js';
 import { describeIssue } from '../errors.js';
 
 /** @import { Copy, Entity, Stamp } from '../../src/domain/types.js' */
@@ -10,30 +11,39 @@ const changeSchema = v.object({
   entity: v.picklist(ENTITIES),
   entityId: uuid,
   op: v.picklist(['upsert', 'delete']),
-  payload: v.object({ id: uuid, ...stampEntries }),
+  payload: v.object({ id: uuid, ...stampEntries, withdrawnFrom: v.optional(uuid) }),
   base: v.nullish(v.object(stampEntries)),
+  onlyOnBase: v.optional(v.boolean()),
+  lostBase: v.nullish(v.object(stampEntries)),
 });
 
 /**
  * The copy that a change asks to store, or why it cannot be stored.
  * @param {Record<string, unknown>} change
  * @param {string} userId
- * @returns {{ error: string } | { entity: Entity, copy: Copy, base?: Stamp | null }}
+ * @returns {{ error: string } | { entity: Entity, copy: Copy, base?: Stamp | null, onlyOnBase?: boolean, lostBase?: Stamp | null }}
  */
 export function readChange(change, userId) {
   const envelope = v.safeParse(changeSchema, change, OPTIONS);
   if (!envelope.success) return { error: describeIssue(envelope.issues[0]) };
 
-  const { entity, entityId, op, payload, base } = envelope.output;
+  const { entity, entityId, op, payload, ...terms } = envelope.output;
   if (payload.id !== entityId) return { error: "entityId: Expected the payload's id." };
   if ((entity === 'user') !== (entityId === userId)) {
     return { error: "entityId: The user record, and no other, has the account's id." };
   }
   if (op === 'delete') {
     if (entity === 'user') return { error: 'op: The user record cannot be deleted.' };
-    return { entity, base, copy: { ...payload, deleted: true } };
+    return { entity, ...terms, copy: { ...payload, deleted: true } };
   }
 
-  const record = v.safeParse(recordSchemas[entity], { ...Object(change.payload), userId }, OPTIONS);
-  return record.success ? { entity, base, copy: record.output } : { error: describeIssue(record.issues[0]) };
+  const owner = entity === 'user' ? undefined : userId;
+  const record = v.safeParse(
+    DESCRIPTORS[entity].schema,
+    { ...Object(change.payload), userId: owner },
+    OPTIONS,
+  );
+  return record.success
+    ? { entity, ...terms, copy: record.output }
+    : { error: describeIssue(record.issues[0]) };
 }

@@ -1,26 +1,27 @@
 // What a person can see of a record, as against its bookkeeping.
 import isEqual from 'lodash/isEqual.js';
+import { DESCRIPTORS } from './entities/index.js';
 
-/** @import { Entity } from './types.js' */
-
-/** @type {Record<Entity, string[]>} */
-export const VISIBLE_FIELDS = {
-  user: ['weekStart'],
-  goal: ['title', 'description', 'why', 'priority', 'status', 'focused', 'targetDate'],
-  milestone: ['title', 'description', 'dueDate', 'status', 'order'],
-  task: ['title', 'notes', 'goalId', 'milestoneId', 'priority', 'dueDate', 'recurrence', 'status'],
-  checkIn: ['date', 'mood', 'energy', 'progress', 'accomplishments', 'challenges', 'goalIds'],
-  note: ['title', 'body', 'goalId'],
-};
+/** @import { Entity, Values } from './types.js' */
 
 /**
- * The visible fields in which two copies differ. Missing, null and empty text all look the same.
+ * Missing, null and empty text all look the same, and a list is a set.
+ * @param {unknown} one
+ * @param {unknown} other
+ */
+export const looksSame = (one, other) =>
+  Array.isArray(one) && Array.isArray(other)
+    ? isEqual(new Set(one), new Set(other))
+    : isEqual(one ?? '', other ?? '');
+
+/**
+ * The visible fields in which two copies differ.
  * @param {Entity} entity
- * @param {Record<string, unknown>} one
- * @param {Record<string, unknown>} other
+ * @param {Values} one
+ * @param {Values} other
  */
 export const differingFields = (entity, one, other) =>
-  VISIBLE_FIELDS[entity].filter((field) => !isEqual(one[field] ?? '', other[field] ?? ''));
+  DESCRIPTORS[entity].visible.filter((field) => !looksSame(one[field], other[field]));
 
 /**
  * Cut short, since a list has room for no more.
@@ -30,3 +31,12 @@ export const firstLine = (text) => text?.match(/\S.{0,299}/u)?.[0] ?? '';
 
 /** @param {{ title: string, body: string }} note */
 export const noteTitle = ({ title, body }) => title.trim() || firstLine(body) || 'Empty note';
+
+/**
+ * What a record is called in a sentence.
+ * @param {Entity} entity
+ * @param {Values} record
+ * @returns {string}
+ */
+export const nameOf = (entity, { title, body }) =>
+  entity === 'note' ? noteTitle({ title, body }) : (title ?? DESCRIPTORS[entity].noun);

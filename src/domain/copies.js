@@ -1,4 +1,5 @@
 // Which of two copies of a record wins.
+import { LIMITS } from './limits.js';
 
 /** @import { Stamp } from './types.js' */
 
@@ -26,12 +27,26 @@ export const hasStamp = (copy, other) =>
 export const stampOf = ({ version, updatedAt }) => ({ version, updatedAt });
 
 /**
+ * The stamp for an edit of this copy. At the highest version there is, only the time moves on.
+ * @param {Stamp | undefined} copy
+ * @param {string} updatedAt
+ * @returns {Stamp}
+ */
+export const stampAfter = (copy, updatedAt) => ({
+  version: Math.min((copy?.version ?? 0) + 1, LIMITS.version),
+  updatedAt,
+});
+
+/**
  * The record, unless this is its tombstone.
  * @template {object} T
  * @param {T | undefined} copy
  */
 export const live = (copy) =>
   copy && !('deleted' in copy) ? /** @type {Exclude<T, import('./types.js').Tombstone>} */ (copy) : undefined;
+
+/** @param {object | undefined} copy */
+export const isWithdrawn = (copy) => Boolean(copy && 'withdrawnFrom' in copy);
 
 /**
  * The copy that a change carries.

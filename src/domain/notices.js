@@ -1,29 +1,33 @@
 import { differingFields } from './content.js';
+import { live } from './copies.js';
 
-/** @import { Copy, Entity } from './types.js' */
+/** @import { AnyRecord, Copy, Entity } from './types.js' */
 
 /**
- * A copy that lost its place in the workspace, kept until it has been seen.
- * @typedef {object} Notice
- * @property {string} id
- * @property {string} at
+ * A copy that lost its place in the workspace, in whole or in part.
+ * @typedef {object} Loss
  * @property {Entity} entity
  * @property {'overwritten' | 'refused' | 'orphaned'} cause
- * @property {string} [error] The server's reason for refusing it.
  * @property {Copy} lost
- * @property {string[]} fields Where it differed from the copy that stayed.
+ * @property {string[]} fields Those of its values that were not kept.
  * @property {boolean} isGone No live copy stayed.
+ * @property {AnyRecord} [winner] The copy that stayed.
+ * @property {'here' | 'elsewhere'} [side] Where the lost copy was written, if that is known.
+ * @property {string} [error] The server's reason for refusing it.
  */
+/** @typedef {Loss & { id: string, at: string }} LossNotice */
+/** @typedef {LossNotice | { id: string, at: string, cause: 'restored' }} Notice Kept until it is dismissed. */
 
 /**
- * A list of one notice, or of none when nothing that a person can see was lost.
- * @param {Omit<Notice, 'fields' | 'isGone'>} loss
- * @param {Copy | undefined} kept
- * @returns {Notice[]}
+ * The loss of `lost` to `winner`, or nothing if no one could tell the two apart.
+ * @param {Omit<Loss, 'fields' | 'isGone' | 'winner' | 'cause'> & Partial<Pick<Loss, 'cause' | 'fields'>>} loss
+ * @param {Copy | undefined} winningCopy
+ * @returns {Loss | undefined}
  */
-export function noticesFor(loss, kept) {
-  const isGone = !kept || 'deleted' in kept;
-  if ('deleted' in loss.lost) return isGone ? [] : [{ ...loss, isGone, fields: [] }];
-  const fields = differingFields(loss.entity, loss.lost, kept ?? {});
-  return fields.length > 0 ? [{ ...loss, isGone, fields }] : [];
+export function lossTo({ cause = 'overwritten', ...loss }, winningCopy) {
+  const winner = live(winningCopy);
+  const outcome = { ...loss, cause, winner, isGone: !winner };
+  if ('deleted' in loss.lost) return winner && { ...outcome, fields: [] };
+  const fields = loss.fields ?? differingFields(loss.entity, loss.lost, winner ?? {});
+  return fields.length > 0 ? { ...outcome, fields } : undefined;
 }

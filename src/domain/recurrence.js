@@ -1,12 +1,9 @@
-import { v5 as uuidFromName } from 'uuid';
-import { differingFields } from './content.js';
+// When a repeating task is next due.
+import isEqual from 'lodash/isEqual.js';
 import { addDays, dayFrom, daysInMonth, isDay, partsOf, weekdayOf } from './days.js';
 import { fieldErrors, recurrence } from './schemas.js';
 
 /** @import { Recurrence, Task } from './types.js' */
-
-/** Fixed for good: every device and release must derive the same id. */
-const OCCURRENCE_NAMESPACE = '6f0e3a52-8d1c-4b7e-9a44-2c5d7b1e90f3';
 
 /**
  * The first day after `day` that fits the rule.
@@ -58,26 +55,10 @@ export function ruleFitting(kind, day) {
 }
 
 /**
- * The task that completing this one creates, if it repeats.
- * @param {Task} task
- * @returns {Task | null}
+ * The rule for a task whose due date has moved: one that just fitted the old date fits the new one.
+ * @param {Recurrence} rule
+ * @param {string} from
+ * @param {string} to
  */
-export function nextOccurrence(task) {
-  const dueDate = nextDateIfAny(task.recurrence, task.dueDate);
-  if (!dueDate) return null;
-  const id = uuidFromName(task.id, OCCURRENCE_NAMESPACE);
-  return { ...task, id, dueDate, status: 'open', completedAt: null, seriesId: task.seriesId ?? task.id };
-}
-
-/**
- * Whether `task` is just what completing `previous` generates.
- * @param {Task} task
- * @param {Task} previous
- */
-export function isUneditedAfter(task, previous) {
-  // The cheap test first: a series can have thousands of occurrences.
-  if (!previous.recurrence || !previous.dueDate) return false;
-  if (nextDueDate(previous.recurrence, previous.dueDate) !== task.dueDate) return false;
-  const generated = nextOccurrence(previous);
-  return generated?.id === task.id && differingFields('task', generated, task).length === 0;
-}
+export const ruleFollowing = (rule, from, to) =>
+  isEqual(rule, ruleFitting(rule.kind, from)) ? ruleFitting(rule.kind, to) : rule;

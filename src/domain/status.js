@@ -26,5 +26,5 @@ export const isUnderWay = ({ status }) => status === 'active' || status === 'pau
  */
 export function isOnDashboard(goal, focusOnly) {
   if (!goal) return !focusOnly;
-  return goal.status !== 'paused' && goal.status !== 'archived' && (goal.focused || !focusOnly);
+  return goal.status === 'active' && (goal.focused || !focusOnly);
 }

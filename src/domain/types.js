@@ -1,8 +1,8 @@
 /** @import { InferOutput } from 'valibot' */
-/** @import { recordSchemas } from './schemas.js' */
+/** @import { DESCRIPTORS } from './entities/index.js' */
 
-/** @typedef {keyof typeof recordSchemas} Entity */
-/** @typedef {{ [E in Entity]: InferOutput<(typeof recordSchemas)[E]> }} Records */
+/** @typedef {keyof typeof DESCRIPTORS} Entity */
+/** @typedef {{ [E in Entity]: InferOutput<(typeof DESCRIPTORS)[E]['schema']> }} Records */
 /** @typedef {Records['goal']} Goal */
 /** @typedef {Records['milestone']} Milestone */
 /** @typedef {Records['task']} Task */
@@ -10,12 +10,21 @@
 /** @typedef {Records['note']} Note */
 /** @typedef {NonNullable<Task['recurrence']>} Recurrence */
 /** @typedef {Task['priority']} Priority */
+/** @typedef {Records[Entity]} AnyRecord */
+/** @typedef {Record<string, any>} Values A record, for code that goes by its descriptor. */
 
 /** @typedef {{ version: number, updatedAt: string }} Stamp */
-/** @typedef {Stamp & { id: string, deleted: true }} Tombstone */
-/** @typedef {Records[Entity] | Tombstone} Copy A record as one device or the server holds it. */
+/**
+ * `withdrawnFrom` marks what the app removed and no person deleted. It is the series of an occurrence that was
+ * taken back, or the deleted goal of a record that was left under it.
+ * @typedef {{ id: string, deleted: true, withdrawnFrom?: string }} Deletion
+ */
+/** @typedef {Stamp & Deletion} Tombstone */
+/** @typedef {AnyRecord | Tombstone} Copy A record as one device or the server holds it. */
+/** @typedef {<E extends Entity>(entity: E, id: string | null | undefined) => Records[E] | Tombstone | undefined} FindCopy */
 
 /**
+ * A change as it is sent. docs/api.md describes it.
  * @typedef {object} Change
  * @property {string} id The same on every retry.
  * @property {Entity} entity
@@ -27,10 +36,26 @@
  */
 
 /**
+ * What a device remembers beside a change, to settle a conflict with.
+ * @typedef {object} ChangeContext
+ * @property {AnyRecord} [baseCopy] The whole copy that it was made on.
+ * @property {boolean} [isDerived] The app made it from other records, so it holds nothing that a person wrote.
+ * @property {{ lostAt: number, lostBase: Stamp | null }} [restore] The server has been restored since: a time
+ *   from the history that it lost, and the last copy of this record that the device had from that history.
+ */
+/** @typedef {Change & ChangeContext} PendingChange */
+
+/**
+ * When the server took a copy, by its own clock, and the same for an earlier copy that it succeeded.
+ * @typedef {{ storedAt: number, ancestor?: Stamp & { storedAt: number } }} Lineage
+ */
+
+/**
  * @typedef {object} ChangeResult
  * @property {string} id
  * @property {'applied' | 'conflict' | 'rejected'} status
  * @property {Copy} [record] The server's copy, when it is not the one sent.
+ * @property {Lineage} [lineage] Of that copy.
  * @property {Copy} [replaced] What the change overwrote, when that was not its base.
  * @property {string} [error]
  */

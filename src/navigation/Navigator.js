@@ -17,11 +17,15 @@ import { SignIn } from '../screens/SignIn';
 import { TaskEditor } from '../screens/TaskEditor';
 import { linking } from './linking';
 import { DETACHES_COVERED_SCREENS, Tabs } from './Tabs';
+import { WhenLoaded } from './WhenLoaded';
 
 /** @type {ReturnType<typeof createStackNavigator<import('./routes').Routes>>} */
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const PAGE_TITLE = { formatter: () => app.displayName };
+
+/** @param {Parameters<typeof WhenLoaded>[0]} screen */
+const layOutScreen = (screen) => <WhenLoaded {...screen} />;
 
 export function Navigator() {
   const { accent, background, surface, text, line } = useColors();
@@ -37,7 +41,11 @@ export function Navigator() {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
-      <Stack.Navigator detachInactiveScreens={DETACHES_COVERED_SCREENS} screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        detachInactiveScreens={DETACHES_COVERED_SCREENS}
+        screenLayout={layOutScreen}
+        screenOptions={SCREEN_OPTIONS}
+      >
         {isInside ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -8,6 +8,7 @@ import { Dashboard } from '../screens/Dashboard';
 import { Goals } from '../screens/Goals';
 import { History } from '../screens/History';
 import { Tasks } from '../screens/Tasks';
+import { WhenLoaded } from './WhenLoaded';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
@@ -30,8 +31,12 @@ const TabLayer = ({ children }) => (
   <View style={[StyleSheet.absoluteFill, !useIsFocused() && COVERED]}>{children}</View>
 );
 
-/** @param {import('react').PropsWithChildren} screen */
-const layOutTab = ({ children }) => <TabLayer>{children}</TabLayer>;
+/** @param {Parameters<typeof WhenLoaded>[0]} screen */
+const layOutTab = (screen) => (
+  <TabLayer>
+    <WhenLoaded {...screen} />
+  </TabLayer>
+);
 
 export function Tabs() {
   const colors = useColors();

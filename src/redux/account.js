@@ -1,6 +1,7 @@
 import { readSignIn, removeSignIn, saveSignIn } from '../services/session';
 import { serverForgot, signedIn, wiped } from './events';
-import { changesForEverything, isQueueEmpty } from './sync/queue';
+import { isQueueEmpty } from './sync/queue';
+import { changesToResend } from './sync/resend';
 
 /** @import { Tokens, User } from '../domain/types' */
 /** @import { Credentials } from '../services/authApi' */
@@ -29,7 +30,9 @@ export const acceptTokens =
     if (choice === 'discard') await dispatch(wipeDevice());
     await saveSignIn(device.secrets, tokens);
     if (choice === 'upload') {
-      dispatch(serverForgot({ owner: user, changes: changesForEverything(getState().workspace, user) }));
+      dispatch(
+        serverForgot({ owner: user, lostAt: 0, changes: changesToResend(getState().workspace, user, 0) }),
+      );
     }
     dispatch(signedIn(user));
     sync.start(tokens.accessToken);
@@ -85,7 +88,14 @@ export const signOut =
   async (dispatch, getState, { sync }) => {
     if (!isQueueEmpty(getState().workspace)) await sync.now();
     const { queue, drafts, notices } = getState().workspace.tables;
-    const atRisk = { changes: queue.flat().length + drafts.flat().length, notices: notices.flat().length };
+    const edited = new Set([
+      ...queue.flat().map(({ entityId }) => entityId),
+      ...drafts.flat().map(({ id }) => id),
+    ]);
+    const atRisk = {
+      changes: edited.size,
+      notices: notices.flat().filter((notice) => 'lost' in notice).length,
+    };
     if (atRisk.changes + atRisk.notices === 0 || (await confirmLoss(atRisk))) await dispatch(wipeDevice());
   };
 

@@ -2,19 +2,27 @@
 import { createAction } from '@reduxjs/toolkit';
 
 /** @import { Notice } from '../domain/notices' */
-/** @import { Change, ChangeResult, EntityCopy, User } from '../domain/types' */
+/** @import { Copy, Entity, EntityCopy, PendingChange, User } from '../domain/types' */
 /**
  * @template Payload
  * @typedef {import('@reduxjs/toolkit').PayloadActionCreator<Payload>} Event
  */
 
-/** @type {Event<{ changes: Change[], notices: Notice[] }>} */
+/**
+ * What a batch did. `taken` are the server's copies, which replace a record and its queued changes.
+ * @typedef {object} Outcome
+ * @property {{ entity: Entity, id: string, copy?: Copy }[]} taken
+ * @property {PendingChange[]} changes
+ * @property {Notice[]} notices
+ */
+
+/** @type {Event<Outcome & { dismissed?: string[] }>} */
 export const edited = createAction('workspace/edited');
 
 /** @type {Event<{ through: number }>} */
 export const changesSent = createAction('workspace/changesSent');
 
-/** @type {Event<{ changes: Change[], results: ChangeResult[], mark?: string, at: string }>} */
+/** @type {Event<Outcome & { through: number, mark: string }>} */
 export const pushAnswered = createAction('workspace/pushAnswered');
 
 /** @type {Event<{ copies: EntityCopy[], cursor: string, isComplete: boolean }>} */
@@ -22,18 +30,27 @@ export const pulled = createAction('workspace/pulled');
 
 /**
  * The server does not know this device's history, so `changes` offer it everything.
- * @type {Event<{ changes: Change[], owner: User }>}
+ * @type {Event<{ changes: PendingChange[], owner: User, lostAt: number, notice?: Notice }>}
  */
 export const serverForgot = createAction('workspace/serverForgot');
 
 /** @type {Event<string[]>} */
-export const noticesDismissed = createAction('workspace/noticesDismissed');
+export const formerGoalsForgotten = createAction('workspace/formerGoalsForgotten');
 
 /** @type {Event<import('./workspace').Draft>} */
 export const draftKept = createAction('workspace/draftKept');
 
 /** @type {Event<string>} */
 export const draftDropped = createAction('workspace/draftDropped');
+
+/**
+ * More of what is stored has been read.
+ * @type {Event<import('./workspace').Workspace>}
+ */
+export const loaded = createAction('storage/loaded');
+
+/** Part of what was stored could not be read, so the server's copy is to be fetched from the start. */
+export const damageAccepted = createAction('workspace/damageAccepted');
 
 export const focusToggled = createAction('workspace/focusToggled');
 

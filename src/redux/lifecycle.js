@@ -16,22 +16,33 @@ export const syncNow =
  * @param {boolean} isConnected
  * @returns {Thunk}
  */
-export const connectivityChanged = (isConnected) => (dispatch) => {
-  if (isConnected) dispatch(syncNow());
-  else dispatch(syncChanged('offline'));
-};
+export const connectivityChanged =
+  (isConnected) =>
+  (dispatch, _getState, { sync }) => {
+    if (isConnected) sync.reconnect();
+    else dispatch(syncChanged('offline'));
+  };
 
 /**
- * Checks the date and syncs, now and as each minute turns, so "today" moves on at midnight.
+ * For while the app is in front. It listens for changes, and also checks the date and syncs as each
+ * minute turns, so "today" moves on at midnight.
  * @returns {Thunk<() => void>} stops it
  */
-export const keepUpToDate = () => (dispatch) => {
-  /** @type {ReturnType<typeof setTimeout>} */
-  let timer;
-  (function tick() {
-    dispatch(dayChanged(localDay(new Date())));
-    dispatch(syncNow());
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
-  })();
-  return () => clearTimeout(timer);
-};
+export const keepUpToDate =
+  () =>
+  (dispatch, _getState, { sync }) => {
+    /** @type {ReturnType<typeof setTimeout>} */
+    let timer;
+    /** @param {() => void} startRound */
+    function tick(startRound) {
+      dispatch(dayChanged(localDay(new Date())));
+      startRound();
+      timer = setTimeout(() => tick(sync.now), MINUTE_MS - (Date.now() % MINUTE_MS));
+    }
+    sync.setLive(true);
+    tick(sync.reconnect);
+    return () => {
+      clearTimeout(timer);
+      sync.setLive(false);
+    };
+  };

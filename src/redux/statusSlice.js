@@ -3,20 +3,25 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { localDay } from '../domain/days';
 import { signInEnded, wiped } from './events';
 
+/** @typedef {{ text: string, undo?: import('./edits/undo').Undo }} Toast */
+
 /**
  * @typedef {object} Status
  * @property {string} today
- * @property {'loading' | 'ready' | 'unreadable' | 'newerFormat' | 'otherTab'} storage
+ * @property {'loading' | 'current' | 'ready' | 'damaged' | 'unreadable' | 'newerFormat' | 'otherTab'} storage
+ *   While it is `current`, only what the Dashboard's tasks need has been read.
  * @property {boolean} isWriteFailing
  * @property {boolean} isEditing An editor holds text that is not saved yet.
- * @property {'fine' | 'offline' | 'failing'} sync
+ * @property {string | null} openNoteId
+ * @property {'fine' | 'offline' | 'failing' | 'outdated'} sync
  * @property {number} fetched Records received so far by a pull of several pages.
- * @property {{ action: 'completed' | 'deleted', task: import('../domain/types').Task } | null} undo
- * @property {string | null} finishedGoalId A goal whose last step was just ticked here.
+ * @property {Toast | null} toast What a person just did.
+ * @property {Toast | null} syncToast Kept apart, so that it never takes the place of an Undo.
+ * @property {{ id: string, status: 'completed' | 'active' } | null} goalQuestion A status to offer for a goal.
  */
 
-/** @type {Pick<Status, 'sync' | 'fetched' | 'undo' | 'finishedGoalId'>} */
-const PER_SIGN_IN = { sync: 'fine', fetched: 0, undo: null, finishedGoalId: null };
+/** @type {Pick<Status, 'sync' | 'fetched' | 'toast' | 'syncToast' | 'goalQuestion'>} */
+const PER_SIGN_IN = { sync: 'fine', fetched: 0, toast: null, syncToast: null, goalQuestion: null };
 
 /** @returns {Status} */
 const initialState = () => ({
@@ -25,6 +30,7 @@ const initialState = () => ({
   storage: 'loading',
   isWriteFailing: false,
   isEditing: false,
+  openNoteId: null,
 });
 
 /**
@@ -44,8 +50,11 @@ const { actions, reducer } = createSlice({
     editingChanged: sets('isEditing'),
     syncChanged: sets('sync'),
     pageFetched: sets('fetched'),
-    undoOffered: sets('undo'),
-    goalFinished: sets('finishedGoalId'),
+    noteOpened: sets('openNoteId'),
+    toastChanged: sets('toast'),
+    editsMerged: (status) => void (status.syncToast = { text: 'Updated on another device' }),
+    syncToastExpired: (status) => void (status.syncToast = null),
+    goalQuestionChanged: sets('goalQuestion'),
   },
   extraReducers: (builder) =>
     builder.addMatcher(isAnyOf(signInEnded, wiped), (status) => ({ ...status, ...PER_SIGN_IN })),
@@ -59,6 +68,9 @@ export const {
   editingChanged,
   syncChanged,
   pageFetched,
-  undoOffered,
-  goalFinished,
+  noteOpened,
+  toastChanged,
+  editsMerged,
+  syncToastExpired,
+  goalQuestionChanged,
 } = actions;

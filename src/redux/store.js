@@ -1,9 +1,9 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { persistReducer } from 'redux-persist';
 import { createAuthApi } from '../services/authApi';
-import { removeSignIn } from '../services/session';
-import { statusReducer, storageChanged, writeFailingChanged } from './statusSlice';
-import { createEngine, NewerFormatError } from './storage/engine';
+import { statusReducer, writeFailingChanged } from './statusSlice';
+import { createEngine } from './storage/engine';
+import { createOpening } from './storage/opening';
 import { createSyncLoop } from './sync/loop';
 import { workspaceReducer } from './workspaceReducer';
 
@@ -17,6 +17,7 @@ import { workspaceReducer } from './workspaceReducer';
  * @property {ReturnType<typeof createAuthApi>} auth
  * @property {ReturnType<typeof createSyncLoop>} sync
  * @property {() => Promise<void>} save Resolves once the state is on the disk.
+ * @property {Map<string, string>} damaged The stored pages that cannot be read.
  */
 /**
  * @template [Result=void]
@@ -35,19 +36,33 @@ export function createStore(device) {
   const asObjects = { serialize: false, deserialize: false };
   const reducer = combineReducers({ workspace: workspaceReducer, status: statusReducer });
 
-  const services = /** @type {Services} */ ({ device, auth: createAuthApi(device.server) });
+  /** @type {import('redux').Middleware} Whatever may read or change the workspace gets all of it. */
+  const withWholeWorkspace = () => (next) => (/** @type {any} */ action) => {
+    if (typeof action === 'function' || action.type.startsWith('workspace/')) opening.finish();
+    return next(action);
+  };
+
+  const services = /** @type {Services} */ ({
+    device,
+    auth: createAuthApi(device.server),
+    damaged: engine.damaged,
+  });
   const store = configureStore({
     reducer: persistReducer({ ...persistence, ...asObjects }, reducer),
     // The checks walk the whole state, and the developer tools would log check-ins.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(withWholeWorkspace),
     devTools: false,
   });
 
-  /** @type {import('redux-persist').Persistor | undefined} Absent until the stored data has been read. */
-  let persistor;
+  /** @type {ReturnType<typeof createOpening>} */
+  const opening = createOpening(store, engine, services);
   services.save = async () => {
-    await persistor?.flush();
+    await opening.flush();
     await engine.save();
   };
   services.sync = createSyncLoop(store, services);
@@ -56,39 +71,16 @@ export function createStore(device) {
   store.subscribe(() => {
     const { workspace } = store.getState();
     if (workspace === previous) return;
-    const wasEdited = workspace.lastPosition > previous.lastPosition;
     previous = workspace;
     // redux-persist would wait for a timer, and timers stop in the background.
-    persistor?.flush();
-    if (wasEdited) services.sync.soon();
+    opening.flush();
   });
-
-  /** @type {Promise<void> | undefined} */
-  let claim;
-
-  /** Reads the stored workspace, then starts persisting and syncing. After a failure it can be called again. */
-  async function open() {
-    store.dispatch(storageChanged('loading'));
-    try {
-      await (claim ??= device.claimWorkspace(() => store.dispatch(storageChanged('otherTab'))));
-      await engine.load();
-    } catch (error) {
-      store.dispatch(storageChanged(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable'));
-      return;
-    }
-    persistor = await new Promise((resolve) => {
-      const started = persistStore(store, null, () => resolve(started));
-    });
-    store.dispatch(storageChanged('ready'));
-    if (store.getState().workspace.isSignedIn) services.sync.start();
-    // The iOS keychain outlives an uninstall. If this fails, the token is still never used.
-    else removeSignIn(device.secrets).catch(() => {});
-  }
 
   function close() {
     services.sync.stop();
+    opening.stop();
     engine.stop();
   }
 
-  return { ...store, open, close, save: services.save };
+  return { ...store, open: opening.open, replaceDamaged: opening.replaceDamaged, close, save: services.save };
 }

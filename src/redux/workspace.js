@@ -1,23 +1,23 @@
-// The shape of what is stored on the device. Changing it calls for a new format number in storageEngine.js.
+// The shape of what is stored on the device. Changing it calls for a step in storage/migrations.js.
 import { editTable, EMPTY_TABLE } from './table';
 
-/** @import { Change, Entity, Note, Records, Tombstone, User } from '../domain/types' */
+/** @import { Entity, Note, PendingChange, Records, Tombstone, User } from '../domain/types' */
 /** @import { Table } from './table' */
 
-/** @typedef {Change & { position: number }} QueuedChange */
+/** @typedef {PendingChange & { position: number }} QueuedChange */
 /**
- * One record's changes, under its id: at most one that may have been sent, then at most one that was not.
- * @typedef {{ id: string, changes: QueuedChange[] }} QueueRow
- */
-/**
- * A note's text that could not be saved, and the note as it was before.
+ * A note as it was last typed but not saved, and the note that the typing began on.
  * @typedef {Note & { opened: Note }} Draft
  */
 /**
- * @typedef {{ [E in Entity]: Records[E] | Tombstone }
- *   & { queue: QueueRow, notices: import('../domain/notices').Notice, drafts: Draft }} Rows
+ * The title of a goal that was deleted lately, so that notices can name it.
+ * @typedef {{ id: string, title: string, deletedAt: string }} FormerGoal
  */
-/** @typedef {{ [Name in keyof Rows]: Table<Rows[Name]> }} Tables */
+/**
+ * @typedef {{ [E in Entity]: Records[E] | Tombstone }
+ *   & { notices: import('../domain/notices').Notice, drafts: Draft, formerGoals: FormerGoal }} Rows
+ */
+/** @typedef {{ [Name in keyof Rows]: Table<Rows[Name]> } & { queue: QueuedChange[][] }} Tables */
 
 /**
  * @typedef {object} Workspace
@@ -29,6 +29,7 @@ import { editTable, EMPTY_TABLE } from './table';
  * @property {string | null} mark
  * @property {number} lastPosition Of the newest change in the queue.
  * @property {number} sentThrough Changes up to this position may have been sent.
+ * @property {Table<{ id: string, positions: number[] }>} queueIndex By record. It is rebuilt, not stored.
  * @property {Tables} tables
  */
 
@@ -42,6 +43,7 @@ export const EMPTY_WORKSPACE = {
   mark: null,
   lastPosition: 0,
   sentThrough: 0,
+  queueIndex: EMPTY_TABLE,
   tables: {
     user: EMPTY_TABLE,
     goal: EMPTY_TABLE,
@@ -49,9 +51,10 @@ export const EMPTY_WORKSPACE = {
     task: EMPTY_TABLE,
     checkIn: EMPTY_TABLE,
     note: EMPTY_TABLE,
-    queue: EMPTY_TABLE,
+    queue: [],
     notices: EMPTY_TABLE,
     drafts: EMPTY_TABLE,
+    formerGoals: EMPTY_TABLE,
   },
 };
 
@@ -67,7 +70,7 @@ export function changeTables(workspace, recipe) {
   /** @type {Map<keyof Rows, ReturnType<typeof editTable<any>>>} */
   const editors = new Map();
   recipe((name) => {
-    const editor = editors.get(name) ?? editTable(workspace.tables[name]);
+    const editor = editors.get(name) ?? editTable(/** @type {Table<any>} */ (workspace.tables[name]));
     editors.set(name, editor);
     return editor;
   });

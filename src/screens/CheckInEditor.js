@@ -7,29 +7,27 @@ import { Chip, ChipGroup } from '../components/ui/Chip';
 import { Field, TextField } from '../components/ui/Field';
 import { Text } from '../components/ui/Text';
 import { Tiles } from '../components/ui/Tiles';
-import { blankCheckIn } from '../domain/blanks';
-import { remove } from '../redux/edits/write';
 import { useAppSelector, useToday } from '../redux/hooks';
 import { selectAllGoals } from '../redux/selectors/goals';
 
 /** @param {import('../navigation/routes').ScreenProps<'CheckInEditor'>} props */
 export function CheckInEditor({ navigation, route }) {
   const today = useToday();
-  const editor = useEditor('checkIn', route.params?.id, (origin) => blankCheckIn(origin, today));
-  const { bind, change, opened, values } = editor;
+  const editor = useEditor('checkIn', route.params?.id, { date: today });
+  const { bind, change, stored, values } = editor;
   const goals = useAppSelector(selectAllGoals).filter(
-    ({ id, status }) => status === 'active' || opened.goalIds.includes(id),
+    ({ id, status }) => status === 'active' || values.goalIds.includes(id) || stored?.goalIds.includes(id),
   );
 
   const save = () =>
-    editor.save(editor.isNew ? () => navigation.popTo('Tabs', { screen: 'History' }) : undefined);
-  const deletion = {
-    action: remove('checkIn', values.id),
-    warning: 'It will be removed from History and the chart.',
-  };
+    editor.save(editor.isNew ? { navigate: () => navigation.popTo('Tabs', { screen: 'History' }) } : {});
 
   return (
-    <EditorScreen noun="check-in" editor={editor} onSave={save} deletion={deletion}>
+    <EditorScreen
+      editor={editor}
+      onSave={save}
+      deleteWarning="It will be removed from History and the chart."
+    >
       <DateField label="Date" shortcuts={['Today', 'Yesterday']} {...bind('date')} />
       <Rating label="Mood" ends={['Low', 'Great']} {...bind('mood')} />
       <Rating label="Energy" ends={['Drained', 'Full']} {...bind('energy')} />

@@ -25,6 +25,8 @@ export function Dashboard() {
   const today = useToday();
   const focusOnly = useAppSelector((state) => state.workspace.focusOnly);
   const hasGoals = useAppSelector((state) => selectGoalsByStatus(state).size > 0);
+  // Goals with no activity are not known until the past has been read.
+  const isLoaded = useAppSelector((state) => state.status.storage === 'ready');
   const tasks = useAppSelector(selectDashboardTasks);
   const quietGoals = useAppSelector(selectQuietGoals);
 
@@ -61,7 +63,7 @@ export function Dashboard() {
           section.items.length > 0 ? { ...section, count: section.items.length } : [],
         )}
         empty={
-          hasGoals ? (
+          !isLoaded ? null : hasGoals ? (
             <EmptyState icon="done" title="Nothing needs attention" text={nothingDue} />
           ) : (
             <EmptyState

@@ -5,24 +5,22 @@ import { GOAL_STATUS_OPTIONS, PRIORITY_OPTIONS } from '../components/records/lab
 import { Chip, ChipGroup } from '../components/ui/Chip';
 import { Field, TextField, TitleField } from '../components/ui/Field';
 import { SegmentedField } from '../components/ui/Segmented';
-import { blankGoal } from '../domain/blanks';
-import { deleteGoal } from '../redux/edits/goals';
 
 /** @param {import('../navigation/routes').ScreenProps<'GoalEditor'>} props */
 export function GoalEditor({ navigation, route }) {
-  const editor = useEditor('goal', route.params?.id, blankGoal);
+  const editor = useEditor('goal', route.params?.id);
   const { bind, values } = editor;
   const { id, focused } = values;
 
-  const save = () => editor.save(() => navigation.popTo('GoalDetail', { id }));
-  const deletion = {
-    action: deleteGoal(id),
-    warning: 'Its milestones, tasks and notes are deleted with it. Check-ins stay.',
-    navigate: () => navigation.popTo('Tabs'),
-  };
+  const save = () => editor.save({ navigate: () => navigation.popTo('GoalDetail', { id }) });
 
   return (
-    <EditorScreen noun="goal" editor={editor} onSave={save} deletion={deletion}>
+    <EditorScreen
+      editor={editor}
+      onSave={save}
+      deleteWarning="Its milestones, tasks and notes are deleted with it. Check-ins stay."
+      afterDelete={() => navigation.popTo('Tabs')}
+    >
       <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
       <TextField label="Why it matters" multiline {...bind('why')} />
       <SegmentedField label="Priority" options={PRIORITY_OPTIONS} {...bind('priority')} />

@@ -10,6 +10,7 @@ import { Chip, ChipBar } from '../components/ui/Chip';
 import { Detail } from '../components/ui/Detail';
 import { dotted, relativeDay } from '../components/ui/format';
 import { Icon } from '../components/ui/Icon';
+import { INERT, useSettling } from '../components/ui/settling';
 import { Text } from '../components/ui/Text';
 import { RADIUS, SPACE } from '../components/ui/theme';
 import { Touchable } from '../components/ui/Touchable';
@@ -32,6 +33,7 @@ export function Goals() {
   const navigation = useAppNavigation();
   const [status, setStatus] = useState(/** @type {Goal['status']} */ ('active'));
   const goals = useAppSelector((state) => selectGoals(state, status));
+  const { firstMoved } = useSettling(goals.map(({ id }) => id));
   return (
     <TabScreen title="Goals" add={{ label: 'New goal', onPress: () => navigation.navigate('GoalEditor') }}>
       <ChipBar>
@@ -50,21 +52,21 @@ export function Goals() {
         key={status}
         initialNumToRender={CARDS_ON_SCREEN}
         data={goals}
-        renderItem={({ item }) => <GoalCard goal={item} />}
+        renderItem={({ item, index }) => <GoalCard goal={item} isInert={index >= firstMoved} />}
         ListEmptyComponent={<EmptyState icon="goal" title={`No ${status} goals`} text={WHEN_EMPTY[status]} />}
       />
     </TabScreen>
   );
 }
 
-/** @param {{ goal: Goal }} props */
-function GoalCardView({ goal: { id, title, priority, targetDate, focused } }) {
+/** @param {{ goal: Goal, isInert: boolean }} props */
+function GoalCardView({ goal: { id, title, priority, targetDate, focused }, isInert }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useToday();
   const target = targetDate ? relativeDay(targetDate, today) : 'No target date';
   return (
-    <View style={styles.holder}>
+    <View style={[styles.holder, isInert && INERT]}>
       <Touchable onPress={() => navigation.navigate('GoalDetail', { id })} style={styles.card}>
         <Card>
           <View style={styles.heading}>

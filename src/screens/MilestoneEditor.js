@@ -2,53 +2,53 @@ import { useState } from 'react';
 import { DateField } from '../components/forms/DateField';
 import { EditorScreen } from '../components/forms/EditorScreen';
 import { useEditor } from '../components/forms/useEditor';
+import { Absent } from '../components/records/Absent';
 import { STEP_STATUS_OPTIONS } from '../components/records/labels';
-import { useFinishMilestone } from '../components/records/useFinishMilestone';
+import { useAskAboutTasks } from '../components/records/useAskAboutTasks';
 import { TextField, TitleField } from '../components/ui/Field';
 import { SegmentedField } from '../components/ui/Segmented';
 import { Select } from '../components/ui/Select';
-import { blankMilestone } from '../domain/blanks';
-import { moveMilestone } from '../redux/edits/milestones';
-import { remove } from '../redux/edits/write';
-import { useAppDispatch, useAppSelector } from '../redux/hooks';
+import { completing, placing } from '../redux/edits/milestones';
+import { useAppSelector } from '../redux/hooks';
 import { selectMilestones } from '../redux/selectors/goals';
+import { selectCopy } from '../redux/selectors/records';
 
 /** @param {import('../navigation/routes').ScreenProps<'MilestoneEditor'>} props */
 export function MilestoneEditor({ route }) {
-  const { id, goalId = '' } = route.params ?? {};
-  const dispatch = useAppDispatch();
-  const finishMilestone = useFinishMilestone();
-  const milestones = useAppSelector((state) => selectMilestones(state, goalId));
+  const { id, goalId } = route.params ?? {};
+  const askAboutTasks = useAskAboutTasks();
   const [chosenPlace, setChosenPlace] = useState(/** @type {number | null} */ (null));
-  const editor = useEditor(
-    'milestone',
-    id,
-    (origin) => blankMilestone(origin, goalId, milestones),
-    chosenPlace !== null,
-  );
-  const { bind, opened, values } = editor;
+  const editor = useEditor('milestone', id, { goalId }, chosenPlace !== null);
+  const { bind, stored, values } = editor;
+  const milestones = useAppSelector((state) => selectMilestones(state, values.goalId));
+  const knowsGoal = useAppSelector((state) => Boolean(selectCopy(state, 'goal', values.goalId)));
+  if (editor.isNew && !knowsGoal) return <Absent noun="goal" />;
 
   const others = milestones.filter((milestone) => milestone.id !== values.id);
   const places = [
     { value: 0, label: '1 · First' },
     ...others.map(({ title }, index) => ({ value: index + 1, label: `${index + 2} · After ${title}` })),
   ];
-  const place = editor.isNew
-    ? others.length
-    : milestones.findIndex((milestone) => milestone.id === values.id);
+  const place = stored ? milestones.indexOf(stored) : others.length;
 
-  function write() {
-    if (editor.save() && chosenPlace !== null) dispatch(moveMilestone(values.id, chosenPlace));
+  async function save() {
+    const taskIds = values.status === 'done' && stored?.status === 'open' ? await askAboutTasks(values) : [];
+    if (!taskIds) return;
+    const newPlace = chosenPlace ?? (stored ? null : Infinity);
+    editor.save({
+      along: (state, saved) => [
+        ...(newPlace === null ? [] : placing(state, saved, newPlace)),
+        ...completing(state, taskIds),
+      ],
+    });
   }
-  const save = () =>
-    values.status === 'done' && opened.status === 'open' ? finishMilestone(values, write) : write();
-  const deletion = {
-    action: remove('milestone', values.id),
-    warning: 'Its tasks stay with the goal, under Unassigned.',
-  };
 
   return (
-    <EditorScreen noun="milestone" editor={editor} onSave={save} deletion={deletion}>
+    <EditorScreen
+      editor={editor}
+      onSave={save}
+      deleteWarning="Its tasks stay with the goal, under Unassigned."
+    >
       <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
       <DateField label="Due date" shortcuts={['No date']} {...bind('dueDate')} />
       <Select label="Order" options={places} value={chosenPlace ?? place} onChange={setChosenPlace} />

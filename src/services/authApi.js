@@ -1,4 +1,4 @@
-import { createHttp, toRequestError, unreadableReply } from './http';
+import { createHttp, onlyStatus, toRequestError, unreadableReply } from './http';
 
 /** @import { Tokens } from '../domain/types' */
 /** @typedef {{ email: string, password: string }} Credentials */
@@ -25,8 +25,20 @@ export function createAuthApi(server) {
   return {
     /** @returns {Promise<{ google: boolean, github: boolean }>} */
     providers: async () => (await http.get('/auth/providers')).data,
-    signUp: (/** @type {Credentials} */ credentials) => http.post('/auth/signup', credentials),
-    requestReset: (/** @type {string} */ email) => http.post('/auth/password-reset', { email }),
+    /** @returns {Promise<number>} */
+    async protocol() {
+      // 0.1.0 has no such call.
+      const firstRelease = { data: { protocol: 1 } };
+      const { data } = await http
+        .get('/protocol')
+        .catch((error) => (error.code === 'not_found' ? firstRelease : Promise.reject(error)));
+      if (!Number.isInteger(data?.protocol)) throw unreadableReply();
+      return data.protocol;
+    },
+    signUp: (/** @type {Credentials} */ credentials) =>
+      http.post('/auth/signup', credentials, onlyStatus(202)),
+    requestReset: (/** @type {string} */ email) =>
+      http.post('/auth/password-reset', { email }, onlyStatus(202)),
     logIn: (/** @type {Credentials} */ credentials) => getTokens('/auth/login', credentials),
     exchange: (/** @type {{ code: string, codeVerifier: string }} */ body) =>
       getTokens('/auth/oauth/exchange', body),

@@ -2,25 +2,42 @@ import axios from 'axios';
 import { isLoopback } from '../domain/addresses';
 import { SERVER_URL_SETTING } from './serverUrl';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 const ANDROID_EMULATOR_HOST = '10.0.2.2';
 
 /** Says what went wrong and no more: axios's own errors carry the request, tokens and check-ins included. */
 export class RequestError extends Error {
   /**
-   * @param {string} code the server's error code, or `offline`, `timeout` or `signed_out`
+   * @param {string} code the server's error code, or `offline`, `timeout`, `outage`, `server_outdated` or `signed_out`
    * @param {string} message fit to show
-   * @param {{ status?: number, retryAfterMs?: number }} [reply]
+   * @param {{ status?: number, retryAfterMs?: number, lostAt?: number }} [reply]
    */
-  constructor(code, message, { status, retryAfterMs } = {}) {
+  constructor(code, message, { status, retryAfterMs, lostAt } = {}) {
     super(message);
     this.code = code;
     this.status = status;
     this.retryAfterMs = retryAfterMs;
+    this.lostAt = lostAt;
   }
 }
 
 export const unreadableReply = () => new RequestError('offline', 'The reply was not from your server.');
+
+/**
+ * Proxies and gateways answer with the same statuses, some in JSON of the same shape. So an error is this
+ * API's only if it has one of the API's codes for that status.
+ * @type {Partial<Record<number, string[]>>}
+ */
+const API_ERRORS = {
+  400: ['invalid_request', 'invalid_token'],
+  401: ['invalid_token', 'invalid_credentials'],
+  403: ['email_unverified', 'https_required'],
+  404: ['not_found'],
+  410: ['unknown_cursor'],
+  413: ['too_large'],
+  429: ['rate_limited'],
+  500: ['server_error'],
+};
 
 /** @param {unknown} error */
 export function toRequestError(error) {
@@ -30,9 +47,11 @@ export function toRequestError(error) {
     return new RequestError(code, 'No connection. Check your network and try again.');
   }
   const { status, data, headers } = error.response;
-  const message = data?.message ?? `The server answered with error ${status}. Try again soon.`;
-  const retryAfterMs = Number(headers['retry-after']) * 1000 || 0;
-  return new RequestError(data?.error ?? 'server_error', message, { status, retryAfterMs });
+  if (status < 300) return unreadableReply();
+  const reply = { status, retryAfterMs: Number(headers['retry-after']) * 1000 || 0 };
+  return API_ERRORS[status]?.includes(data?.error) && typeof data.message === 'string'
+    ? new RequestError(data.error, data.message, { ...reply, lostAt: data.lostAt })
+    : new RequestError('outage', `The server answered with error ${status}. Try again soon.`, reply);
 }
 
 /**
@@ -45,6 +64,14 @@ export function addressProblem(url) {
     /^https:\/\//i.test(url) || isLoopback(host) || (host === ANDROID_EMULATOR_HOST && __DEV__);
   return isAllowed ? null : `${url} is not encrypted. Set ${SERVER_URL_SETTING} to an https address.`;
 }
+
+/**
+ * For calls whose reply has no body to recognise: a hotel's sign-in page answers 200 to anything.
+ * @param {number} expected
+ */
+export const onlyStatus = (expected) => ({
+  validateStatus: (/** @type {number} */ status) => status === expected,
+});
 
 /** @typedef {import('axios').CreateAxiosDefaults & { baseURL: string }} Server */
 

@@ -1,11 +1,15 @@
+import { ACCESS_TOKEN_MS, LONGEST_WAIT_MS, PROTOCOL } from '../domain/protocol';
 import { createAuthApi } from './authApi';
-import { createHttp, RequestError, toRequestError, unreadableReply } from './http';
+import { createHttp, onlyStatus, RequestError, TIMEOUT_MS, toRequestError, unreadableReply } from './http';
 
 /** @import { Change, ChangeResult, Page, Tokens } from '../domain/types' */
 /** @typedef {typeof import('./secrets').secrets} Secrets */
 /** @typedef {ReturnType<typeof openSession>} Session */
 
 const SIGN_IN = 'signIn';
+/** A little before the token expires, which saves a refused request. */
+const RENEW_AFTER_MS = ACCESS_TOKEN_MS - 60_000;
+const RESULTS = ['applied', 'conflict', 'rejected'];
 
 /**
  * @param {Secrets} secrets
@@ -36,6 +40,8 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
   const auth = createAuthApi(server);
   const http = createHttp(server);
   let isClosed = false;
+  let isProtocolKnown = false;
+  let renewedAt = Date.now();
   /** @type {Promise<void> | null} */
   let refreshing = null;
 
@@ -48,7 +54,9 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
     if (saved.userId !== userId || !saved.refreshToken) return null;
     return auth
       .refresh(saved.refreshToken)
-      .catch((error) => (error.status === 401 ? null : Promise.reject(error)));
+      .catch((error) =>
+        error.status === 401 && error.code === 'invalid_token' ? null : Promise.reject(error),
+      );
   }
 
   async function renew() {
@@ -60,12 +68,13 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
     }
     await saveSignIn(secrets, tokens);
     accessToken = tokens.accessToken;
+    renewedAt = Date.now();
   }
 
   const refresh = () => (refreshing ??= renew().finally(() => (refreshing = null)));
 
   http.interceptors.request.use(async (config) => {
-    if (!accessToken) await refresh();
+    if (!accessToken || Date.now() - renewedAt > RENEW_AFTER_MS) await refresh();
     assertOpen();
     config.headers.Authorization = `Bearer ${accessToken}`;
     return config;
@@ -73,7 +82,12 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
 
   http.interceptors.response.use(undefined, async (error) => {
     const { config, response } = error;
-    if (response?.status !== 401 || config.isRetry) throw toRequestError(error);
+    const failure = /** @type {RequestError} */ (toRequestError(error));
+    if (response?.status !== 401 || failure.code !== 'invalid_token' || config.isRetry) {
+      // An outage is what a change of server looks like.
+      isProtocolKnown = false;
+      throw failure;
+    }
     // A caller whose 401 came late finds the token already renewed.
     if (config.headers.Authorization === `Bearer ${accessToken}`) await refresh();
     return http.request({ ...config, isRetry: true });
@@ -82,16 +96,28 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
   return {
     assertOpen,
     close: () => void (isClosed = true),
-    deleteAccount: () => http.delete('/account'),
+    deleteAccount: () => http.delete('/account', onlyStatus(204)),
+
+    forgetProtocol: () => void (isProtocolKnown = false),
+
+    /** An older server would strip fields and overwrite edits, so it is sent nothing. */
+    async checkProtocol() {
+      if (isProtocolKnown) return;
+      if ((await auth.protocol()) < PROTOCOL)
+        throw new RequestError('server_outdated', 'Update your server.');
+      isProtocolKnown = true;
+    },
 
     /**
-     * @param {{ changes: Change[], mark: string | null }} batch
-     * @returns {Promise<{ results: ChangeResult[], mark?: string }>}
+     * @param {{ changes: Change[], mark: string | null, since: string | null }} batch
+     * @returns {Promise<{ results: ChangeResult[], mark: string }>}
      */
-    async push({ changes, mark }) {
+    async push(batch) {
       const validateStatus = (/** @type {number} */ status) => status === 200 || status === 409;
-      const { data } = await http.post('/sync', { changes, mark: mark ?? undefined }, { validateStatus });
-      if (!changes.every(({ id }, index) => data?.results?.[index]?.id === id)) throw unreadableReply();
+      const { data } = await http.post('/sync', batch, { validateStatus });
+      const isAnswered = (/** @type {Change} */ { id }, /** @type {number} */ index) =>
+        data?.results?.[index]?.id === id && RESULTS.includes(data.results[index].status);
+      if (!batch.changes.every(isAnswered)) throw unreadableReply();
       return data;
     },
 
@@ -101,8 +127,19 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
      */
     async pull(params) {
       const { data } = await http.get('/sync', { params });
-      if (!Array.isArray(data?.changes)) throw unreadableReply();
+      if (!Array.isArray(data?.changes) || typeof data.cursor !== 'string') throw unreadableReply();
       return data;
+    },
+
+    /**
+     * Resolves with whether the account has changed since the cursor: as soon as it has, or when the server gives up.
+     * @param {string | null} since
+     * @param {AbortSignal} signal
+     */
+    async waitForChange(since, signal) {
+      const timeout = LONGEST_WAIT_MS + TIMEOUT_MS;
+      const { data } = await http.get('/sync/wait', { params: { since }, signal, timeout });
+      return data?.changed === true;
     },
   };
 }

@@ -5,3 +5,5 @@ export const claimWorkspace = async () => {};
 
 /** @type {() => () => void} */
 export const askBeforeClosing = () => () => {};
+
+export const forgetAddress = () => {};

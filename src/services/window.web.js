@@ -19,3 +19,6 @@ export function askBeforeClosing() {
   addEventListener('beforeunload', ask);
   return () => removeEventListener('beforeunload', ask);
 }
+
+/** Makes the next start begin at the Dashboard, and not at the screen in the address bar. */
+export const forgetAddress = () => history.replaceState(null, '', '/');

@@ -1,41 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { DESCRIPTORS } from '../../domain/entities';
+import { selectDeleteObstacle } from '../../redux/edits/write';
+import { useAppSelector } from '../../redux/hooks';
+import { Absent } from '../records/Absent';
 import { Form, Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
-import { useConfirm } from '../ui/Dialog';
+import { useAsk, useConfirm } from '../ui/Dialog';
 import { ErrorText } from '../ui/Text';
 import { SPACE } from '../ui/theme';
 
-/** @import { Deletion } from './useEditor' */
-
 /**
  * @param {object} props
- * @param {string} props.noun
- * @param {{ isNew: boolean, hasErrors: boolean, remove: (deletion: Deletion) => void }} props.editor
+ * @param {Pick<ReturnType<typeof import('./useEditor').useEditor>, 'entity' | 'isMissing' | 'isNew' | 'isDeleted' | 'errors' | 'remove'>} props.editor
  * @param {() => void} props.onSave
- * @param {Deletion & { warning?: string }} props.deletion With no warning it does not ask first.
+ * @param {string} [props.deleteWarning] Without one, deleting does not ask first.
+ * @param {() => void} [props.afterDelete] Leaves the editor, where going back would not do.
  * @param {import('react').ReactNode} props.children
  */
-export function EditorScreen({ noun, editor, onSave, deletion, children }) {
+export function EditorScreen({ editor, onSave, deleteWarning, afterDelete, children }) {
+  const { noun } = DESCRIPTORS[editor.entity];
+  const ask = useAsk();
   const confirm = useConfirm();
+  const isFocused = useIsFocused();
+  const obstacle = useAppSelector((state) => selectDeleteObstacle(state, editor.entity));
+  if (editor.isMissing) return <Absent noun={noun} />;
+
   async function onDelete() {
-    const { warning } = deletion;
-    if (warning && !(await confirm({ title: `Delete this ${noun}?`, message: warning, action: 'Delete' })))
-      return;
-    editor.remove(deletion);
+    if (obstacle)
+      return void ask({
+        title: `This ${noun} can’t be deleted yet`,
+        message: obstacle,
+        answers: [],
+        cancel: 'OK',
+      });
+    const question = { title: `Delete this ${noun}?`, message: deleteWarning ?? '', action: 'Delete' };
+    if (!deleteWarning || (await confirm(question))) editor.remove(afterDelete);
   }
 
-  const title = `${editor.isNew ? 'New' : 'Edit'} ${noun}`;
+  // The field at fault may be scrolled out of sight, or have no control here.
+  const [firstError] = Object.entries(editor.errors);
+  const label = firstError && DESCRIPTORS[editor.entity].fields[firstError[0]]?.label;
+  const problem = firstError
+    ? `Not saved yet. ${label ? `${label}: ` : ''}${firstError[1]}`
+    : editor.isDeleted && isFocused && `This ${noun} has been deleted. Saving brings it back.`;
+
   return (
-    <Screen title={title} action={<Button label="Save" kind="link" onPress={onSave} />}>
-      {/* The field at fault may be scrolled out of sight. */}
-      {editor.hasErrors && (
+    <Screen
+      title={`${editor.isNew ? 'New' : 'Edit'} ${noun}`}
+      action={<Button label="Save" kind="link" onPress={onSave} />}
+    >
+      {problem && (
         <View style={styles.summary}>
-          <ErrorText>Not saved yet. See the message below.</ErrorText>
+          <ErrorText>{problem}</ErrorText>
         </View>
       )}
       <Form>
         {children}
-        {!editor.isNew && <Button label={`Delete ${noun}`} kind="danger" icon="trash" onPress={onDelete} />}
+        {!editor.isNew && !editor.isDeleted && (
+          <Button label={`Delete ${noun}`} kind="danger" icon="trash" onPress={onDelete} />
+        )}
       </Form>
     </Screen>
   );

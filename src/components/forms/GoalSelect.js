@@ -7,6 +7,7 @@ import { Select } from '../ui/Select';
  * @param {string | null | undefined} props.value
  * @param {(goalId: string | null) => void} props.onChange
  * @param {string} [props.none] the label for choosing no goal, where that is allowed
+ * @param {string} [props.label]
  * @param {string} [props.error]
  * @param {boolean} [props.isChip]
  */

@@ -1,120 +1,83 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { v4 as uuid } from 'uuid';
-import { differingFields } from '../../domain/content';
+import { useRef } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
-import { keepUnseenChanges, saveEditor } from '../../redux/edits/saveEditor';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectRecord } from '../../redux/selectors/records';
-import { editingChanged } from '../../redux/statusSlice';
-import { askBeforeClosing } from '../../services/window';
+import { saveEditor } from '../../redux/edits/saveEditor';
+import { useAppDispatch } from '../../redux/hooks';
+import { sayWhereItWent } from '../records/whereabouts';
 import { useConfirm } from '../ui/Dialog';
+import { useEditing } from './useEditing';
 
-/** @import { Entity, FieldErrors, Records } from '../../domain/types' */
+/** @import { Entity, Records, Values } from '../../domain/types' */
+/** @import { State } from '../../redux/store' */
 
-/** @typedef {{ action: import('../../redux/store').Thunk, navigate?: () => void }} Deletion */
+const DISCARD = {
+  title: 'Discard changes?',
+  message: 'They have not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+};
 
-/** The id is drawn when an editor opens, so that a double tap on Save makes one record. */
-export const newOrigin = () => ({ id: uuid(), now: new Date().toISOString() });
-
-/**
- * Keeps a closing tab, or a sign-in that ends, from taking unsaved text with it.
- * @param {boolean} isUnsaved
- */
-export function useHoldOpen(isUnsaved) {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    if (!isUnsaved) return;
-    dispatch(editingChanged(true));
-    const stopAsking = askBeforeClosing();
-    return () => {
-      stopAsking();
-      dispatch(editingChanged(false));
-    };
-  }, [dispatch, isUnsaved]);
-}
+/** @type {<T extends Values>(record: T) => T} */
+const trimmed = (record) => ('title' in record ? { ...record, title: record.title.trim() } : record);
 
 /**
- * The state of a form with a Save button.
+ * An editor with a Save button.
  * @template {Entity} E
  * @param {E} entity
  * @param {string | undefined} id
- * @param {(origin: import('../../domain/blanks').Origin) => Records[E]} makeBlank
+ * @param {Partial<Records[E]>} [start] what a new record begins with
  * @param {boolean} [hasOtherChanges] in a control that is not one of the record's fields
  */
-export function useEditor(entity, id, makeBlank, hasOtherChanges) {
+export function useEditor(entity, id, start, hasOtherChanges = false) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const stored = useAppSelector((state) => selectRecord(state, entity, id));
-  const [opened] = useState(() => stored ?? makeBlank(newOrigin()));
-  const [values, setValues] = useState(opened);
-  const [errors, setErrors] = useState(/** @type {FieldErrors} */ ({}));
+  const editing = useEditing(entity, id, { start });
   const isLeaving = useRef(false);
 
-  const isChanged = hasOtherChanges || differingFields(entity, opened, values).length > 0;
-  useHoldOpen(isChanged);
-  usePreventRemove(isChanged, async ({ data }) => {
-    const question = {
-      title: 'Discard changes?',
-      message: 'They have not been saved.',
-      cancel: 'Keep editing',
-    };
-    if (isLeaving.current || (await confirm({ ...question, action: 'Discard' })))
-      navigation.dispatch(data.action);
+  usePreventRemove(editing.isChanged || hasOtherChanges, async ({ data }) => {
+    if (isLeaving.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
   });
 
-  /** @param {Partial<Records[E]>} fields */
-  function change(fields) {
-    setValues((current) => ({ ...current, ...fields }));
-    setErrors((current) =>
-      Object.fromEntries(Object.entries(current).filter(([field]) => !(field in fields))),
-    );
-  }
-
-  /**
-   * Leaves without asking, and only once.
-   * @param {() => void} [navigate]
-   */
-  function leave(navigate = navigation.goBack) {
-    if (isLeaving.current) return;
-    isLeaving.current = true;
-    navigate();
-  }
-
   return {
-    isNew: opened.id !== id,
-    opened,
-    values,
-    hasErrors: Object.keys(errors).length > 0,
-    change,
-    /** @param {Deletion} deletion */
-    remove: ({ action, navigate }) =>
-      leave(() => {
-        (navigate ?? navigation.goBack)();
-        dispatch(keepUnseenChanges(entity, opened));
-        dispatch(action);
-      }),
+    ...editing,
+    entity,
+
     /**
      * The props that tie a control to a field.
      * @template {keyof Records[E] & string} Field
      * @param {Field} field
      */
     bind: (field) => ({
-      value: values[field],
-      error: errors[field],
+      value: editing.values[field],
+      error: editing.errors[field],
       onChange: (/** @type {Records[E][Field] | null} */ value) =>
-        change(/** @type {{}} */ ({ [field]: value })),
+        editing.change(/** @type {{}} */ ({ [field]: value })),
     }),
+
     /**
-     * Returns whether it was saved.
-     * @param {() => void} [navigate]
+     * Saves and leaves, or shows why it cannot.
+     * @param {object} [options]
+     * @param {() => void} [options.navigate]
+     * @param {(state: State, saved: Records[E]) => import('../../redux/edits/write').Write[]} [options.along] writes that go with it
      */
-    save(navigate) {
-      const problems = dispatch(saveEditor(entity, opened, values));
-      if (problems) setErrors(problems);
-      else leave(navigate);
-      return !problems;
+    save({ navigate = navigation.goBack, along } = {}) {
+      if (isLeaving.current) return;
+      const { opened, values } = editing.snapshot();
+      const isNews = editing.isChanged || hasOtherChanges || !editing.stored;
+      if (!editing.afterSave(dispatch(saveEditor(entity, trimmed(opened), trimmed(values), { along }))))
+        return;
+      if (isNews) dispatch(sayWhereItWent(entity, values.id));
+      isLeaving.current = true;
+      navigate();
+    },
+
+    /** @param {() => void} [navigate] */
+    remove(navigate = navigation.goBack) {
+      if (isLeaving.current) return;
+      isLeaving.current = true;
+      navigate();
+      editing.remove();
     },
   };
 }

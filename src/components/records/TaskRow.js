@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { setTaskDone } from '../../redux/edits/tasks';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
-import { selectGoal } from '../../redux/selectors/records';
+import { selectGoal, selectRecord } from '../../redux/selectors/records';
 import { Checkbox } from '../ui/Checkbox';
 import { Detail } from '../ui/Detail';
 import { relativeDay } from '../ui/format';
@@ -17,10 +17,12 @@ import { capitalised } from './labels';
  * @param {Record<string, () => void>} [props.actions]
  * @param {boolean} [props.isSwiping] a mouse ends its swipe with a click, which must do nothing
  */
-function TaskRowView({ task, omit, actions, isSwiping }) {
+function TaskRowView({ task: listed, omit, actions, isSwiping }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useToday();
+  // A list that is being held still has the task as it was before the tick.
+  const task = useAppSelector((state) => selectRecord(state, 'task', listed.id)) ?? listed;
   const goalTitle = useAppSelector((state) => selectGoal(state, task.goalId)?.title);
 
   const { id, title, priority, dueDate, recurrence } = task;

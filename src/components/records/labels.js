@@ -1,5 +1,5 @@
 // The words for the values of records.
-import { GOAL_STATUSES, PRIORITIES } from '../../domain/schemas';
+import { GOAL_STATUSES, PRIORITIES, STEP_STATUSES } from '../../domain/entities/fields';
 import { counted } from '../ui/format';
 
 /** @param {string} word */
@@ -10,7 +10,14 @@ const optionsFor = (values) => values.map((value) => ({ value, label: capitalise
 
 export const PRIORITY_OPTIONS = optionsFor(PRIORITIES);
 export const GOAL_STATUS_OPTIONS = optionsFor(GOAL_STATUSES);
-export const STEP_STATUS_OPTIONS = optionsFor(/** @type {const} */ (['open', 'done']));
+export const STEP_STATUS_OPTIONS = optionsFor(STEP_STATUSES);
+
+export const NOTICE_HEADINGS = {
+  overwritten: 'Updated on another device',
+  orphaned: 'Left over from a deleted goal',
+  refused: 'Not accepted by the server',
+  restored: 'The server was restored from a backup',
+};
 
 /** @param {import('../../domain/progress').Progress} progress */
 export const describeProgress = ({ done, total, unit }) =>

@@ -3,36 +3,65 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectNotices } from '../../redux/selectors/records';
+import { NOTICE_HEADINGS } from '../records/labels';
 import { counted } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { SPACE, themed, TOUCH_SIZE } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
+const SYNC_WARNINGS = {
+  fine: null,
+  offline: 'Offline – changes saved on this device',
+  failing: 'Can’t sync just now – changes saved on this device',
+  outdated: 'Update your server to sync – changes saved on this device',
+};
+
 /** @param {import('../../redux/store').State} state */
 function selectWarning({ status, workspace }) {
   if (status.isWriteFailing)
     return 'Changes can’t be stored on this device. Free some space, and keep the app open.';
-  if (!workspace.isSignedIn) return null;
-  if (status.sync === 'offline') return 'Offline – changes saved on this device';
-  return status.sync === 'failing' ? 'Can’t sync just now – changes saved on this device' : null;
+  return workspace.isSignedIn ? SYNC_WARNINGS[status.sync] : null;
+}
+
+/** @param {{ icon: import('../ui/Icon').IconName, text: string, isWarning: boolean }} props */
+function Banner({ icon, text, isWarning }) {
+  const styles = useStyles();
+  const color = isWarning ? 'warning' : 'accent';
+  return (
+    <View role="status" aria-live="polite" style={[styles.banner, isWarning ? styles.warning : styles.calm]}>
+      <Icon name={icon} color={color} size={16} />
+      <Text type="label" color={color} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
 }
 
 /** How storage and sync are doing, when that is worth saying. */
 export function StatusBanner() {
-  const styles = useStyles();
   const warning = useAppSelector(selectWarning);
   const fetched = useAppSelector((state) => state.status.fetched);
   const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
-  if (!warning && !fetched) return null;
-  const color = warning ? 'warning' : 'accent';
+  if (warning) return <Banner isWarning icon={isWriteFailing ? 'alert' : 'offline'} text={warning} />;
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, warning ? styles.warning : styles.calm]}>
-      <Icon name={isWriteFailing ? 'alert' : warning ? 'offline' : 'sync'} color={color} size={16} />
-      <Text type="label" color={color} style={styles.text}>
-        {warning ?? `Syncing – ${counted(fetched, 'record')} so far`}
-      </Text>
-    </View>
+    fetched > 0 && (
+      <Banner isWarning={false} icon="sync" text={`Syncing – ${counted(fetched, 'record')} so far`} />
+    )
+  );
+}
+
+/** After a first sync that was cut short, lists and figures look whole and are not. */
+export function PartialBanner() {
+  const isPartial = useAppSelector(
+    ({ workspace, status }) =>
+      workspace.isSignedIn &&
+      !workspace.hasSynced &&
+      !status.fetched &&
+      (status.sync !== 'fine' || !!workspace.cursor),
+  );
+  return (
+    isPartial && <Banner isWarning icon="alert" text="Only part of your workspace is on this device so far" />
   );
 }
 
@@ -42,7 +71,7 @@ export function NoticeBanner() {
   const notices = useAppSelector(selectNotices);
   const isSignedIn = useAppSelector((state) => state.workspace.isSignedIn);
   if (useRoute().name === 'Notices' || !isSignedIn || notices.length === 0) return null;
-  const isRefusal = notices.every(({ cause }) => cause === 'refused');
+  const headings = new Set(notices.map(({ cause }) => NOTICE_HEADINGS[cause]));
   return (
     <Touchable
       onPress={() => navigation.navigate('Notices')}
@@ -50,7 +79,7 @@ export function NoticeBanner() {
     >
       <Icon name="sync" color="accent" size={16} />
       <Text type="label" color="accent" style={styles.text}>
-        {isRefusal ? 'Not accepted by the server' : 'Updated on another device'}
+        {headings.size === 1 ? [...headings][0] : NOTICE_HEADINGS.overwritten}
       </Text>
       <Text type="label" color="accent">
         Review {notices.length.toLocaleString()}

@@ -2,23 +2,38 @@ import { useEffect } from 'react';
 import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
-import { goalFinished } from '../../redux/statusSlice';
+import { goalQuestionChanged, toastChanged } from '../../redux/statusSlice';
 import { useAsk } from '../ui/Dialog';
 
-/** Asks once the last step of a goal has been ticked, on whichever screen that happened. */
-export function GoalCompletePrompt() {
+const QUESTIONS = {
+  completed: (/** @type {string} */ title) => ({
+    title: 'Mark goal complete?',
+    message: `Every step of “${title}” is done.`,
+    answers: [{ label: 'Mark complete', value: true }],
+    cancel: 'Not yet',
+  }),
+  active: (/** @type {string} */ title) => ({
+    title: 'Reopen this goal?',
+    message: `“${title}” is marked complete, but now has a step that is not done.`,
+    answers: [{ label: 'Reopen goal', value: true }],
+    cancel: 'Leave it complete',
+  }),
+};
+
+/** Asks when a goal reaches 100%, or a completed one falls from it, on whichever screen that happened. */
+export function GoalQuestion() {
   const dispatch = useAppDispatch();
   const ask = useAsk();
-  const goal = useAppSelector((state) => selectGoal(state, state.status.finishedGoalId));
+  const question = useAppSelector((state) => state.status.goalQuestion);
+  const title = useAppSelector((state) => selectGoal(state, question?.id)?.title);
   useEffect(() => {
-    if (!goal) return;
-    dispatch(goalFinished(null));
-    ask({
-      title: 'Mark goal complete?',
-      message: `Every step of “${goal.title}” is done.`,
-      answers: [{ label: 'Mark complete', value: true }],
-      cancel: 'Not yet',
-    }).then((isComplete) => isComplete && dispatch(update('goal', goal.id, { status: 'completed' })));
-  }, [ask, dispatch, goal]);
+    if (!question || !title) return;
+    const { id, status } = question;
+    dispatch(goalQuestionChanged(null));
+    ask(QUESTIONS[status](title)).then((isWanted) => {
+      const errors = isWanted && dispatch(update('goal', id, { status }));
+      if (errors) dispatch(toastChanged({ text: Object.values(errors).join(' ') }));
+    });
+  }, [ask, dispatch, question, title]);
   return null;
 }

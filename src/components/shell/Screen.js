@@ -2,10 +2,11 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, IconButton } from '../ui/Button';
+import { INERT, useSettling } from '../ui/settling';
 import { Text } from '../ui/Text';
 import { SPACE } from '../ui/theme';
-import { NoticeBanner, StatusBanner } from './Banners';
-import { UndoBar } from './Toast';
+import { NoticeBanner, PartialBanner, StatusBanner } from './Banners';
+import { Toast } from './Toast';
 
 /** @import { PropsWithChildren, ReactNode } from 'react' */
 /** @typedef {PropsWithChildren<{ title?: string, action?: ReactNode, add?: { label: string, onPress: () => void } | false }>} Props */
@@ -13,6 +14,7 @@ import { UndoBar } from './Toast';
 /** @param {Props & { header: ReactNode, hasTabBar?: boolean }} props */
 function Frame({ header, hasTabBar, add, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { firstMoved, onLayoutAbove } = useSettling();
   const insets = {
     paddingTop: top,
     paddingBottom: hasTabBar ? 0 : bottom,
@@ -22,15 +24,19 @@ function Frame({ header, hasTabBar, add, children }) {
   return (
     <View style={[styles.fill, insets]}>
       {header}
-      <StatusBanner />
-      <NoticeBanner />
+      <View onLayout={onLayoutAbove}>
+        <StatusBanner />
+        <PartialBanner />
+        <NoticeBanner />
+      </View>
       <View style={styles.fill}>
         {/* Before the list, so that the keyboard reaches these without crossing every row. */}
         <View style={styles.floating}>
-          <UndoBar />
+          <Toast name="syncToast" />
+          <Toast name="toast" />
           {add && <Button kind="floating" icon="plus" {...add} />}
         </View>
-        {children}
+        <View style={[styles.fill, firstMoved === 0 && INERT]}>{children}</View>
       </View>
     </View>
   );

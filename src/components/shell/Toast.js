@@ -1,44 +1,59 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { undo } from '../../redux/edits/tasks';
+import { undo } from '../../redux/edits/undo';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { undoOffered } from '../../redux/statusSlice';
-import { capitalised } from '../records/labels';
+import { syncToastExpired, toastChanged } from '../../redux/statusSlice';
+import { INERT } from '../ui/settling';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
-const SHOWN_MS = 6000;
+const WITH_UNDO_MS = 6000;
+const PLAIN_MS = 4000;
+const TOAST_EXPIRED = toastChanged(null);
+const SYNC_TOAST_EXPIRED = syncToastExpired();
 
-/** Apart from the bar, which each screen has its own of. */
-export function UndoTimer() {
+/**
+ * @param {'toast' | 'syncToast'} name
+ * @param {import('redux').UnknownAction} expired
+ */
+function useExpiry(name, expired) {
   const dispatch = useAppDispatch();
-  const offer = useAppSelector((state) => state.status.undo);
+  const toast = useAppSelector((state) => state.status[name]);
   useEffect(() => {
-    if (!offer) return;
-    const timer = setTimeout(() => dispatch(undoOffered(null)), SHOWN_MS);
+    if (!toast) return;
+    const timer = setTimeout(() => dispatch(expired), toast.undo ? WITH_UNDO_MS : PLAIN_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, offer]);
+  }, [dispatch, expired, toast]);
+}
+
+/** Every screen draws the toasts, but they are timed once, here, so that they last across a change of screen. */
+export function ToastTimers() {
+  useExpiry('toast', TOAST_EXPIRED);
+  useExpiry('syncToast', SYNC_TOAST_EXPIRED);
   return null;
 }
 
-export function UndoBar() {
+/** @param {{ name: 'toast' | 'syncToast' }} props */
+export function Toast({ name }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const offer = useAppSelector((state) => (isFocused ? state.status.undo : null));
-  if (!offer) return null;
+  const toast = useAppSelector((state) => (isFocused ? state.status[name] : null));
+  if (!toast) return null;
   return (
-    <View role="status" aria-live="polite" style={styles.bar}>
-      <Text color="background" numberOfLines={1} style={styles.text}>
-        {capitalised(offer.action)}: {offer.task.title}
+    <View role="status" aria-live="polite" style={[styles.bar, !toast.undo && INERT]}>
+      <Text color="background" numberOfLines={toast.undo ? 1 : 3} style={styles.text}>
+        {toast.text}
       </Text>
-      <Touchable onPress={() => dispatch(undo())} style={styles.undo}>
-        <Text type="strong" color="accentSoft">
-          Undo
-        </Text>
-      </Touchable>
+      {toast.undo && (
+        <Touchable onPress={() => dispatch(undo())} style={styles.undo}>
+          <Text type="strong" color="accentSoft">
+            Undo
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -48,10 +63,9 @@ const useStyles = themed((colors) => ({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACE.lg,
     borderRadius: RADIUS.control,
     backgroundColor: colors.text,
   },
-  text: { flex: 1 },
-  undo: { minHeight: 48, justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  text: { flex: 1, marginHorizontal: SPACE.lg, marginVertical: SPACE.md },
+  undo: { minHeight: 48, justifyContent: 'center', marginLeft: -SPACE.lg, paddingHorizontal: SPACE.lg },
 }));

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { HoldContext, useHeld } from './holding';
 import { CardSlice } from './Row';
+import { INERT, useSettling } from './settling';
 import { Text } from './Text';
 import { FLOATING_CLEARANCE, SPACE } from './theme';
 
@@ -29,25 +31,29 @@ export const LIST_PROPS = {
 
 /**
  * Sections of rows, each drawn as one card.
- * @param {{ sections: Section<any>[], header?: ReactElement | null, empty: ReactElement, onEndReached?: () => void }} props
+ * @param {{ sections: Section<any>[], header?: ReactElement | null, empty: ReactElement | null, onEndReached?: () => void }} props
  */
 export function CardList({ sections, header, empty, onEndReached }) {
+  const [shown, hold] = useHeld(sections);
   /** @type {Line[]} */
   const lines = [];
-  for (const section of sections) {
+  for (const section of shown) {
     for (let index = section.title ? -1 : 0; index < section.items.length; index++)
       lines.push({ section, index });
   }
+  const { firstMoved, onLayoutAbove } = useSettling(lines.map(keyOf));
   return (
-    <FlatList
-      {...LIST_PROPS}
-      data={lines}
-      keyExtractor={keyOf}
-      renderItem={renderLine}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      onEndReached={onEndReached}
-    />
+    <HoldContext value={hold}>
+      <FlatList
+        {...LIST_PROPS}
+        data={lines}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderLine(item, index >= firstMoved)}
+        ListHeaderComponent={<View onLayout={onLayoutAbove}>{header}</View>}
+        ListEmptyComponent={empty}
+        onEndReached={onEndReached}
+      />
+    </HoldContext>
   );
 }
 
@@ -55,7 +61,7 @@ export function CardList({ sections, header, empty, onEndReached }) {
 const keyOf = ({ section, index }) => (index < 0 ? `heading ${section.key}` : section.items[index].id);
 
 const Slice = memo(
-  /** @param {{ Item: Section<any>['Item'], item: unknown, isFirst: boolean, isLast: boolean }} props */
+  /** @param {{ Item: Section<any>['Item'], item: unknown, isFirst: boolean, isLast: boolean, isInert: boolean }} props */
   ({ Item, item, ...edges }) => (
     <CardSlice {...edges}>
       <Item item={item} />
@@ -63,15 +69,24 @@ const Slice = memo(
   ),
 );
 
-/** @param {{ item: Line }} cell */
-function renderLine({ item: { section, index } }) {
+/**
+ * @param {Line} line
+ * @param {boolean} isInert
+ */
+function renderLine({ section, index }, isInert) {
   const { title, count, color, action, items, Item } = section;
   if (index >= 0)
     return (
-      <Slice Item={Item} item={items[index]} isFirst={index === 0} isLast={index === items.length - 1} />
+      <Slice
+        Item={Item}
+        item={items[index]}
+        isFirst={index === 0}
+        isLast={index === items.length - 1}
+        isInert={isInert}
+      />
     );
   return (
-    <View style={[styles.heading, action && styles.withAction]}>
+    <View style={[styles.heading, action && styles.withAction, isInert && INERT]}>
       <Text role="heading" aria-level={2} type="strong" color={color} style={styles.title}>
         {title}
       </Text>

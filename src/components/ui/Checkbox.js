@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
+import { HoldContext } from './holding';
 import { Icon } from './Icon';
 import { RADIUS, themed } from './theme';
 import { Touchable } from './Touchable';
@@ -6,12 +8,16 @@ import { Touchable } from './Touchable';
 /** @param {{ label: string, isChecked: boolean, onChange: (isChecked: boolean) => void }} props */
 export function Checkbox({ label, isChecked, onChange }) {
   const styles = useStyles();
+  const holdList = useContext(HoldContext);
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
+      onPress={() => {
+        holdList();
+        onChange(!isChecked);
+      }}
       style={styles.target}
     >
       <View style={[styles.ring, isChecked && styles.checked]}>

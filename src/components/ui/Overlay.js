@@ -1,5 +1,6 @@
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { TapShield, useAcceptTap } from './TapGuard';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 
@@ -9,6 +10,7 @@ import { RADIUS, SPACE, themed } from './theme';
  */
 export function Overlay({ title, onClose, children }) {
   const styles = useStyles();
+  const acceptTap = useAcceptTap();
   return (
     <Modal
       transparent
@@ -27,10 +29,11 @@ export function Overlay({ title, onClose, children }) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => acceptTap(event) && onClose()}
           style={[StyleSheet.absoluteFill, styles.behind]}
         />
       </SafeAreaView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { INERT } from './settling';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 import { Touchable } from './Touchable';
@@ -7,11 +8,15 @@ import { Touchable } from './Touchable';
 
 /**
  * One slice of a card. Lists draw cards row by row, so that they can be virtualised.
- * @param {{ isFirst: boolean, isLast: boolean, children: ReactNode }} props
+ * @param {{ isFirst: boolean, isLast: boolean, isInert?: boolean, children: ReactNode }} props
  */
-export function CardSlice({ isFirst, isLast, children }) {
+export function CardSlice({ isFirst, isLast, isInert, children }) {
   const styles = useStyles();
-  return <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+  return (
+    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last, isInert && INERT]}>
+      {children}
+    </View>
+  );
 }
 
 /**

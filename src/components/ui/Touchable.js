@@ -1,4 +1,5 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useAcceptTap } from './TapGuard';
 
 /**
  * @typedef {Omit<import('react-native').PressableProps, 'style' | 'onPress'>
@@ -10,6 +11,7 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
  * @param {Props} props
  */
 export function Touchable({ role = 'button', style, onPress, ...props }) {
+  const acceptTap = useAcceptTap();
   /** @param {KeyboardEvent} event */
   function pressOnSpace(event) {
     if (event.key !== ' ') return;
@@ -23,7 +25,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => acceptTap(event) && onPress()}
       style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
       {...keys}
       {...props}

@@ -36,6 +36,10 @@ export const shortDay = yearAware({ day: 'numeric', month: 'short' });
 /** "Sun 18 Apr" */
 export const fullDay = yearAware({ weekday: 'short', day: 'numeric', month: 'short' });
 
+const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+/** "14:05", in the device's time zone. @param {string} time */
+export const timeOfDay = (time) => CLOCK.format(new Date(time));
+
 /**
  * "Today", "Yesterday", "Fri" in the coming week, and otherwise the date.
  * @param {string} day

@@ -1,9 +1,28 @@
 import { selectGoalTasks, selectMilestones } from '../selectors/goals';
 import { selectRecord } from '../selectors/records';
-import { commit } from './write';
+import { write } from './write';
 
 /** @import { Milestone } from '../../domain/types' */
-/** @import { Thunk } from '../store' */
+/** @import { State, Thunk } from '../store' */
+/** @import { Write } from './write' */
+
+/**
+ * The writes that put a milestone at this place among its goal's milestones.
+ * @param {State} state
+ * @param {Milestone} moved
+ * @param {number} index
+ * @returns {Write[]}
+ */
+export function placing(state, moved, index) {
+  const reordered = selectMilestones(state, moved.goalId).filter(({ id }) => id !== moved.id);
+  // After the last one there is room, so no other has to move.
+  const last = reordered.at(-1)?.order ?? -1;
+  if (index === Infinity) return [{ entity: 'milestone', record: { ...moved, order: last + 1 } }];
+  reordered.splice(index, 0, moved);
+  return reordered.flatMap((milestone, order) =>
+    milestone.order === order ? [] : { entity: 'milestone', record: { ...milestone, order } },
+  );
+}
 
 /**
  * @param {string} id
@@ -12,32 +31,35 @@ import { commit } from './write';
  */
 export const moveMilestone = (id, index) => (dispatch, getState) => {
   const moved = selectRecord(getState(), 'milestone', id);
-  const all = moved ? selectMilestones(getState(), moved.goalId) : [];
-  if (!moved || index < 0 || all.indexOf(moved) === index) return;
-  const reordered = all.filter((milestone) => milestone !== moved);
-  reordered.splice(index, 0, moved);
-  const renumbered = reordered.flatMap((milestone, order) =>
-    milestone.order === order ? [] : { ...milestone, order },
-  );
-  dispatch(commit(renumbered.map((record) => ({ entity: 'milestone', record }))));
+  if (!moved || index < 0 || selectMilestones(getState(), moved.goalId).indexOf(moved) === index) return;
+  dispatch(write(placing(getState(), moved, index)));
 };
 
+/** @param {State} state @param {Milestone} milestone */
+export const selectOpenTasks = (state, { id, goalId }) =>
+  selectGoalTasks(state, goalId).filter(({ milestoneId, status }) => milestoneId === id && status === 'open');
+
 /**
- * Offers to complete the open tasks of a milestone that is being marked done.
- * @param {Milestone} milestone
- * @param {(count: number) => Promise<boolean | undefined>} ask
- * @param {() => void} markDone called unless the question is cancelled
- * @returns {Thunk<Promise<void>>}
+ * The writes that complete those of these tasks that are still open.
+ * @type {(state: State, taskIds: string[]) => Write[]}
  */
-export const finishMilestone = (milestone, ask, markDone) => async (dispatch, getState) => {
-  const openTasks = () =>
-    selectGoalTasks(getState(), milestone.goalId).filter(
-      ({ milestoneId, status }) => milestoneId === milestone.id && status === 'open',
-    );
-  const withTasks = openTasks().length > 0 && (await ask(openTasks().length));
-  if (withTasks === undefined) return;
-  markDone();
-  // Saving may have failed on another field.
-  if (!withTasks || selectRecord(getState(), 'milestone', milestone.id)?.status !== 'done') return;
-  dispatch(commit(openTasks().map((task) => ({ entity: 'task', record: { ...task, status: 'done' } }))));
+export const completing = (state, taskIds) =>
+  taskIds.flatMap((id) => {
+    const task = selectRecord(state, 'task', id);
+    return task?.status === 'open' ? { entity: 'task', record: { ...task, status: 'done' } } : [];
+  });
+
+/**
+ * @param {string} id
+ * @param {string[]} taskIds to complete with it
+ * @returns {Thunk}
+ */
+export const finishMilestone = (id, taskIds) => (dispatch, getState) => {
+  const milestone = selectRecord(getState(), 'milestone', id);
+  if (!milestone) return;
+  /** @type {Write} */
+  const finished = { entity: 'milestone', record: { ...milestone, status: 'done' } };
+  dispatch(
+    write([finished, ...completing(getState(), taskIds)], { undoable: `Completed: ${milestone.title}` }),
+  );
 };

@@ -1,4 +1,6 @@
-import { commit } from './write';
+import { blankOf } from '../../domain/entities';
+import { selectRecord } from '../selectors/records';
+import { write } from './write';
 
 /**
  * @param {number} weekStart 0 is Sunday
@@ -7,7 +9,7 @@ import { commit } from './write';
 export const setWeekStart = (weekStart) => (dispatch, getState) => {
   const { owner } = getState().workspace;
   if (!owner) return;
-  dispatch(
-    commit([{ entity: 'user', record: { id: owner.id, weekStart, version: 1, updatedAt: owner.createdAt } }]),
-  );
+  const user =
+    selectRecord(getState(), 'user', owner.id) ?? blankOf('user', { id: owner.id, now: owner.createdAt });
+  dispatch(write([{ entity: 'user', record: { ...user, weekStart } }]));
 };

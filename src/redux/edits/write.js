@@ -1,92 +1,125 @@
-// The one path by which a person's edit enters the workspace.
-import { isUneditedAfter, nextOccurrence } from '../../domain/recurrence';
-import { isUnderWay, withCompletionTime } from '../../domain/status';
+// The one path by which a person's edits enter the workspace. A batch goes in whole or not at all.
+import { differingFields, nameOf } from '../../domain/content';
+import { live } from '../../domain/copies';
+import { ENTITIES } from '../../domain/entities';
+import { withSoundLinks } from '../../domain/links';
+import { lossTo } from '../../domain/notices';
+import { seriesOf } from '../../domain/series';
+import { withCompletionTime } from '../../domain/status';
 import { edited } from '../events';
-import { selectProgress } from '../selectors/goals';
-import { selectCopy, selectGoal, selectRecord } from '../selectors/records';
-import { goalFinished } from '../statusSlice';
-import { changeFor } from '../sync/queue';
+import { selectRecord } from '../selectors/records';
+import { toastChanged } from '../statusSlice';
+import { openBatch } from './batch';
+import { createChecker } from './checks';
+import { deletion, hasDependents, withDependents } from './dependents';
+import { watchProgress } from './goalQuestion';
+import { continueSeries, keepOneOpen } from './series';
 
-/** @import { Notice } from '../../domain/notices' */
-/** @import { Copy, Entity, Records, Task } from '../../domain/types' */
+/** @import { Loss, Notice } from '../../domain/notices' */
+/** @import { AnyRecord, Deletion, Entity, FieldErrors, FindCopy, Records, Task } from '../../domain/types' */
 /** @import { State, Thunk } from '../store' */
-/** @typedef {{ entity: Entity, record: Records[Entity] | { id: string, deleted: true } }} Write */
-
-/** @type {(entity: Entity, record: { id: string }) => Write} */
-export const deletion = (entity, { id }) => ({ entity, record: { id, deleted: true } });
+/** @import { Batch } from './batch' */
+/** @typedef {{ entity: Entity, record: AnyRecord | Deletion }} Write */
+/** @typedef {{ entity: Entity, before?: AnyRecord, after?: AnyRecord }} Step */
 
 /**
- * Completing a repeating task creates the next one. Reopening takes that back, unless it was edited.
- * @param {State} state
- * @param {Task} task
- * @returns {Write[]}
+ * @typedef {object} WriteOptions
+ * @property {string} [undoable] Says what was done, beside an Undo.
+ * @property {FindCopy} [seen] Records as the person last saw them. A delete keeps anything newer as a notice.
+ * @property {(Loss | undefined)[]} [losses] To become notices.
+ * @property {Notice[]} [notices] To put back.
+ * @property {Notice[]} [dismissed]
  */
-function seriesWrites(state, task) {
-  const before = selectRecord(state, 'task', task.id);
-  if (!before || before.status === task.status) return [];
-  const next = nextOccurrence(task.status === 'done' ? task : before);
-  const existing = selectRecord(state, 'task', next?.id);
-  if (task.status === 'done') return next && !existing ? [{ entity: 'task', record: next }] : [];
-  return existing && isUneditedAfter(existing, before) ? [deletion('task', existing)] : [];
+
+const STILL_FETCHING =
+  'Part of your workspace has not reached this device yet. Delete it once that has synced.';
+
+/**
+ * Why no record of this kind can be deleted just now, if that is so.
+ * @type {(state: State, entity: Entity) => string | null}
+ */
+export const selectDeleteObstacle = (state, entity) =>
+  hasDependents(entity) && !state.workspace.hasSynced ? STILL_FETCHING : null;
+
+/** @type {(writes: Write[]) => Write[]} So that a link finds its target in the same batch. */
+const parentsFirst = (writes) =>
+  ENTITIES.flatMap((entity) => writes.filter((each) => each.entity === entity));
+
+/**
+ * The record with the fields that follow from its others.
+ * @param {Batch} batch
+ * @param {Entity} entity
+ * @param {AnyRecord} record
+ */
+function completed(batch, entity, record) {
+  const linked = withSoundLinks(entity, record, batch.find);
+  if (!('status' in linked)) return linked;
+  const timed = withCompletionTime(linked, batch.now);
+  return entity === 'task' ? { ...timed, seriesId: seriesOf(/** @type {Task} */ (timed)) } : timed;
 }
 
 /**
- * The write itself, with the fields that follow from others, and the writes that it causes.
- * @param {State} state
- * @param {Write} write
- * @param {string} now
- * @returns {Write[]}
- */
-function withConsequences(state, { entity, record }, now) {
-  if (!('status' in record)) return [{ entity, record }];
-  if (entity !== 'task') return [{ entity, record: withCompletionTime(record, now) }];
-  const task = withCompletionTime(/** @type {Task} */ (record), now);
-  const seriesId = task.seriesId ?? (task.recurrence ? task.id : null);
-  // The next occurrence goes first: a device that sees only half of the pair then cannot end or double the series.
-  return [...seriesWrites(state, task), { entity, record: { ...task, seriesId } }];
-}
-
-/**
- * @param {State} state
- * @param {Write} write
- */
-function isTick(state, { entity, record }) {
-  if (entity !== 'task' && entity !== 'milestone') return false;
-  return (
-    'status' in record &&
-    record.status === 'done' &&
-    selectRecord(state, entity, record.id)?.status === 'open'
-  );
-}
-
-/**
- * Stamps the writes, and stores and queues them in one event.
  * @param {Write[]} writes
- * @param {Notice[]} [notices]
- * @returns {Thunk}
+ * @param {WriteOptions} [options]
+ * @returns {Thunk<FieldErrors | null>} why nothing was written, if so
  */
-export const commit =
-  (writes, notices = []) =>
-  (dispatch, getState) => {
+export const write =
+  (writes, { undoable, seen, losses = [], notices = [], dismissed = [] } = {}) =>
+  (dispatch, getState, { sync }) => {
     const state = getState();
-    const { owner } = state.workspace;
     // An editor may save as it closes, just after the workspace was removed.
-    if (!owner) return;
-    const now = new Date().toISOString();
-    const changes = writes
-      .flatMap((write) => withConsequences(state, write, now))
-      .map(({ entity, record }) => {
-        const current = selectCopy(state, entity, record.id);
-        const stamp = { version: (current?.version ?? 0) + 1, updatedAt: now };
-        const copy = { ...record, ...stamp, ...(entity !== 'user' && { userId: owner.id }) };
-        return changeFor(entity, /** @type {Copy} */ (copy), current, now);
-      });
+    if (!state.workspace.owner) return null;
+    const batch = openBatch(state);
+    const errorsIn = createChecker(batch);
+    /** @type {Step[]} */
+    const steps = [];
+    /** @type {Map<string, string[]>} The occurrences written, by series. */
+    const occurrences = new Map();
+    /** @param {Task | null | undefined} task */
+    const noteOccurrence = (task) => {
+      const series = task && seriesOf(task);
+      if (series) occurrences.set(series, (occurrences.get(series) ?? []).concat(task.id));
+    };
 
-    const ticked = writes.find((write) => isTick(state, write));
-    const goal = selectGoal(state, /** @type {Task | undefined} */ (ticked?.record)?.goalId);
-    const couldFinish = goal && isUnderWay(goal) && selectProgress(state, goal.id).percent < 100;
-    dispatch(edited({ changes, notices }));
-    if (couldFinish && selectProgress(getState(), goal.id).percent === 100) dispatch(goalFinished(goal.id));
+    for (const { entity, record } of parentsFirst(writes).flatMap((each) => withDependents(state, each))) {
+      const before = live(batch.find(entity, record.id));
+      const after = 'deleted' in record ? undefined : completed(batch, entity, record);
+      if (after) {
+        const errors = errorsIn(entity, after, before);
+        if (errors) return errors;
+      } else {
+        const obstacle = selectDeleteObstacle(state, entity);
+        if (obstacle) return { id: obstacle };
+        if (!before) continue;
+        const isUnseen = seen && differingFields(entity, seen(entity, record.id) ?? {}, before).length > 0;
+        if (isUnseen) batch.report(lossTo({ entity, lost: before, side: 'elsewhere' }, undefined));
+      }
+      if (entity === 'task') {
+        const [was, is] = /** @type {(Task | undefined)[]} */ ([before, after]);
+        // The next occurrence is queued first: a device that sees half of the pair then cannot end the series.
+        if (was?.status === 'open' && is?.status === 'done') noteOccurrence(continueSeries(batch, was, is));
+        noteOccurrence(is ?? was);
+      }
+      batch.put(entity, after ?? record);
+      steps.push({ entity, before, after });
+    }
+    for (const [series, written] of occurrences) keepOneOpen(batch, series, written);
+    losses.forEach(batch.report);
+
+    const outcome = batch.finish();
+    const askAboutGoal = watchProgress(state, steps);
+    dispatch(
+      edited({
+        ...outcome,
+        notices: [...outcome.notices, ...notices],
+        dismissed: dismissed.map(({ id }) => id),
+      }),
+    );
+    if (undoable)
+      dispatch(toastChanged({ text: undoable, undo: { steps, added: outcome.notices, dismissed } }));
+    dispatch(askAboutGoal);
+    if (steps.length > 0) sync.soon();
+    return null;
   };
 
 /**
@@ -95,18 +128,23 @@ export const commit =
  * @param {E} entity
  * @param {string} id
  * @param {Partial<Records[E]>} fields
- * @returns {Thunk}
+ * @param {WriteOptions} [options]
+ * @returns {Thunk<FieldErrors | null>}
  */
-export const update = (entity, id, fields) => (dispatch, getState) => {
+export const update = (entity, id, fields, options) => (dispatch, getState) => {
   const record = selectRecord(getState(), entity, id);
-  if (record) dispatch(commit([{ entity, record: { ...record, ...fields } }]));
+  return record ? dispatch(write([{ entity, record: { ...record, ...fields } }], options)) : null;
 };
 
 /**
+ * Deletes a record with everything that belongs to it, and offers Undo.
  * @param {Entity} entity
  * @param {string} id
- * @returns {Thunk}
+ * @param {FindCopy} [seen]
+ * @returns {Thunk<FieldErrors | null>}
  */
-export const remove = (entity, id) => (dispatch, getState) => {
-  if (selectRecord(getState(), entity, id)) dispatch(commit([deletion(entity, { id })]));
+export const remove = (entity, id, seen) => (dispatch, getState) => {
+  const record = selectRecord(getState(), entity, id);
+  if (!record) return null;
+  return dispatch(write([deletion(entity, id)], { seen, undoable: `Deleted: ${nameOf(entity, record)}` }));
 };

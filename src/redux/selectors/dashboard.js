@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays, daysBetween, localDay } from '../../domain/days';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
+import { NONE } from './groups';
 import { selectCheckInsByMonth } from './history';
 import { selectOpenTasksByDay, UNDATED } from './tasks';
 
@@ -53,10 +54,11 @@ const quietness = weakMapMemoize(
   },
 );
 
-/** Active goals that nothing has touched for two weeks, the longest first. */
+/** Active goals that nothing has touched for two weeks, the longest first. None until the past has been read. */
 export const selectQuietGoals = createSelector(
   [
-    (/** @type {State} */ state) => goals.selectGoals(state, 'active'),
+    (/** @type {State} */ state) =>
+      state.status.storage === 'ready' ? goals.selectGoals(state, 'active') : NONE,
     selectToday,
     selectFocusOnly,
     goals.selectMilestonesByGoal,

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
+import { GOAL_STATUSES } from '../../domain/entities/fields';
 import {
   checkInTime,
   compareGoals,
@@ -9,9 +10,9 @@ import {
   newestFirst,
 } from '../../domain/ordering';
 import { progressOf } from '../../domain/progress';
-import { GOAL_STATUSES } from '../../domain/schemas';
 import { groupsOf, NONE, sorter } from './groups';
 import { selectDrafts } from './records';
+import { selectCounted } from './series';
 
 /** @import { Goal, Note, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
@@ -45,27 +46,35 @@ export const selectGoalTasks = (state, goalId) => selectTasksByGoal(state).get(g
 export const selectGoalCheckIns = (state, goalId) => sortCheckIns(selectCheckInsByGoal(state).get(goalId));
 
 /** @param {State} state @param {string} goalId */
+const selectCountedTasks = (state, goalId) => selectCounted(state, selectGoalTasks(state, goalId));
+
+/** @param {State} state @param {string} goalId */
 export function selectProgress(state, goalId) {
   const milestones = selectMilestones(state, goalId);
-  return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectGoalTasks(state, goalId));
+  return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectCountedTasks(state, goalId));
 }
 
 /** A goal's tasks under each of its milestones, then those that have none. */
-export const selectTaskGroups = createSelector(selectMilestones, selectGoalTasks, (milestones, tasks) => {
-  const ids = new Set(milestones.map(({ id }) => id));
-  const groups = groupBy(tasks, ({ milestoneId }) =>
-    milestoneId && ids.has(milestoneId) ? milestoneId : '',
-  );
-  return [...milestones, null].map((milestone) => {
-    const members = groups[milestone?.id ?? ''] ?? NONE;
-    return {
-      milestone,
-      progress: progressOf(NONE, members),
-      open: members.filter(({ status }) => status === 'open').sort(compareTasks),
-      done: members.filter(({ status }) => status === 'done').sort(newestFirst(completionTime)),
-    };
-  });
-});
+export const selectTaskGroups = createSelector(
+  selectMilestones,
+  selectGoalTasks,
+  selectCountedTasks,
+  (milestones, tasks, counted) => {
+    const ids = new Set(milestones.map(({ id }) => id));
+    const [groups, countedGroups] = [tasks, counted].map((list) =>
+      groupBy(list, ({ milestoneId }) => (milestoneId && ids.has(milestoneId) ? milestoneId : '')),
+    );
+    return [...milestones, null].map((milestone) => {
+      const members = groups[milestone?.id ?? ''] ?? NONE;
+      return {
+        milestone,
+        progress: progressOf(NONE, countedGroups[milestone?.id ?? ''] ?? NONE),
+        open: members.filter(({ status }) => status === 'open').sort(compareTasks),
+        done: members.filter(({ status }) => status === 'done').sort(newestFirst(completionTime)),
+      };
+    });
+  },
+);
 
 /** A draft stands in for its note. */
 export const selectGoalNotes = createSelector(

@@ -1,13 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { live } from '../../domain/copies';
+import { DESCRIPTORS } from '../../domain/entities';
 import { compareText } from '../../domain/ordering';
 import { findRow } from '../table';
 
 /** @import { Entity, Records, Tombstone } from '../../domain/types' */
 /** @import { State } from '../store' */
 /** @typedef {string | null | undefined} Id */
-
-const MONDAY = 1;
 
 /** @type {<E extends Entity>(state: State, entity: E, id: Id) => Records[E] | Tombstone | undefined} */
 export const selectCopy = (state, entity, id) =>
@@ -16,8 +15,15 @@ export const selectCopy = (state, entity, id) =>
 /** @type {<E extends Entity>(state: State, entity: E, id: Id) => Records[E] | undefined} */
 export const selectRecord = (state, entity, id) => live(selectCopy(state, entity, id));
 
+/** @type {(state: State) => import('../../domain/types').FindCopy} */
+export const finderOf = (state) => (entity, id) => selectCopy(state, entity, id);
+
 /** @type {(state: State, id: Id) => Records['goal'] | undefined} */
 export const selectGoal = (state, id) => selectRecord(state, 'goal', id);
+
+/** @type {(state: State, id: Id) => string | undefined} Also for a goal that was deleted lately. */
+export const selectGoalTitle = (state, id) =>
+  (selectGoal(state, id) ?? findRow(state.workspace.tables.formerGoals, id))?.title;
 
 /**
  * Reads a whole table, so it is not for the path of a tap.
@@ -28,7 +34,8 @@ export const selectLive = (state, entity) =>
 
 /** @param {State} state */
 export const selectWeekStart = (state) =>
-  selectRecord(state, 'user', state.workspace.owner?.id)?.weekStart ?? MONDAY;
+  selectRecord(state, 'user', state.workspace.owner?.id)?.weekStart ??
+  Number(DESCRIPTORS.user.fields.weekStart.blank);
 
 export const selectNotices = createSelector(
   (/** @type {State} */ state) => state.workspace.tables.notices,

@@ -1,108 +1,131 @@
-// The storage behind redux-persist. It writes only the buckets that changed, and never writes
+// The storage behind redux-persist. It writes only the pages that changed, and never writes
 // over something that it could not read.
-import chunk from 'lodash/chunk';
+import { indexQueue } from '../sync/queue';
 import { EMPTY_WORKSPACE } from '../workspace';
+import { firstCurrentMonth, isPastPage, pagesOf, placeOf } from './layout';
+import { FORMAT, migrate } from './migrations';
+import { createPages } from './pages';
 
 /** @import { Tables, Workspace } from '../workspace' */
 
-const FORMAT = 1;
-const HEADER_KEY = 'header';
-/** At three bytes for each UTF-16 unit at worst, a value stays under 1 MB. */
-const PART_LENGTH = 300_000;
-/** Older Android versions allow 999 variables in one SQLite statement. */
-const KEYS_PER_READ = 900;
-/** How much a large write serialises before it lets the screens run. */
+/** How much text is parsed or serialised before the screens get a turn. */
 const SLICE_LENGTH = 500_000;
 const RETRY_MS = 3000;
 
 const TABLE_NAMES = /** @type {(keyof Tables)[]} */ (Object.keys(EMPTY_WORKSPACE.tables));
 
-export class NewerFormatError extends Error {}
-
-/** @param {string} text */
-function splitIntoParts(text) {
-  const parts = [];
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + PART_LENGTH;
-    // Half a surrogate pair would not survive the trip through UTF-8.
-    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end -= 1;
-    parts.push(text.slice(start, end));
-  }
-  return parts;
-}
+/** @type {(one: unknown[], other?: unknown[]) => boolean} */
+const hasSameRows = (one, other = []) =>
+  one.length === other.length && one.every((row, at) => row === other[at]);
 
 /**
  * @param {import('../../services/device').Device['storage']} storage
  * @param {(isFailing: boolean) => void} onWritten
  */
 export function createEngine(storage, onWritten) {
-  /** @type {Workspace} What the disk holds. */
+  const disk = createPages(storage);
+  /** @type {Workspace | null} What the disk holds, or null when all of it is to be replaced. */
   let written = EMPTY_WORKSPACE;
-  /** @type {Workspace} */
-  let latest = written;
-  /** @type {Record<string, number>} How many parts each bucket has on the disk. */
-  const partCounts = {};
+  let latest = EMPTY_WORKSPACE;
+  /** @type {Map<string, any[]>} The rows in each page on the disk. */
+  const rowsOf = new Map();
+  /** @type {[string, string][]} */
+  let unparsed = [];
+  /** @type {Map<string, string>} The text of each page that cannot be parsed. */
+  const damaged = new Map();
   /** @type {Promise<unknown>} */
   let turn = Promise.resolve();
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let retry;
 
+  /** @param {[string, string][]} pages */
+  function parsePages(pages) {
+    for (const [page, text] of pages) {
+      try {
+        const rows = JSON.parse(text);
+        if (!rows.every((/** @type {any} */ row) => typeof row.id === 'string')) throw new Error('Not rows.');
+        rowsOf.set(page, rows);
+      } catch {
+        damaged.set(page, text);
+      }
+    }
+  }
+
+  /** The workspace of the pages parsed so far. @param {Partial<Workspace>} header */
+  function assemble(header) {
+    /** @type {Record<string, any[][]>} */
+    const buckets = Object.fromEntries(
+      TABLE_NAMES.map((name) => [name, EMPTY_WORKSPACE.tables[name].slice()]),
+    );
+    for (const [page, rows] of rowsOf) {
+      const { table, bucket } = placeOf(page);
+      while (buckets[table].length <= bucket) buckets[table].push([]);
+      buckets[table][bucket] = buckets[table][bucket].length > 0 ? buckets[table][bucket].concat(rows) : rows;
+    }
+    const tables = /** @type {Tables} */ (buckets);
+    latest = { ...EMPTY_WORKSPACE, ...header, tables, queueIndex: indexQueue(tables.queue) };
+    written &&= latest;
+  }
+
+  /** Reads the disk, and parses all but the past. */
   async function load() {
-    const keys = await storage.getAllKeys();
-    if (keys.length === 0) return;
-    const batches = await Promise.all(chunk(keys, KEYS_PER_READ).map((batch) => storage.getMany(batch)));
-    /** @type {Record<string, string | null>} */
-    const values = Object.assign({}, ...batches);
-    if (keys.some((key) => values[key] == null)) throw new Error('A stored value could not be read.');
+    rowsOf.clear();
+    damaged.clear();
+    const stored = await disk.read();
+    if (!stored) return;
+    const { header, pages } = stored.header ? migrate({ ...stored, header: stored.header }) : stored;
+    if (!header) damaged.set('header', '');
+    unparsed = [...pages].filter(([page]) => isPastPage(page));
+    parsePages([...pages].filter(([page]) => !isPastPage(page)));
+    const { format, generation, ...fields } = header ?? {};
+    written = format === FORMAT && generation ? EMPTY_WORKSPACE : null;
+    assemble(fields);
+  }
 
-    const { format, ...header } = JSON.parse(values[HEADER_KEY] ?? '');
-    if (format > FORMAT) throw new NewerFormatError();
-    if (format !== FORMAT) throw new Error('No migration leads from the stored format.');
-
-    const readTable = (/** @type {keyof Tables} */ name) =>
-      EMPTY_WORKSPACE.tables[name].map((empty, index) => {
-        const bucket = `${name}/${index}`;
-        let text = '';
-        let count = 0;
-        while (values[`${bucket}/${count}`]) text += values[`${bucket}/${count++}`];
-        partCounts[bucket] = count;
-        return text ? JSON.parse(text) : empty;
-      });
-    const tables = Object.fromEntries(TABLE_NAMES.map((name) => [name, readTable(name)]));
-    latest = written = { ...header, tables };
+  /** Parses another slice of the past. Once none is left, returns the whole workspace. */
+  function parseMore() {
+    let [count, length] = [0, 0];
+    while (count < unparsed.length && length < SLICE_LENGTH) length += unparsed[count++][1].length;
+    parsePages(unparsed.splice(0, count));
+    if (unparsed.length > 0) return null;
+    if (count > 0) assemble(latest);
+    return latest;
   }
 
   async function writeLatest() {
-    const workspace = latest;
-    if (workspace === written) return;
-    const { tables, ...header } = workspace;
-    /** @type {Record<string, string>} */
-    const values = { [HEADER_KEY]: JSON.stringify({ format: FORMAT, ...header }) };
-    /** @type {typeof partCounts} */
-    const counts = {};
+    const [workspace, before] = [latest, written];
+    if (unparsed.length + damaged.size > 0) return;
+    if (workspace === before) return disk.sweep();
+    const month = firstCurrentMonth();
+    /** @type {Map<string, string>} */
+    const texts = new Map(before ? [] : disk.names().map((page) => [page, '']));
+    const newRows = new Map();
     let sliceLength = 0;
 
-    for (const name of TABLE_NAMES.filter((table) => tables[table] !== written.tables[table])) {
-      for (let index = 0; index < tables[name].length; index++) {
-        const rows = tables[name][index];
-        if (rows === written.tables[name][index]) continue;
-        const bucket = `${name}/${index}`;
-        const text = rows.length > 0 ? JSON.stringify(rows) : '';
-        const parts = splitIntoParts(text);
-        // A batch cannot remove keys, so spare parts are blanked.
-        for (let part = 0; part < Math.max(parts.length, partCounts[bucket] ?? 0); part++) {
-          values[`${bucket}/${part}`] = parts[part] ?? '';
-        }
-        counts[bucket] = parts.length;
-        if ((sliceLength += text.length) > SLICE_LENGTH) {
-          sliceLength = 0;
-          await new Promise((resolve) => setTimeout(resolve));
+    for (const name of TABLE_NAMES) {
+      const [table, old = []] = [workspace.tables[name], before?.tables[name]];
+      for (let bucket = 0; table !== old && bucket < Math.max(table.length, old.length); bucket++) {
+        if (table[bucket] === old[bucket]) continue;
+        for (const [page, rows] of pagesOf(name, bucket, table[bucket] ?? [], month)) {
+          if (before && hasSameRows(rows, rowsOf.get(page))) continue;
+          const text = rows.length > 0 ? JSON.stringify(rows) : '';
+          texts.set(page, text);
+          newRows.set(page, rows);
+          if ((sliceLength += text.length) > SLICE_LENGTH) {
+            sliceLength = 0;
+            await new Promise((resolve) => setTimeout(resolve));
+          }
         }
       }
     }
-    await storage.setMany(values);
-    Object.assign(partCounts, counts);
+    await disk.write({ format: FORMAT, ...workspace, tables: undefined, queueIndex: undefined }, texts);
+    if (!before) rowsOf.clear();
+    for (const [page, rows] of newRows) {
+      if (rows.length > 0) rowsOf.set(page, rows);
+      else rowsOf.delete(page);
+    }
     written = workspace;
+    await disk.sweep();
   }
 
   /** Resolves once everything handed over so far is on the disk, and rejects if that write failed. */
@@ -121,9 +144,17 @@ export function createEngine(storage, onWritten) {
 
   return {
     load,
+    parseMore,
     save,
+    damaged,
+    hasMoreToParse: () => unparsed.length > 0,
+    /** Lets the next write replace what could not be read. */
+    giveUpDamaged() {
+      damaged.clear();
+      written = null;
+    },
     stop: () => clearTimeout(retry),
-    getItem: async () => ({ workspace: written }),
+    getItem: async () => ({ workspace: latest }),
     /** @type {(key: string, state: { workspace: Workspace }) => Promise<unknown>} */
     setItem(_key, { workspace }) {
       latest = workspace;

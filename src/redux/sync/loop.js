@@ -3,17 +3,21 @@ import { RequestError } from '../../services/http';
 import { openSession } from '../../services/session';
 import { signInEnded } from '../events';
 import { syncChanged } from '../statusSlice';
+import { retryDelay } from './backoff';
+import { createWatch } from './live';
 import { createRound } from './round';
 
 /** Long enough for the tap to be drawn, and for quick taps to share a request. */
 const AFTER_EDIT_MS = 300;
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 60_000;
+
+/** @type {Partial<Record<string, 'offline' | 'outdated'>>} By error code. Any other is `failing`. */
+const STATES = { offline: 'offline', timeout: 'offline', server_outdated: 'outdated' };
 
 /**
  * @typedef {object} Link What the loop keeps for one sign-in.
  * @property {import('../../services/session').Session} session
  * @property {() => Promise<void>} runRound
+ * @property {ReturnType<typeof createWatch>} watch
  * @property {number} failures
  * @property {Promise<void>} [running]
  * @property {Promise<void>} [waiting]
@@ -28,6 +32,7 @@ export function createSyncLoop(store, { device, save }) {
   let current = null;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
+  let isLive = false;
 
   /** @param {number} delay */
   function schedule(delay) {
@@ -40,12 +45,13 @@ export function createSyncLoop(store, { device, save }) {
     try {
       await link.runRound();
       link.failures = 0;
+      if (isLive && link === current) link.watch.start();
     } catch (error) {
       if (link !== current) return;
+      link.watch.stop();
       const { code, retryAfterMs = 0 } = error instanceof RequestError ? error : { code: 'failing' };
-      store.dispatch(syncChanged(code === 'offline' || code === 'timeout' ? 'offline' : 'failing'));
-      const backoff = Math.min(FIRST_RETRY_MS * 2 ** link.failures++, LONGEST_RETRY_MS);
-      schedule(Math.max(retryAfterMs, backoff * (0.5 + Math.random() / 2)));
+      store.dispatch(syncChanged(STATES[code] ?? 'failing'));
+      schedule(Math.max(retryAfterMs, retryDelay(link.failures++)));
     }
   }
 
@@ -68,6 +74,7 @@ export function createSyncLoop(store, { device, save }) {
 
   function stop() {
     clearTimeout(timer);
+    current?.watch.stop();
     current?.session.close();
     current = null;
   }
@@ -85,9 +92,32 @@ export function createSyncLoop(store, { device, save }) {
         store.dispatch(signInEnded());
       },
     });
-    current = { session, runRound: createRound(store, session, save), failures: 0 };
+    const cursor = () => store.getState().workspace.cursor;
+    const watch = createWatch({ session, cursor, runningRound: () => current?.running, runRound: now });
+    current = { session, watch, runRound: createRound(store, session, save), failures: 0 };
     now();
   }
 
-  return { start, stop, now, soon: () => schedule(AFTER_EDIT_MS), session: () => current?.session };
+  /** Syncs afresh: an open request may have died unnoticed, and the server may have been replaced. */
+  function reconnect() {
+    current?.watch.stop();
+    current?.session.forgetProtocol();
+    return now();
+  }
+
+  /** @param {boolean} isOn whether to listen for changes after each round */
+  function setLive(isOn) {
+    isLive = isOn;
+    if (!isOn) current?.watch.stop();
+  }
+
+  return {
+    start,
+    stop,
+    now,
+    reconnect,
+    setLive,
+    soon: () => schedule(AFTER_EDIT_MS),
+    session: () => current?.session,
+  };
 }

@@ -1,14 +1,20 @@
-import { v4 as uuid } from 'uuid';
+// The queue is pages of changes in order. It grows at the back and drains from the front, so neither
+// touches the rest of it. A record has at most one change that may have been sent, then at most one that was not.
+import { v7 as orderedUuid } from 'uuid';
 import { stampOf } from '../../domain/copies';
 import { LIMITS } from '../../domain/limits';
-import { ENTITIES } from '../../domain/schemas';
-import { changeTables } from '../workspace';
+import { editTable, EMPTY_TABLE, findRow } from '../table';
 
-/** @import { Change, Copy, Entity, Stamp, User } from '../../domain/types' */
-/** @import { Workspace } from '../workspace' */
+/** @import { Change, Copy, Entity, PendingChange, Stamp } from '../../domain/types' */
+/** @import { QueuedChange, Workspace } from '../workspace' */
 
+/** This is part of the stored format. */
+const POSITIONS_PER_PAGE = 50;
 /** A UTF-16 unit takes three bytes at worst. */
 const BATCH_LENGTH = LIMITS.pushBytes / 3 - 1000;
+
+/** @param {number} position */
+export const pageOf = (position) => Math.floor(position / POSITIONS_PER_PAGE);
 
 /**
  * @param {Entity} entity
@@ -18,49 +24,106 @@ const BATCH_LENGTH = LIMITS.pushBytes / 3 - 1000;
  * @returns {Change}
  */
 export const changeFor = (entity, copy, madeOn, queuedAt) => ({
-  id: uuid(),
+  // Ids that rise with time keep the server's receipts together on its disk.
+  id: orderedUuid(),
   entity,
   entityId: copy.id,
   op: 'deleted' in copy ? 'delete' : 'upsert',
-  payload: 'deleted' in copy ? { id: copy.id, ...stampOf(copy) } : copy,
+  payload: copy,
   base: madeOn ? stampOf(madeOn) : null,
   queuedAt,
 });
 
 /**
- * Changes that offer a server everything that the device holds, versions unchanged.
- * They name no base, so that whatever they overwrite comes back as a notice.
- * @param {Workspace} workspace
- * @param {User} owner
+ * One change in place of two, when the first has not reached the server.
+ * @param {PendingChange} first
+ * @param {PendingChange} second
+ * @returns {PendingChange}
  */
-export function changesForEverything({ tables }, owner) {
-  const now = new Date().toISOString();
-  return ENTITIES.flatMap((entity) =>
-    tables[entity]
-      .flat()
-      .map((copy) => changeFor(entity, entity === 'user' ? { ...copy, id: owner.id } : copy, undefined, now)),
-  );
+export const combine = ({ base, baseCopy, restore, isDerived }, second) => ({
+  ...second,
+  base,
+  baseCopy,
+  restore,
+  isDerived: isDerived && second.isDerived,
+});
+
+/**
+ * The index keeps positions that have drained, so each is looked up.
+ * @param {(QueuedChange[] | undefined)[]} pages
+ * @param {number[]} [positions]
+ */
+const changesAt = (pages, positions = []) =>
+  positions.flatMap((wanted) => pages[pageOf(wanted)]?.find(({ position }) => position === wanted) ?? []);
+
+/**
+ * @param {Workspace} workspace
+ * @param {string} id of a record
+ */
+export const changesOf = ({ tables, queueIndex }, id) =>
+  changesAt(tables.queue, findRow(queueIndex, id)?.positions);
+
+/** @param {QueuedChange[][]} pages */
+export function indexQueue(pages) {
+  const index = editTable(/** @type {Workspace['queueIndex']} */ (EMPTY_TABLE));
+  for (const { entityId: id, position } of pages.flat()) {
+    index.put({ id, positions: [...(index.get(id)?.positions ?? []), position] });
+  }
+  return index.finish();
 }
 
 /**
- * A new change takes the place and the base of an unsent one, and goes to the end of the queue.
+ * Removes what was answered or dropped, then adds changes. Each takes the place of its record's unsent one.
  * @param {Workspace} workspace
- * @param {Change[]} changes
+ * @param {{ answeredThrough?: number, dropped?: string[], added: PendingChange[] }} edits
+ * @returns {Workspace}
  */
-export function enqueue(workspace, changes) {
+export function changeQueue(workspace, { answeredThrough = 0, dropped = [], added }) {
+  if (answeredThrough + dropped.length + added.length === 0) return workspace;
+  const { tables, sentThrough } = workspace;
   let { lastPosition } = workspace;
-  const queued = changeTables(workspace, (table) => {
-    for (const change of changes) {
-      const earlier = table('queue').get(change.entityId)?.changes ?? [];
-      const sent = earlier.filter(({ position }) => position <= workspace.sentThrough);
-      const { base } = earlier[sent.length] ?? change;
-      table('queue').put({
-        id: change.entityId,
-        changes: [...sent, { ...change, base, position: ++lastPosition }],
-      });
-    }
-  });
-  return { ...queued, lastPosition };
+  const pages = tables.queue.slice();
+  const index = editTable(workspace.queueIndex);
+  const queuedFor = (/** @type {string} */ id) => changesAt(pages, index.get(id)?.positions);
+  /** @param {QueuedChange} change */
+  const remove = (change) =>
+    (pages[pageOf(change.position)] = pages[pageOf(change.position)].filter((other) => other !== change));
+
+  for (let page = 0; answeredThrough > 0 && page <= pageOf(answeredThrough); page++) {
+    if (pages[page]?.length) pages[page] = pages[page].filter(({ position }) => position > answeredThrough);
+  }
+  for (const id of dropped) queuedFor(id).forEach(remove);
+  for (const change of added) {
+    const earlier = queuedFor(change.entityId);
+    const sent = earlier.map(({ position }) => position).filter((position) => position <= sentThrough);
+    const unsent = earlier.at(sent.length);
+    if (unsent) remove(unsent);
+    const position = ++lastPosition;
+    while (pages.length <= pageOf(position)) pages.push([]);
+    const queued = { ...(unsent ? combine(unsent, change) : change), position };
+    pages[pageOf(position)] = [...pages[pageOf(position)], queued];
+    index.put({ id: change.entityId, positions: [...sent, position] });
+  }
+
+  if (pages.every((page) => page.length === 0)) return withoutQueue(workspace);
+  return { ...workspace, lastPosition, queueIndex: index.finish(), tables: { ...tables, queue: pages } };
+}
+
+/** @type {(workspace: Workspace) => Workspace} */
+export const withoutQueue = (workspace) => ({
+  ...workspace,
+  lastPosition: 0,
+  sentThrough: 0,
+  queueIndex: EMPTY_TABLE,
+  tables: { ...workspace.tables, queue: [] },
+});
+
+/**
+ * The server never overwrites a copy that this device has not seen: every conflict is settled here.
+ * @param {PendingChange} change
+ */
+export function asSent({ id, entity, entityId, op, payload, base, queuedAt, restore }) {
+  return { id, entity, entityId, op, payload, base, queuedAt, onlyOnBase: true, lostBase: restore?.lostBase };
 }
 
 /**
@@ -69,23 +132,19 @@ export function enqueue(workspace, changes) {
  * @param {number} size
  */
 export function nextBatch({ tables }, size) {
-  const inOrder = tables.queue
-    .flat()
-    .flatMap((row) => row.changes)
-    .sort((a, b) => a.position - b.position);
-
-  /** @type {Map<string, Change>} */
+  /** @type {Map<string, QueuedChange>} */
   const batch = new Map();
-  let through = 0;
   let length = 0;
-  for (const { position, ...change } of inOrder) {
-    length += JSON.stringify(change).length + 1;
-    if (batch.size === size || batch.has(change.entityId) || (batch.size > 0 && length > BATCH_LENGTH)) break;
-    batch.set(change.entityId, change);
-    through = position;
+  for (const page of tables.queue) {
+    for (const change of page) {
+      length += JSON.stringify(asSent(change)).length + 1;
+      const isFull = batch.size === size || (batch.size > 0 && length > BATCH_LENGTH);
+      if (isFull || batch.has(change.entityId)) return [...batch.values()];
+      batch.set(change.entityId, change);
+    }
   }
-  return { changes: [...batch.values()], through };
+  return [...batch.values()];
 }
 
 /** @param {Workspace} workspace */
-export const isQueueEmpty = ({ tables }) => tables.queue.every((bucket) => bucket.length === 0);
+export const isQueueEmpty = ({ tables }) => tables.queue.every((page) => page.length === 0);

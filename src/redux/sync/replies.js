@@ -1,101 +1,94 @@
-// How the server's replies change the workspace.
-import isEqual from 'lodash/isEqual';
+// What the answer to a push means for the workspace.
+import maxBy from 'lodash/maxBy';
+import { settleConflict } from '../../domain/conflicts';
+import { differingFields } from '../../domain/content';
 import { copyIn, live } from '../../domain/copies';
-import { noticesFor } from '../../domain/notices';
-import { isUneditedAfter } from '../../domain/recurrence';
-import { changeTables } from '../workspace';
+import { lossTo } from '../../domain/notices';
+import { inherits } from '../../domain/series';
+import { openBatch } from '../edits/batch';
+import { carryEdits } from '../edits/series';
+import { selectOccurrences } from '../selectors/series';
+import { changesOf, combine } from './queue';
 
-/** @import { Notice } from '../../domain/notices' */
-/** @import { Change, ChangeResult, Task } from '../../domain/types' */
-/** @import * as events from '../events' */
-/** @import { Workspace } from '../workspace' */
-
-/**
- * The notice for the copy that lost, if one did.
- * @param {Change} change
- * @param {ChangeResult} result
- * @param {{ at: string, isSuperseded: boolean }} context
- */
-function noticesAfter(change, { status, record, replaced, error }, { at, isSuperseded }) {
-  const loss = { id: change.id, at, entity: change.entity, cause: /** @type {const} */ ('overwritten') };
-  const ours = copyIn(change);
-  if (status === 'applied') return replaced ? noticesFor({ ...loss, lost: replaced }, ours) : [];
-  // The later change will meet the same answer.
-  if (isSuperseded) return [];
-  if (status === 'rejected') return noticesFor({ ...loss, cause: 'refused', error, lost: ours }, record);
-  return record ? noticesFor({ ...loss, lost: ours }, record) : [];
-}
+/** @import { Loss } from '../../domain/notices' */
+/** @import { ChangeResult, Task } from '../../domain/types' */
+/** @import { State } from '../store' */
+/** @import { QueuedChange } from '../workspace' */
+/** @typedef {Record<'base' | 'ours' | 'theirs' | 'merged', Task>} TaskMerge */
 
 /**
- * Drops the notices for repeats that nobody edited: what they say, their predecessors say too.
- * @param {Notice[]} notices
- * @param {Workspace['tables']} tables
+ * @param {State} state
+ * @param {QueuedChange[]} changes
+ * @param {ChangeResult[]} results
  */
-function withoutUneditedRepeats(notices, tables) {
-  /** @param {Notice} notice */
-  const lostTask = ({ entity, lost }) =>
-    entity === 'task' ? /** @type {Task | undefined} */ (live(lost)) : undefined;
-  /** @type {(Task | undefined)[] | undefined} */
-  let tasks;
-  return notices.filter((notice) => {
-    const task = lostTask(notice);
-    if (!task?.seriesId || notice.isGone || notice.cause !== 'overwritten') return true;
-    // A reopened task looks unedited too, but reopening withdrew its successor: the series may have ended.
-    if (task.version > 1 && notice.fields.includes('status')) return true;
-    tasks ??= [...tables.task.flat().map(live), ...[...tables.notices.flat(), ...notices].map(lostTask)];
-    return !tasks.some((other) => other?.seriesId === task.seriesId && other && isUneditedAfter(task, other));
-  });
-}
+export function readResults(state, changes, results) {
+  const batch = openBatch(state);
+  /** @type {(Loss | undefined)[]} */
+  const losses = [];
+  /** @type {TaskMerge[]} */
+  const taskMerges = [];
+  let hasMerged = false;
 
-/**
- * @param {Workspace} workspace
- * @param {ReturnType<typeof events.pushAnswered>['payload']} answer
- */
-export function takeResults(workspace, { changes, results, mark, at }) {
-  let { cursor } = workspace;
-  const settled = changeTables(workspace, (table) => {
-    const notices = changes.flatMap((change, index) => {
-      const { entity, entityId } = change;
-      const result = results[index];
-      const later = table('queue')
-        .get(entityId)
-        ?.changes.find(({ id }) => id !== change.id);
+  for (const [index, sent] of changes.entries()) {
+    const { entity, entityId } = sent;
+    const { status, record, lineage, replaced, error } = results[index];
+    // Only the receipt of a change that 0.1.0 sent can hold one.
+    if (replaced) losses.push(lossTo({ entity, lost: replaced, side: 'elsewhere' }, copyIn(sent)));
+    if (!record && status !== 'rejected') continue;
 
-      if (later) {
-        // If this copy never reached the server, the later change rests on what this one did.
-        const base = result.status === 'applied' ? later.base : change.base;
-        table('queue').put({ id: entityId, changes: [{ ...later, base }] });
-      } else {
-        table('queue').remove(entityId);
-        if (result.record) {
-          table(entity).put(result.record);
-        } else if (result.status === 'rejected') {
-          table(entity).remove(entityId);
-          // A request refused whole does not say what the server holds, so everything is fetched again.
-          if (change.base) cursor = null;
-        }
+    const later = changesOf(state.workspace, entityId).at(1);
+    // The later change will bring the server's copy back with its own result.
+    if (status === 'applied' && later) continue;
+    const change = later ? combine(sent, later) : sent;
+    batch.take(entity, entityId, record);
+
+    if (status === 'rejected') {
+      const { base, baseCopy, restore, isDerived } = change;
+      if (later) batch.send(entity, copyIn(later), { base, baseCopy, restore, isDerived });
+      else if (!isDerived)
+        losses.push(lossTo({ entity, cause: 'refused', error, lost: copyIn(sent) }, record));
+    } else if (status === 'conflict' && record) {
+      const { copy, loss, mergedFrom } = settleConflict(change, record, lineage);
+      const { baseCopy, restore, isDerived } = change;
+      if (copy !== record) {
+        batch.send(entity, copy, {
+          baseCopy: baseCopy && (live(record) ?? baseCopy),
+          restore,
+          isDerived,
+        });
       }
-      return noticesAfter(change, result, { at, isSuperseded: Boolean(later) });
-    });
-    withoutUneditedRepeats(notices, workspace.tables).forEach(table('notices').put);
-  });
-  return { ...settled, cursor, mark: mark ?? workspace.mark };
+      losses.push(loss);
+      if (mergedFrom && entity === 'task')
+        taskMerges.push(/** @type {TaskMerge} */ ({ ...mergedFrom, merged: copy }));
+      if (mergedFrom && !loss && !isDerived)
+        hasMerged ||= differingFields(entity, mergedFrom.ours, copy).length > 0;
+    }
+  }
+
+  for (const merge of taskMerges) carryEdits(batch, merge);
+  const known = [
+    ...changes.map(({ payload }) => payload),
+    ...taskMerges.flatMap(({ ours, theirs }) => [ours, theirs]),
+  ];
+  for (const loss of losses)
+    if (loss && !isInherited(state, loss, /** @type {Task[]} */ (known))) batch.report(loss);
+  return { ...batch.finish(), hasMerged };
 }
 
 /**
- * @param {Workspace} workspace
- * @param {ReturnType<typeof events.pulled>['payload']} pages
+ * A repeat's next occurrence starts with the values of the one before. Losing those is no news: the
+ * earlier one still has them, or a notice of its own does.
+ * @param {State} state
+ * @param {Loss} loss
+ * @param {Task[]} known the copies that this push involved
  */
-export function takePulledCopies(workspace, { copies, cursor, isComplete }) {
-  const merged = changeTables(workspace, (table) => {
-    for (const { entity, record } of copies) {
-      // A queued change will bring the server's copy back with its result.
-      if (table('queue').get(record.id)) continue;
-      if (!isEqual(table(entity).get(record.id), record)) table(entity).put(record);
-    }
-  });
-  const hasSynced = workspace.hasSynced || isComplete;
-  return cursor === merged.cursor && hasSynced === merged.hasSynced
-    ? merged
-    : { ...merged, cursor, hasSynced };
+function isInherited(state, { entity, cause, lost, fields }, known) {
+  const task = /** @type {Task} */ (lost);
+  if (entity !== 'task' || cause !== 'overwritten' || !task.seriesId) return false;
+  const earlier = selectOccurrences(state, task.seriesId).filter(
+    ({ id, dueDate }) => id !== task.id && (dueDate ?? '') < (task.dueDate ?? ''),
+  );
+  return [...known, maxBy(earlier, 'dueDate')].some(
+    (previous) => previous?.seriesId === task.seriesId && previous && inherits(task, previous, fields),
+  );
 }

@@ -1,17 +1,19 @@
 // One round of sync: push, then pull, until nothing is left to say.
+import { v4 as uuid } from 'uuid';
 import { LIMITS } from '../../domain/limits';
 import { RequestError } from '../../services/http';
-import { sweepOrphans } from '../edits/orphans';
+import { tidyUp } from '../edits/tidyUp';
 import { changesSent, pulled, pushAnswered, serverForgot } from '../events';
-import { pageFetched, syncChanged } from '../statusSlice';
-import { changesForEverything, isQueueEmpty, nextBatch } from './queue';
+import { editsMerged, pageFetched, syncChanged } from '../statusSlice';
+import { asSent, isQueueEmpty, nextBatch } from './queue';
+import { readResults } from './replies';
+import { changesToResend } from './resend';
 
-/** @import { ChangeResult, EntityCopy } from '../../domain/types' */
+/** @import { EntityCopy } from '../../domain/types' */
 
 /** @param {unknown} error */
-const isRefusal = (error) => error instanceof RequestError && (error.status === 400 || error.status === 413);
-/** @param {unknown} error */
-const isTimeout = (error) => error instanceof RequestError && error.code === 'timeout';
+const mayBeTooLarge = (error) =>
+  error instanceof RequestError && (error.code === 'timeout' || error.status === 413);
 
 /**
  * @param {import('../store').Store} store
@@ -21,6 +23,8 @@ const isTimeout = (error) => error instanceof RequestError && error.code === 'ti
 export function createRound(store, session, save) {
   let batchSize = LIMITS.changesPerPush;
   let pageSize = LIMITS.recordsPerPage;
+  /** @type {Set<string>} Records that tidying up leaves alone, or it would send the same change for ever. */
+  const refused = new Set();
 
   // After sign-out the store may hold someone else's workspace.
   function workspace() {
@@ -35,39 +39,33 @@ export function createRound(store, session, save) {
   }
 
   async function pushBatch() {
-    const { changes, through } = nextBatch(workspace(), batchSize);
+    const changes = nextBatch(workspace(), batchSize);
+    const through = changes[changes.length - 1].position;
     report(changesSent({ through }));
     await save();
-    /** @type {{ results: ChangeResult[], mark?: string }} */
-    let answer;
-    try {
-      answer = await session.push({ changes, mark: workspace().mark });
-    } catch (error) {
-      if (isRefusal(error) || isTimeout(error)) batchSize = Math.ceil(changes.length / 2);
-      if (!isRefusal(error)) throw error;
-      if (changes.length > 1) return;
-      answer = {
-        results: [{ id: changes[0].id, status: 'rejected', error: /** @type {Error} */ (error).message }],
-      };
-    }
-    report(pushAnswered({ changes, ...answer, at: new Date().toISOString() }));
+    const { mark, cursor } = workspace();
+    const answer = await session
+      .push({ changes: changes.map(asSent), mark, since: cursor })
+      .catch((error) => {
+        if (mayBeTooLarge(error)) batchSize = Math.ceil(changes.length / 2);
+        throw error;
+      });
+    session.assertOpen();
+    answer.results.forEach(
+      ({ status }, index) => status === 'rejected' && refused.add(changes[index].entityId),
+    );
+    const { hasMerged, ...outcome } = readResults(store.getState(), changes, answer.results);
+    report(pushAnswered({ ...outcome, through, mark: answer.mark }));
+    if (hasMerged) report(editsMerged());
     report(syncChanged('fine'));
   }
 
-  /**
-   * @param {string | null} since
-   * @returns {ReturnType<typeof session.pull>}
-   */
-  async function fetchPage(since) {
-    try {
-      return await session.pull({ since, mark: workspace().mark, limit: pageSize });
-    } catch (error) {
-      if (pageSize === 1 || !(isRefusal(error) || isTimeout(error))) throw error;
-      pageSize = Math.ceil(pageSize / 2);
-      if (isTimeout(error)) throw error;
-      return fetchPage(since);
-    }
-  }
+  /** @param {string | null} since */
+  const fetchPage = (since) =>
+    session.pull({ since, mark: workspace().mark, limit: pageSize }).catch((error) => {
+      if (mayBeTooLarge(error)) pageSize = Math.ceil(pageSize / 2);
+      throw error;
+    });
 
   // A page touches nearly every bucket, so storing each would rewrite the workspace once a page.
   // Pages are gathered until they double what has been stored, which keeps the total work linear.
@@ -77,7 +75,7 @@ export function createRound(store, session, save) {
     let gathered = [];
     let stored = 0;
     /** @param {boolean} isComplete */
-    const keep = (isComplete) => {
+    const storeGathered = (isComplete) => {
       if (cursor) report(pulled({ copies: gathered, cursor, isComplete }));
       stored += gathered.length;
       gathered = [];
@@ -90,18 +88,19 @@ export function createRound(store, session, save) {
         ({ cursor, more } = page);
         gathered.push(...page.changes);
         if (more) report(pageFetched(stored + gathered.length));
-        if (more && gathered.length >= stored) keep(false);
+        if (more && gathered.length >= stored) storeGathered(false);
       }
     } finally {
-      keep(!more);
+      storeGathered(!more);
       report(pageFetched(0));
     }
   }
 
   async function exchange() {
+    await session.checkProtocol();
     while (!isQueueEmpty(workspace())) await pushBatch();
     await pull();
-    if (isQueueEmpty(workspace())) store.dispatch(sweepOrphans());
+    if (isQueueEmpty(workspace())) store.dispatch(tidyUp(refused));
   }
 
   return async function runRound() {
@@ -110,9 +109,11 @@ export function createRound(store, session, save) {
         await exchange();
       } catch (error) {
         const { owner, cursor, mark } = workspace();
-        const wasRestored = error instanceof RequestError && error.status === 410 && (cursor || mark);
-        if (!wasRestored || !owner) throw error;
-        report(serverForgot({ owner, changes: changesForEverything(workspace(), owner) }));
+        const wasRestored = error instanceof RequestError && error.code === 'unknown_cursor';
+        if (!wasRestored || !owner || !(cursor || mark)) throw error;
+        const { lostAt = 0 } = error;
+        const notice = { id: uuid(), at: new Date().toISOString(), cause: /** @type {const} */ ('restored') };
+        report(serverForgot({ owner, lostAt, changes: changesToResend(workspace(), owner, lostAt), notice }));
         await exchange();
       }
     } while (!isQueueEmpty(workspace()));

@@ -3,19 +3,20 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { EmptyState } from '../../components/records/EmptyState';
 import { describeProgress } from '../../components/records/labels';
-import { useFinishMilestone } from '../../components/records/useFinishMilestone';
+import { useAskAboutTasks } from '../../components/records/useAskAboutTasks';
 import { LIST_PROPS } from '../../components/ui/CardList';
 import { Checkbox } from '../../components/ui/Checkbox';
 import { Detail } from '../../components/ui/Detail';
 import { relativeDay, shortDay } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
 import { CardSlice, Row } from '../../components/ui/Row';
+import { useSettling } from '../../components/ui/settling';
 import { Text } from '../../components/ui/Text';
 import { TOUCH_SIZE } from '../../components/ui/theme';
 import { localDay } from '../../domain/days';
 import { completionTime } from '../../domain/ordering';
 import { useAppNavigation } from '../../navigation/routes';
-import { moveMilestone } from '../../redux/edits/milestones';
+import { finishMilestone, moveMilestone } from '../../redux/edits/milestones';
 import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectMilestones, selectTaskGroups } from '../../redux/selectors/goals';
@@ -31,6 +32,7 @@ const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22 };
 export function MilestonesTab({ goalId, header }) {
   const dispatch = useAppDispatch();
   const milestones = useAppSelector((state) => selectMilestones(state, goalId));
+  const { firstMoved } = useSettling(milestones.map(({ id }) => id));
   return (
     <DraggableFlatList
       {...LIST_PROPS}
@@ -41,7 +43,7 @@ export function MilestonesTab({ goalId, header }) {
       animationConfig={QUICK_SPRING}
       data={milestones}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, drag }) => <MilestoneRow milestone={item} onDrag={drag} />}
+      renderItem={({ item, drag }) => <MilestoneRow milestone={item} firstMoved={firstMoved} onDrag={drag} />}
       onDragEnd={({ from, to }) => dispatch(moveMilestone(milestones[from]?.id, to))}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -55,26 +57,29 @@ export function MilestonesTab({ goalId, header }) {
   );
 }
 
-/** @param {{ milestone: Milestone, onDrag: () => void }} props */
-function MilestoneRow({ milestone, onDrag }) {
+/** @param {{ milestone: Milestone, firstMoved: number, onDrag: () => void }} props */
+function MilestoneRow({ milestone, firstMoved, onDrag }) {
   const { id, goalId, title, dueDate } = milestone;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const finishMilestone = useFinishMilestone();
+  const askAboutTasks = useAskAboutTasks();
   const today = useToday();
   const groups = useAppSelector((state) => selectTaskGroups(state, goalId));
   const index = groups.findIndex((group) => group.milestone?.id === id);
   const progress = groups[index]?.progress;
 
   const isDone = milestone.status === 'done';
-  const setStatus = (/** @type {Milestone['status']} */ status) =>
-    dispatch(update('milestone', id, { status }));
-  const toggle = () => (isDone ? setStatus('open') : finishMilestone(milestone, () => setStatus('done')));
+  async function toggle() {
+    if (isDone)
+      return void dispatch(update('milestone', id, { status: 'open' }, { undoable: `Reopened: ${title}` }));
+    const taskIds = await askAboutTasks(milestone);
+    if (taskIds) dispatch(finishMilestone(id, taskIds));
+  }
   const move = (/** @type {number} */ by) => () => dispatch(moveMilestone(id, index + by));
   const tasks = progress?.total ? describeProgress(progress) : 'No tasks yet';
 
   return (
-    <CardSlice isFirst={index === 0} isLast={!groups[index + 1]?.milestone}>
+    <CardSlice isFirst={index === 0} isLast={!groups[index + 1]?.milestone} isInert={index >= firstMoved}>
       <Row
         title={title}
         isDone={isDone}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Absent } from '../../components/records/Absent';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
-import { Message } from '../../components/ui/Message';
 import { Segmented } from '../../components/ui/Segmented';
 import { SPACE } from '../../components/ui/theme';
 import { useAppSelector } from '../../redux/hooks';
@@ -33,17 +33,7 @@ export function GoalDetail({ navigation, route }) {
   const [tab, setTab] = useState(hasOnlyTasks ? 1 : 0);
   const { List, adds } = TABS[tab];
 
-  if (!goal) {
-    return (
-      <Screen>
-        <Message
-          icon="goal"
-          title="This goal is gone"
-          text="It was deleted. Go back to see your other goals."
-        />
-      </Screen>
-    );
-  }
+  if (!goal) return <Absent noun="goal" />;
   const header = (
     <View style={styles.header}>
       <GoalSummary goal={goal} />

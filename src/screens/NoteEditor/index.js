@@ -1,12 +1,12 @@
 import { TextInput, View } from 'react-native';
 import { GoalSelect } from '../../components/forms/GoalSelect';
+import { Absent } from '../../components/records/Absent';
 import { Screen } from '../../components/shell/Screen';
 import { IconButton } from '../../components/ui/Button';
 import { useConfirm } from '../../components/ui/Dialog';
 import { ErrorText, Text, TYPE } from '../../components/ui/Text';
 import { SPACE, themed, useColors } from '../../components/ui/theme';
 import { useAppSelector } from '../../redux/hooks';
-import { selectRecord } from '../../redux/selectors/records';
 import { useAutosave } from './useAutosave';
 
 /** @param {import('../../navigation/routes').ScreenProps<'NoteEditor'>} props */
@@ -14,19 +14,23 @@ export function NoteEditor({ route: { params = {} } }) {
   const styles = useStyles();
   const { muted } = useColors();
   const confirm = useConfirm();
-  const { values, errors, isPending, change, deleteNote } = useAutosave(params);
-  const isStored = useAppSelector(
-    (state) => !!selectRecord(state, 'note', values.id) && !state.status.isWriteFailing,
-  );
+  const note = useAutosave(params);
+  const { values, errors, problem, change } = note;
+  const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
+  if (note.isMissing) return <Absent noun="note" />;
 
   async function confirmDelete() {
-    const question = { title: 'Delete this note?', message: 'This cannot be undone.', action: 'Delete' };
-    if (await confirm(question)) deleteNote();
+    const question = {
+      title: 'Delete this note?',
+      message: 'It will be removed from its goal.',
+      action: 'Delete',
+    };
+    if (await confirm(question)) note.remove();
   }
 
   const action = (
     <>
-      <Text type="detail">{errors ? 'Draft on this device' : isStored && !isPending && 'Saved'}</Text>
+      <Text type="detail">{!isWriteFailing && note.standing}</Text>
       <IconButton label="Delete note" icon="trash" onPress={confirmDelete} />
     </>
   );
@@ -36,7 +40,7 @@ export function NoteEditor({ route: { params = {} } }) {
         <View style={styles.goal}>
           <GoalSelect isChip value={values.goalId} onChange={(goalId) => goalId && change({ goalId })} />
         </View>
-        <ErrorText>{errors?.goalId && 'Choose a goal.'}</ErrorText>
+        <ErrorText>{problem}</ErrorText>
         <TextInput
           aria-label="Title"
           placeholder="Title"
@@ -45,15 +49,15 @@ export function NoteEditor({ route: { params = {} } }) {
           onChangeText={(title) => change({ title })}
           style={styles.title}
         />
-        <ErrorText>{errors?.title}</ErrorText>
-        <ErrorText>{errors?.body}</ErrorText>
+        <ErrorText>{errors.title}</ErrorText>
+        <ErrorText>{errors.body}</ErrorText>
       </View>
       <TextInput
         aria-label="Body"
         placeholder="Write here. It saves as you go."
         placeholderTextColor={muted}
         multiline
-        autoFocus={!params.id}
+        autoFocus={note.isNew}
         value={values.body}
         onChangeText={(body) => change({ body })}
         style={[TYPE.body, styles.body]}

@@ -1,20 +1,23 @@
 import { useAppState } from '@react-native-community/hooks/lib/useAppState';
 import debounce from 'lodash/debounce';
-import { useEffect, useRef, useState } from 'react';
-import { newOrigin, useHoldOpen } from '../../components/forms/useEditor';
-import { blankNote } from '../../domain/blanks';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEditing } from '../../components/forms/useEditing';
+import { sayWhereItWent } from '../../components/records/whereabouts';
 import { useAppNavigation } from '../../navigation/routes';
-import { keepUnseenChanges, saveNote } from '../../redux/edits/saveEditor';
-import { remove } from '../../redux/edits/write';
-import { draftDropped } from '../../redux/events';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectDrafts, selectRecord } from '../../redux/selectors/records';
+import { noteIn, saveNote, settleDrafts } from '../../redux/edits/drafts';
+import { draftDropped, draftKept } from '../../redux/events';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectCopy, selectDrafts } from '../../redux/selectors/records';
+import { noteOpened } from '../../redux/statusSlice';
 
-/** @import { FieldErrors, Note } from '../../domain/types' */
+/** @import { Note } from '../../domain/types' */
 
 const PAUSE_MS = 800;
 /** Someone who never pauses is still saved this often. */
 const LONGEST_UNSAVED_MS = 5000;
+
+const GOAL_DELETED = 'Its goal was deleted. Choose another goal to keep this note.';
+const NOTE_DELETED = 'This note has been deleted. Writing in it brings it back.';
 
 /**
  * A note that saves after a pause in typing, on leaving and on going to the background.
@@ -22,58 +25,83 @@ const LONGEST_UNSAVED_MS = 5000;
  */
 export function useAutosave({ id, goalId = '' }) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useAppNavigation();
-  const stored = useAppSelector((state) => selectRecord(state, 'note', id));
-  const draft = useAppSelector(selectDrafts).find((kept) => kept.id === id);
-  const [values, setValues] = useState(() => {
-    if (draft) return { ...draft.opened, goalId: draft.goalId, title: draft.title, body: draft.body };
-    return stored ?? blankNote(newOrigin(), goalId);
+  const [draft] = useState(() => selectDrafts(store.getState()).find((each) => each.id === id));
+  const editing = useEditing('note', id, {
+    start: { goalId },
+    resume: draft && { opened: draft.opened, values: noteIn(draft) },
   });
-  const [errors, setErrors] = useState(/** @type {FieldErrors | null} */ (null));
-  const [kept, setKept] = useState(draft ? null : values);
-  const lastSaved = useRef(draft?.opened ?? values);
+  const { values, errors, stored } = editing;
+  const noteId = values.id;
 
+  const latest = useRef(editing);
+  useLayoutEffect(() => void (latest.current = editing));
   const [save] = useState(() =>
     debounce(
-      (/** @type {Note} */ note) => {
-        const problems = dispatch(saveNote(lastSaved.current, note));
-        if (!problems) lastSaved.current = note;
-        setErrors(problems);
-        setKept(note);
+      () => {
+        const now = latest.current.snapshot();
+        latest.current.afterSave(dispatch(saveNote(now.opened, now.values)));
       },
       PAUSE_MS,
       { maxWait: LONGEST_UNSAVED_MS },
     ),
   );
 
-  // A reopened draft is tried at once, which shows why it is still a draft.
   useEffect(() => {
-    if (kept) return;
-    save(values);
+    dispatch(noteOpened(noteId));
+    // A reopened draft is tried at once, which shows why it is still a draft.
+    if (draft) save();
     save.flush();
-  }, [kept, save, values]);
+    return () => {
+      save.flush();
+      dispatch(noteOpened(null));
+      dispatch(settleDrafts());
+    };
+  }, [dispatch, draft, noteId, save]);
 
   const appState = useAppState();
   useEffect(() => () => save.flush(), [appState, save]);
-  useEffect(() => navigation.addListener('beforeRemove', () => save.flush()), [navigation, save]);
-  useHoldOpen(kept !== values);
 
+  const hasMoved = useRef(false);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        save.flush();
+        if (hasMoved.current) dispatch(sayWhereItWent('note', noteId));
+      }),
+    [dispatch, navigation, noteId, save],
+  );
+
+  const isGoalDeleted = useAppSelector(
+    (state) => 'deleted' in (selectCopy(state, 'goal', values.goalId) ?? {}),
+  );
+  const isRefused = isGoalDeleted || Object.keys(errors).length > 0;
   return {
-    values,
-    errors,
-    isPending: kept !== values,
-    deleteNote() {
-      save.cancel();
-      navigation.goBack();
-      dispatch(draftDropped(values.id));
-      dispatch(keepUnseenChanges('note', lastSaved.current));
-      dispatch(remove('note', values.id));
-    },
+    ...editing,
+    problem: isGoalDeleted
+      ? GOAL_DELETED
+      : (errors.goalId ?? (editing.isDeleted && navigation.isFocused() ? NOTE_DELETED : null)),
+    standing: editing.isChanged ? isRefused && 'Draft on this device' : stored && !isRefused && 'Saved',
+
     /** @param {Partial<Note>} fields */
     change(fields) {
-      const next = { ...values, ...fields };
-      setValues(next);
-      save(next);
+      editing.change(fields);
+      hasMoved.current ||= 'goalId' in fields;
+      const now = editing.snapshot();
+      dispatch(draftKept({ ...now.values, opened: now.opened }));
+      // With its id in the address, a new note survives a reload.
+      if (!id) navigation.setParams({ id: noteId });
+      save();
+    },
+
+    remove() {
+      // What was typed last is saved first, so that Undo brings it back too.
+      save.flush();
+      hasMoved.current = false;
+      navigation.goBack();
+      dispatch(draftDropped(noteId));
+      editing.remove();
     },
   };
 }

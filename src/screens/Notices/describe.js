@@ -1,34 +1,17 @@
 // A notice in words.
 import { capitalised } from '../../components/records/labels';
 import { shortDay, weekdayName } from '../../components/ui/format';
-import { noteTitle } from '../../domain/content';
-import { selectRecord } from '../../redux/selectors/records';
+import { looksSame, nameOf } from '../../domain/content';
+import { DESCRIPTORS } from '../../domain/entities';
+import { brokenLink } from '../../domain/links';
+import { finderOf, selectGoalTitle, selectRecord } from '../../redux/selectors/records';
 
-/** @import { Notice } from '../../domain/notices' */
+/** @import { Field } from '../../domain/entities/describe' */
+/** @import { LossNotice } from '../../domain/notices' */
+/** @import { Recurrence, Values } from '../../domain/types' */
 /** @import { State } from '../../redux/store' */
 
-const ENTITY_NAMES = {
-  user: 'Settings',
-  goal: 'Goal',
-  milestone: 'Milestone',
-  task: 'Task',
-  checkIn: 'Check-in',
-  note: 'Note',
-};
-
-/** @type {Partial<Record<string, string>>} The rest are named as they are stored. */
-const FIELD_NAMES = {
-  why: 'Why it matters',
-  targetDate: 'Target date',
-  dueDate: 'Due date',
-  goalId: 'Goal',
-  goalIds: 'Related goals',
-  milestoneId: 'Milestone',
-  recurrence: 'Repeat',
-  weekStart: 'Week starts on',
-};
-
-/** @param {import('../../domain/types').Recurrence} rule */
+/** @param {Recurrence} rule */
 function describeRule(rule) {
   if (rule.kind === 'weekly')
     return `Weekly on ${rule.weekdays.map((day) => weekdayName(day, 'short')).join(', ')}`;
@@ -36,69 +19,94 @@ function describeRule(rule) {
   return rule.kind === 'interval' ? `Every ${rule.intervalDays} days` : 'Daily';
 }
 
+/** @type {Partial<Record<string, (value: any, today: string) => string>>} By kind of field. */
+const IN_WORDS = {
+  day: shortDay,
+  choice: capitalised,
+  rule: describeRule,
+  flag: (isOn) => (isOn ? 'Yes' : 'No'),
+  place: (order) => String(order + 1),
+  weekday: (weekday) => weekdayName(weekday, 'long'),
+};
+
 /**
  * @param {State} state
- * @param {string} field
+ * @param {Field} field
  * @param {any} value
  * @returns {string}
  */
-function describeValue(state, field, value) {
+function describeValue(state, { kind, link }, value) {
   if (value == null || value.length === 0) return 'None';
-  switch (field) {
-    case 'goalId':
-      return selectRecord(state, 'goal', value)?.title ?? 'A deleted goal';
-    case 'goalIds':
-      return value.map((/** @type {string} */ id) => describeValue(state, 'goalId', id)).join(', ');
-    case 'milestoneId':
-      return selectRecord(state, 'milestone', value)?.title ?? 'A deleted milestone';
-    case 'date':
-    case 'dueDate':
-    case 'targetDate':
-      return shortDay(value, state.status.today);
-    case 'priority':
-    case 'status':
-      return capitalised(value);
-    case 'recurrence':
-      return describeRule(value);
-    case 'focused':
-      return value ? 'Yes' : 'No';
-    case 'order':
-      return String(value + 1);
-    case 'weekStart':
-      return weekdayName(value, 'long');
-    default:
-      return String(value);
-  }
+  if (!link) return IN_WORDS[kind ?? '']?.(value, state.status.today) ?? String(value);
+  const titleOf = (/** @type {string} */ id) =>
+    link.to === 'goal' ? selectGoalTitle(state, id) : selectRecord(state, link.to, id)?.title;
+  return [value]
+    .flat()
+    .map((id) => titleOf(id) ?? `A deleted ${link.to}`)
+    .join(', ');
 }
 
-/** @param {Notice} notice */
-function explain({ cause, error, lost, isGone }) {
-  if (cause === 'refused') return `${error} This is what was not saved:`;
+/** By what became of the record, then by where the lost copy was written. Notices from 0.1.0 do not say where. */
+const STORIES = {
+  cameBack: {
+    here: 'You deleted it here while it was changed on another device, so it came back.',
+    elsewhere: 'It was deleted on another device while you changed it here, so it came back.',
+    unknown: 'It was deleted on one device and changed on another, so it came back.',
+  },
+  deleted: {
+    here: 'It was deleted on another device while you changed it here. This is what it said:',
+    elsewhere: 'You deleted it here after it was written to on another device. This is what it said:',
+    unknown: 'It was deleted. This is what it said:',
+  },
+  clashed: {
+    here: 'It was changed both here and on another device, and that version was kept. This is the one from here:',
+    elsewhere: 'It was changed both here and on another device, and yours was kept. This is the other one:',
+    unknown: 'It was changed in two places. These values were replaced:',
+  },
+};
+
+/** @param {LossNotice} notice */
+function explain({ entity, cause, error, lost, isGone, side }) {
+  const isDeletion = 'deleted' in lost;
+  if (cause === 'refused')
+    return `${error} ${isDeletion ? 'So it was not deleted.' : 'This is what was not saved:'}`;
   if (cause === 'orphaned') return 'Its goal was deleted. This is what it said:';
-  if ('deleted' in lost) return 'It was deleted on one device and changed on another, so it has been kept.';
-  return isGone
-    ? 'It was deleted. This is what it said:'
-    : 'It was changed in two places. These values were replaced:';
+  const story = STORIES[isDeletion ? 'cameBack' : isGone ? 'deleted' : 'clashed'][side ?? 'unknown'];
+  return isDeletion && entity === 'goal'
+    ? `${story} The milestones, tasks and notes deleted with it did not.`
+    : story;
 }
 
 /**
  * @param {State} state
- * @param {Notice} notice
+ * @param {LossNotice} notice
  */
 export function describeNotice(state, notice) {
-  const { entity, cause, lost, fields } = notice;
-  const record = selectRecord(state, entity, lost.id) ?? lost;
-  const name =
-    ('body' in record && noteTitle(record)) ||
-    ('title' in record && record.title) ||
-    ('date' in record && describeValue(state, 'date', record.date));
+  const { entity, fields, winner } = notice;
+  const descriptor = DESCRIPTORS[entity];
+  /** @type {[Values, Values | undefined]} */
+  const [lost, current] = [notice.lost, selectRecord(state, entity, notice.lost.id)];
+  /** @type {Values} */
+  const record = current ?? (lost.deleted ? winner : undefined) ?? lost;
+  const name = record.date
+    ? shortDay(record.date, state.status.today)
+    : !record.deleted && nameOf(entity, record);
+  const noun = capitalised(descriptor.noun);
+
   return {
-    heading: cause === 'refused' ? 'Not accepted by the server' : 'Updated on another device',
-    subject: name ? `${ENTITY_NAMES[entity]}: ${name}` : ENTITY_NAMES[entity],
+    subject: name && entity !== 'user' ? `${noun}: ${name}` : noun,
+    goal: selectGoalTitle(state, record.goalId),
     explanation: explain(notice),
-    values: fields.map((field) => ({
-      label: FIELD_NAMES[field] ?? capitalised(field),
-      text: describeValue(state, field, Reflect.get(lost, field)),
-    })),
+    needsGoal: !current && !lost.deleted && Boolean(brokenLink(entity, lost, finderOf(state))),
+    values: fields.map((field) => {
+      const spec = descriptor.fields[field];
+      const differs = current && !looksSame(lost[field], current[field]);
+      return {
+        label: spec.label ?? field,
+        isLong: spec.kind === 'lines',
+        text: describeValue(state, spec, lost[field]),
+        now: differs ? describeValue(state, spec, current[field]) : undefined,
+      };
+    }),
   };
 }

@@ -1,14 +1,14 @@
 import app from '../../../app.json';
+import { ExportButton } from '../../components/shell/ExportButton';
 import { Form, Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { useConfirm } from '../../components/ui/Dialog';
 import { counted, weekdayName, weekdaysFrom } from '../../components/ui/format';
 import { Select } from '../../components/ui/Select';
-import { ErrorText, Text } from '../../components/ui/Text';
+import { Text } from '../../components/ui/Text';
 import { useRequest } from '../../components/ui/useRequest';
 import { signOut } from '../../redux/account';
 import { setWeekStart } from '../../redux/edits/preferences';
-import { exportWorkspace } from '../../redux/exportWorkspace';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
 import { DeleteAccount } from './DeleteAccount';
@@ -21,8 +21,8 @@ export function Settings() {
   const confirm = useConfirm();
   const email = useAppSelector((state) => state.workspace.owner?.email);
   const weekStart = useAppSelector(selectWeekStart);
+  const hasSynced = useAppSelector((state) => state.workspace.hasSynced);
   const signingOut = useRequest();
-  const exporting = useRequest();
 
   /** @param {{ changes: number, notices: number }} atRisk */
   const confirmLoss = ({ changes, notices }) => {
@@ -56,14 +56,11 @@ export function Settings() {
             value={weekStart}
             onChange={(weekday) => dispatch(setWeekStart(weekday))}
           />
-          <Button
-            label="Export workspace"
-            kind="secondary"
-            isBusy={exporting.isBusy}
-            onPress={() => exporting.run(() => dispatch(exportWorkspace()))}
-          />
-          <ErrorText>{exporting.error && 'Export failed, try again'}</ErrorText>
-          <Text type="detail">One JSON file with everything in it. It works offline.</Text>
+          <ExportButton />
+          <Text type="detail">
+            One JSON file with {hasSynced ? 'everything in it' : 'what has reached this device'}. It works
+            offline.
+          </Text>
         </Section>
         <Section title="Open source">
           <Text type="detail">

@@ -7,8 +7,7 @@ import { Select } from '../../components/ui/Select';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
 import { Tiles } from '../../components/ui/Tiles';
-import { isDay } from '../../domain/days';
-import { nextDateIfAny, ruleFitting } from '../../domain/recurrence';
+import { nextDateIfAny } from '../../domain/recurrence';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
 
@@ -26,23 +25,18 @@ const KINDS = [
 /**
  * @param {object} props
  * @param {Recurrence | null | undefined} props.value
- * @param {string | null | undefined} props.dueDate
+ * @param {string | null | undefined} props.nextAfter the due date, unless the task is finished and so makes no next one
  * @param {string} [props.error]
- * @param {(rule: Recurrence | null) => void} props.onChange
+ * @param {(kind: Recurrence['kind'] | null) => void} props.onChooseKind
+ * @param {(rule: Recurrence) => void} props.onChange
  */
-export function RepeatField({ value: rule, dueDate, error, onChange }) {
+export function RepeatField({ value: rule, nextAfter, error, onChooseKind, onChange }) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
-  const next = nextDateIfAny(rule, dueDate);
-  const firstDay = dueDate && isDay(dueDate) ? dueDate : today;
+  const next = nextDateIfAny(rule, nextAfter);
   return (
     <View style={styles.field}>
-      <Select
-        label="Repeat"
-        options={KINDS}
-        value={rule?.kind ?? null}
-        onChange={(kind) => onChange(kind && ruleFitting(kind, firstDay))}
-      />
+      <Select label="Repeat" options={KINDS} value={rule?.kind ?? null} onChange={onChooseKind} />
       {rule?.kind === 'weekly' && (
         <Tiles
           label="Weekdays"
@@ -59,14 +53,14 @@ export function RepeatField({ value: rule, dueDate, error, onChange }) {
       {rule?.kind === 'monthly' && (
         <NumberField
           label="Day of the month"
-          initial={rule.dayOfMonth}
+          value={rule.dayOfMonth}
           onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth })}
         />
       )}
       {rule?.kind === 'interval' && (
         <NumberField
           label="Days between"
-          initial={rule.intervalDays}
+          value={rule.intervalDays}
           onChange={(intervalDays) => onChange({ ...rule, intervalDays })}
         />
       )}
@@ -78,21 +72,22 @@ export function RepeatField({ value: rule, dueDate, error, onChange }) {
 
 /**
  * Keeps the text as typed, whatever number it makes. Full-width and Arabic digits count as digits.
- * @param {{ label: string, initial: number, onChange: (value: number) => void }} props
+ * @param {{ label: string, value: number, onChange: (value: number) => void }} props
  */
-function NumberField({ label, initial, onChange }) {
-  const [text, setText] = useState(String(initial));
+function NumberField({ label, value, onChange }) {
+  const [typed, setTyped] = useState({ text: String(value), value });
   return (
     <TextField
       label={label}
       inputMode="numeric"
-      value={text}
-      onChange={(typed) => {
-        setText(typed);
-        const digits = typed
+      value={Object.is(typed.value, value) ? typed.text : String(value)}
+      onChange={(text) => {
+        const digits = text
           .normalize('NFKC')
           .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
-        onChange(/^\s*\d+\s*$/.test(digits) ? Number(digits) : NaN);
+        const number = /^\s*\d+\s*$/.test(digits) ? Number(digits) : NaN;
+        setTyped({ text, value: number });
+        onChange(number);
       }}
     />
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { DateField } from '../../components/forms/DateField';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { GoalSelect } from '../../components/forms/GoalSelect';
@@ -6,28 +7,53 @@ import { PRIORITY_OPTIONS, STEP_STATUS_OPTIONS } from '../../components/records/
 import { TextField, TitleField } from '../../components/ui/Field';
 import { SegmentedField } from '../../components/ui/Segmented';
 import { Select } from '../../components/ui/Select';
-import { blankTask } from '../../domain/blanks';
-import { deleteTask } from '../../redux/edits/tasks';
-import { useAppSelector } from '../../redux/hooks';
+import { isDay } from '../../domain/days';
+import { ruleFitting, ruleFollowing } from '../../domain/recurrence';
+import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectMilestones } from '../../redux/selectors/goals';
 import { RepeatField } from './RepeatField';
 
+/** @import { Recurrence } from '../../domain/types' */
+
 /** @param {import('../../navigation/routes').ScreenProps<'TaskEditor'>} props */
 export function TaskEditor({ route: { params = {} } }) {
-  const editor = useEditor('task', params.id, (origin) => blankTask(origin, params));
-  const { bind, values } = editor;
+  const { id, goalId = null, milestoneId = null, dueDate = null } = params;
+  const today = useToday();
+  const editor = useEditor('task', id, {
+    goalId,
+    milestoneId,
+    dueDate: dueDate && isDay(dueDate) ? dueDate : null,
+  });
+  const { bind, stored, values } = editor;
   const milestones = useAppSelector((state) => selectMilestones(state, values.goalId ?? ''));
-  const milestoneOptions = milestones.map(({ id, title }) => ({ value: id, label: title }));
+  const milestoneOptions = milestones.map((milestone) => ({ value: milestone.id, label: milestone.title }));
 
   const save = () => editor.save();
 
+  // A date being typed passes through values that are no day, and the rule waits for the next real one.
+  const lastDay = useRef(today);
+  const fittedDay = values.dueDate && isDay(values.dueDate) ? values.dueDate : lastDay.current;
+  const isRuleSetByHand = useRef(false);
+  /** @param {string | null} day */
+  function changeDueDate(day) {
+    const rule = values.recurrence;
+    const follows = rule && day && isDay(day) && !isRuleSetByHand.current;
+    lastDay.current = fittedDay;
+    editor.change({ dueDate: day, ...(follows && { recurrence: ruleFollowing(rule, fittedDay, day) }) });
+  }
+  /** @type {(recurrence: Recurrence | null, isByHand: boolean) => void} */
+  function changeRule(recurrence, isByHand) {
+    isRuleSetByHand.current = isByHand;
+    editor.change({ recurrence });
+  }
+
   return (
-    <EditorScreen noun="task" editor={editor} onSave={save} deletion={{ action: deleteTask(values.id) }}>
+    <EditorScreen editor={editor} onSave={save}>
       <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
       <GoalSelect
         none="No goal"
         {...bind('goalId')}
-        onChange={(goalId) => editor.change({ goalId, milestoneId: null })}
+        onChange={(chosen) => editor.change({ goalId: chosen, milestoneId: null })}
       />
       {!!values.goalId && (
         <Select
@@ -37,8 +63,18 @@ export function TaskEditor({ route: { params = {} } }) {
         />
       )}
       <SegmentedField label="Priority" options={PRIORITY_OPTIONS} {...bind('priority')} />
-      <DateField label="Due date" shortcuts={['Today', 'Tomorrow', 'No date']} {...bind('dueDate')} />
-      <RepeatField dueDate={values.dueDate} {...bind('recurrence')} />
+      <DateField
+        label="Due date"
+        shortcuts={['Today', 'Tomorrow', 'No date']}
+        {...bind('dueDate')}
+        onChange={changeDueDate}
+      />
+      <RepeatField
+        {...bind('recurrence')}
+        nextAfter={values.status === 'done' && stored?.status === 'done' ? null : values.dueDate}
+        onChooseKind={(kind) => changeRule(kind && ruleFitting(kind, fittedDay), false)}
+        onChange={(rule) => changeRule(rule, true)}
+      />
       <TextField label="Notes" multiline {...bind('notes')} />
       {!editor.isNew && <SegmentedField label="Status" options={STEP_STATUS_OPTIONS} {...bind('status')} />}
     </EditorScreen>

@@ -5,7 +5,8 @@ import { TaskRow } from '../../components/records/TaskRow';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { SPACE, themed } from '../../components/ui/theme';
-import { deleteTask, setTaskDone } from '../../redux/edits/tasks';
+import { setTaskDone } from '../../redux/edits/tasks';
+import { remove } from '../../redux/edits/write';
 import { useAppDispatch } from '../../redux/hooks';
 
 const SWIPE_DISTANCE = 96;
@@ -20,7 +21,7 @@ export function SwipeableTask({ item: task }) {
   const [isSwiping, setSwiping] = useState(false);
   const actions = {
     Complete: () => dispatch(setTaskDone(task.id, true)),
-    Delete: () => dispatch(deleteTask(task.id)),
+    Delete: () => dispatch(remove('task', task.id)),
   };
   return (
     <Swipeable

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button } from '../components/ui/Button';
-import { Message } from '../components/ui/Message';
-import { useColors } from '../components/ui/theme';
+import { Button } from '../../components/ui/Button';
+import { Message } from '../../components/ui/Message';
+import { useColors } from '../../components/ui/theme';
 
 const PROBLEMS = {
   unreadable: {
@@ -18,12 +18,13 @@ const PROBLEMS = {
   },
 };
 
+export const Loading = () => (
+  <ActivityIndicator aria-label="Opening your workspace" color={useColors().accent} style={styles.fill} />
+);
+
 /** @param {{ state: 'loading' | keyof typeof PROBLEMS, onRetry: () => void }} props */
 export function Opening({ state, onRetry }) {
-  const { accent } = useColors();
-  if (state === 'loading') {
-    return <ActivityIndicator aria-label="Opening your workspace" color={accent} style={styles.fill} />;
-  }
+  if (state === 'loading') return <Loading />;
   return (
     <Message icon="alert" {...PROBLEMS[state]}>
       {state === 'unreadable' && <Button label="Try again" onPress={onRetry} />}

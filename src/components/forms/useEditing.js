@@ -1,0 +1,149 @@
+// The state of every editor: the record as it is now, under whatever has been typed.
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
+import { useEffect, useRef, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { differingFields } from '../../domain/content';
+import { live } from '../../domain/copies';
+import { blankOf, DESCRIPTORS } from '../../domain/entities';
+import { remove } from '../../redux/edits/write';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectCopy } from '../../redux/selectors/records';
+import { editingChanged } from '../../redux/statusSlice';
+import { askBeforeClosing } from '../../services/window';
+
+/** @import { Entity, FieldErrors, FindCopy, Records, Values } from '../../domain/types' */
+
+/**
+ * The fields that were changed here, and what each was before that.
+ * @typedef {{ typed: Values, before: Values }} Edits
+ */
+
+/** @type {Edits} */
+const UNTOUCHED = { typed: {}, before: {} };
+
+/**
+ * Fields that merge as one are held as one, and let go once they are as they were.
+ * @param {Entity} entity
+ * @param {Values} opened
+ * @param {Values} values
+ * @returns {Edits}
+ */
+function editsBetween(entity, opened, values) {
+  const changed = differingFields(entity, opened, values);
+  const held = DESCRIPTORS[entity].units
+    .filter((unit) => unit.some((field) => changed.includes(field)))
+    .flat();
+  const heldIn = (/** @type {Values} */ record) =>
+    Object.fromEntries(held.map((field) => [field, record[field]]));
+  return { typed: heldIn(values), before: heldIn(opened) };
+}
+
+/**
+ * Keeps a closing tab, or a sign-in that ends, from taking unsaved text with it.
+ * @param {boolean} isUnsaved
+ */
+function useHoldOpen(isUnsaved) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (!isUnsaved) return;
+    dispatch(editingChanged(true));
+    const stopAsking = askBeforeClosing();
+    return () => {
+      stopAsking();
+      dispatch(editingChanged(false));
+    };
+  }, [dispatch, isUnsaved]);
+}
+
+/**
+ * @template {Entity} E
+ * @param {E} entity
+ * @param {string | undefined} id none for a new record
+ * @param {object} [options]
+ * @param {Partial<Records[E]>} [options.start] what a new record begins with
+ * @param {{ opened: Records[E], values: Records[E] }} [options.resume] unsaved work to go on with
+ */
+export function useEditing(entity, id, { start, resume } = {}) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  // The id is drawn when the editor opens, so that saving twice makes one record.
+  const [blank] = useState(() => ({
+    ...blankOf(entity, { id: id ?? uuid(), now: new Date().toISOString() }),
+    ...start,
+  }));
+  const copy = useAppSelector((state) => selectCopy(state, entity, blank.id));
+  const stored = /** @type {Records[E] | undefined} */ (live(copy));
+  // A record that is deleted while it is open stays on the screen.
+  const [lastKnown, setLastKnown] = useState(stored ?? resume?.opened ?? (id ? undefined : blank));
+  if (stored && stored !== lastKnown) setLastKnown(stored);
+  const current = stored ?? lastKnown ?? blank;
+
+  const [edits, setEdits] = useState(() =>
+    resume ? editsBetween(entity, resume.opened, resume.values) : UNTOUCHED,
+  );
+  const [errors, setErrors] = useState(/** @type {FieldErrors} */ ({}));
+  const isChanged = Object.keys(edits.typed).length > 0;
+  useHoldOpen(isChanged);
+
+  // A key can come between a save and the render that follows it.
+  const latest = useRef({ edits, saved: /** @type {Records[E] | undefined} */ (undefined) });
+  const [stateAtOpening] = useState(store.getState);
+  const storedNow = () =>
+    /** @type {Records[E] | undefined} */ (live(selectCopy(store.getState(), entity, blank.id)));
+
+  /** The record before and after what has been typed. */
+  function snapshot() {
+    const { typed, before } = latest.current.edits;
+    const record = storedNow() ?? current;
+    return { opened: { ...record, ...before }, values: { ...record, ...typed } };
+  }
+
+  return {
+    isMissing: !stored && !lastKnown,
+    isNew: !id,
+    isDeleted: Boolean(copy && !stored),
+    isChanged,
+    stored,
+    values: /** @type {Records[E]} */ ({ ...current, ...edits.typed }),
+    errors,
+    snapshot,
+
+    /** @param {Partial<Records[E]>} fields */
+    change(fields) {
+      const { opened, values } = snapshot();
+      // What is typed rests on what is shown, which may be a moment older than what is stored.
+      const shown =
+        latest.current.edits === edits ? pick({ ...current, ...edits.before }, Object.keys(fields)) : {};
+      setEdits(
+        (latest.current.edits = editsBetween(entity, { ...opened, ...shown }, { ...values, ...fields })),
+      );
+      setErrors((all) => omit(all, Object.keys(fields)));
+    },
+
+    /**
+     * Takes the outcome of a save, and returns whether it succeeded.
+     * @param {FieldErrors | null} problems
+     */
+    afterSave(problems) {
+      setErrors(problems ?? {});
+      if (problems) return false;
+      const own = {
+        ...(latest.current.saved ?? selectCopy(stateAtOpening, entity, blank.id) ?? blank),
+        ...latest.current.edits.typed,
+      };
+      latest.current = { edits: UNTOUCHED, saved: /** @type {Records[E]} */ (own) };
+      setEdits(UNTOUCHED);
+      return true;
+    },
+
+    /** Deletes the record. Whatever has arrived since the editor opened, in it or under it, becomes a notice. */
+    remove() {
+      const { saved } = latest.current;
+      /** @type {FindCopy} */
+      const seen = (kind, wanted) =>
+        saved && wanted === saved.id ? /** @type {any} */ (saved) : selectCopy(stateAtOpening, kind, wanted);
+      dispatch(remove(entity, blank.id, seen));
+    },
+  };
+}

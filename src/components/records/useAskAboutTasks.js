@@ -1,0 +1,27 @@
+import { selectOpenTasks } from '../../redux/edits/milestones';
+import { useAppStore } from '../../redux/hooks';
+import { useAsk } from '../ui/Dialog';
+import { counted } from '../ui/format';
+
+/**
+ * Returns a function to call before a milestone is marked done. It resolves with the ids of the tasks to
+ * complete with it, or with nothing if the question was cancelled.
+ */
+export function useAskAboutTasks() {
+  const store = useAppStore();
+  const ask = useAsk();
+  return async (/** @type {import('../../domain/types').Milestone} */ milestone) => {
+    const tasks = selectOpenTasks(store.getState(), milestone);
+    if (tasks.length === 0) return [];
+    const repeats = tasks.filter(({ recurrence }) => recurrence).length;
+    const aboutRepeats = ` ${counted(repeats, 'repeating task')} will carry on under Unassigned once completed.`;
+    return ask({
+      title: 'Complete its open tasks?',
+      message: `“${milestone.title}” still has ${counted(tasks.length, 'open task')}.${repeats > 0 ? aboutRepeats : ''}`,
+      answers: [
+        { label: 'Complete tasks', value: tasks.map(({ id }) => id) },
+        { label: 'Leave them open', value: [], kind: 'secondary' },
+      ],
+    });
+  };
+}

@@ -1,0 +1,78 @@
+// Gathers changes that reach the store in one event, and reads as if they had already.
+import { v4 as uuid } from 'uuid';
+import { copyIn, live, stampAfter } from '../../domain/copies';
+import { selectCopy } from '../selectors/records';
+import { changeFor, combine } from '../sync/queue';
+
+/** @import { Loss, Notice } from '../../domain/notices' */
+/** @import { AnyRecord, Copy, Deletion, Entity, FindCopy, PendingChange } from '../../domain/types' */
+/** @import { Outcome } from '../events' */
+/** @typedef {ReturnType<typeof openBatch>} Batch */
+
+/** @param {import('../store').State} state */
+export function openBatch(state) {
+  const now = new Date().toISOString();
+  /** @type {Map<string, Outcome['taken'][number]>} */
+  const taken = new Map();
+  /** @type {Map<string, PendingChange>} */
+  const changes = new Map();
+  /** @type {Notice[]} */
+  const notices = [];
+
+  /** @type {FindCopy} */
+  const find = (entity, id) => {
+    const [change, fromServer] = [changes.get(id ?? ''), taken.get(id ?? '')];
+    if (change?.entity === entity) return /** @type {any} */ (copyIn(change));
+    return fromServer?.entity === entity
+      ? /** @type {any} */ (fromServer.copy)
+      : selectCopy(state, entity, id);
+  };
+
+  /**
+   * Queues a copy that has its stamp.
+   * @param {Entity} entity
+   * @param {Copy} copy
+   * @param {Partial<PendingChange>} context
+   */
+  function send(entity, copy, context) {
+    const earlier = changes.get(copy.id);
+    const change = { ...changeFor(entity, copy, find(entity, copy.id), now), ...context };
+    changes.set(copy.id, earlier ? combine(earlier, change) : change);
+  }
+
+  return {
+    state,
+    now,
+    find,
+    send,
+
+    /**
+     * Stamps and queues an edit of the record as it is now.
+     * @param {Entity} entity
+     * @param {AnyRecord | Deletion} record
+     * @param {import('../../domain/types').ChangeContext} [context]
+     */
+    put(entity, record, context) {
+      const current = find(entity, record.id);
+      const isOwned = entity !== 'user' && !('deleted' in record);
+      const copy = {
+        ...record,
+        ...stampAfter(current, now),
+        ...(isOwned && { userId: state.workspace.owner?.id }),
+      };
+      send(entity, copy, { baseCopy: live(current), ...context });
+    },
+
+    /**
+     * Takes the server's copy, or its lack of one, in place of the record and its queued changes.
+     * @type {(entity: Entity, id: string, copy: Copy | undefined) => void}
+     */
+    take: (entity, id, copy) => void taken.set(id, { entity, id, copy }),
+
+    /** @param {Loss | undefined} loss */
+    report: (loss) => void (loss && notices.push({ ...loss, id: uuid(), at: now })),
+
+    /** @returns {Outcome} */
+    finish: () => ({ taken: [...taken.values()], changes: [...changes.values()], notices }),
+  };
+}

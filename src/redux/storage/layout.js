@@ -1,0 +1,44 @@
+// Which page holds which rows. A bucket is `<table>/<bucket>`, and the rows of it that the Dashboard
+// opens without are apart, in `<table>/<bucket>/past`.
+import partition from 'lodash/partition';
+import { addDays, localDay } from '../../domain/days';
+import { completionTime } from '../../domain/ordering';
+
+/** @import { Values } from '../../domain/types' */
+
+const PAST = '/past';
+const CURRENT_DAYS = 14;
+
+/** @type {Partial<Record<string, (row: any, month: string) => boolean>>} By table. */
+const IS_PAST = {
+  task: (task, month) => task.status === 'done' && completionTime(task) < month,
+  checkIn: (checkIn, month) => checkIn.date < month,
+  note: () => true,
+};
+
+/** @param {string} page */
+export const isPastPage = (page) => page.endsWith(PAST);
+
+/** @param {string} page */
+export function placeOf(page) {
+  const [table, bucket] = page.split('/');
+  return { table, bucket: Number(bucket) };
+}
+
+/** Where the past ends. It moves once a month, so that most taps leave the past pages as they are. */
+export const firstCurrentMonth = () => addDays(localDay(new Date()), -CURRENT_DAYS).slice(0, 7);
+
+/**
+ * @param {string} table
+ * @param {number} bucket
+ * @param {Values[]} rows
+ * @param {string} month
+ * @returns {[page: string, rows: Values[]][]}
+ */
+export function pagesOf(table, bucket, rows, month) {
+  const [past, current] = partition(rows, (row) => row.deleted || IS_PAST[table]?.(row, month));
+  return [
+    [`${table}/${bucket}`, current],
+    [`${table}/${bucket}${PAST}`, past],
+  ];
+}

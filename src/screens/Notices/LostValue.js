@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/ui/Text';
+import { RADIUS, SPACE, themed } from '../../components/ui/theme';
+import { editsBetween } from '../../domain/lines';
+
+/**
+ * Of a long run of lines that both versions have, only the ends are shown.
+ * @param {string[]} lines
+ */
+const folded = (lines) => (lines.length > 3 ? [lines[0], '…', lines[lines.length - 1]] : lines);
+
+/**
+ * The text in runs of lines, each marked if the other text lacks it.
+ * @param {string} text
+ * @param {string} other
+ */
+function runsOf(text, other) {
+  const lines = text.split('\n');
+  const runs = [];
+  let position = 0;
+  for (const { start, end } of editsBetween(lines, other.split('\n'))) {
+    runs.push(
+      { lines: folded(lines.slice(position, start)), differs: false },
+      { lines: lines.slice(start, end), differs: true },
+    );
+    position = end;
+  }
+  return [...runs, { lines: folded(lines.slice(position)), differs: false }].filter(
+    (run) => run.lines.length > 0,
+  );
+}
+
+/** @param {{ text: string, other: string }} props */
+function MarkedLines({ text, other }) {
+  const styles = useStyles();
+  const runs = useMemo(() => runsOf(text, other), [text, other]);
+  return runs.map(({ lines, differs }, index) => (
+    <View
+      key={index}
+      {...(differs && { role: 'group', 'aria-label': 'Lines that differ' })}
+      style={[styles.run, differs && styles.marked]}
+    >
+      <Text selectable color={differs ? 'text' : 'muted'}>
+        {lines.join('\n')}
+      </Text>
+    </View>
+  ));
+}
+
+/**
+ * One field of a version that lost, above what that field is now.
+ * @param {ReturnType<typeof import('./describe').describeNotice>['values'][number]} props
+ */
+export function LostValue({ label, isLong, text, now }) {
+  const styles = useStyles();
+  const isCompared = isLong && now !== undefined;
+  return (
+    <View style={styles.value}>
+      <Text type="label">{label}</Text>
+      {isCompared ? <MarkedLines text={text} other={now} /> : <Text selectable>{text}</Text>}
+      {now !== undefined && (
+        <Text type="label" style={styles.now}>
+          Now
+        </Text>
+      )}
+      {isCompared ? (
+        <MarkedLines text={now} other={text} />
+      ) : (
+        now !== undefined && <Text color="muted">{now}</Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  value: { gap: 2, padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.background },
+  now: { marginTop: SPACE.sm, paddingTop: SPACE.sm, borderTopWidth: 1, borderColor: colors.line },
+  run: { paddingLeft: SPACE.sm, borderLeftWidth: 3, borderColor: 'transparent' },
+  marked: { borderColor: colors.warning, backgroundColor: colors.warningSoft },
+}));

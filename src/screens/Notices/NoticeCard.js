@@ -1,0 +1,112 @@
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GoalSelect } from '../../components/forms/GoalSelect';
+import { NOTICE_HEADINGS } from '../../components/records/labels';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { dotted, relativeDay, timeOfDay } from '../../components/ui/format';
+import { INERT } from '../../components/ui/settling';
+import { ErrorText, Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
+import { useRequest } from '../../components/ui/useRequest';
+import { localDay } from '../../domain/days';
+import { dismissNotices, restoreVersion } from '../../redux/edits/notices';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
+import { copyText } from '../../services/clipboard';
+import { describeNotice } from './describe';
+import { LostValue } from './LostValue';
+
+/** @import { LossNotice, Notice } from '../../domain/notices' */
+
+/** @param {{ notice: Notice, isInert: boolean }} props */
+export function NoticeCard({ notice, isInert }) {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const dismiss = <Button label="Dismiss" kind="link" onPress={() => dispatch(dismissNotices([notice]))} />;
+  return (
+    <Card style={[styles.card, isInert && INERT]}>
+      <View style={styles.top}>
+        <Text type="label" color="accent">
+          {NOTICE_HEADINGS[notice.cause]}
+        </Text>
+        <Text type="detail">{dotted(relativeDay(localDay(notice.at), today), timeOfDay(notice.at))}</Text>
+      </View>
+      {'lost' in notice ? (
+        <Loss notice={notice}>{dismiss}</Loss>
+      ) : (
+        <>
+          <Text>
+            This device sends it everything that it holds. Work that is only on your other devices returns
+            when they sync.
+          </Text>
+          <View style={styles.actions}>{dismiss}</View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+/** @param {import('react').PropsWithChildren<{ notice: LossNotice }>} props */
+function Loss({ notice, children }) {
+  const dispatch = useAppDispatch();
+  const { subject, goal, explanation, needsGoal, values } = useAppSelector(
+    (state) => describeNotice(state, notice),
+    isEqual,
+  );
+  const [goalId, setGoalId] = useState(/** @type {string | null} */ (null));
+  const [problem, setProblem] = useState('');
+  const copying = useRequest();
+  const [wasCopied, setCopied] = useState(false);
+
+  function restore() {
+    if (needsGoal && !goalId) return setProblem('Choose a goal to put it under.');
+    const errors = dispatch(restoreVersion(notice, needsGoal && goalId ? goalId : undefined));
+    setProblem(Object.values(errors ?? {}).join(' '));
+  }
+  const whole =
+    values.length === 1 ? values[0].text : values.map(({ label, text }) => `${label}: ${text}`).join('\n');
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text type="cardTitle">{subject}</Text>
+        {!!goal && <Text type="detail">In {goal}</Text>}
+      </View>
+      <Text type="detail" color="text">
+        {explanation}
+      </Text>
+      {values.map((value) => (
+        <LostValue key={value.label} {...value} />
+      ))}
+      {needsGoal && <GoalSelect label="Put it under" value={goalId} onChange={setGoalId} />}
+      <ErrorText>
+        {problem || (copying.error && 'It could not be copied. Select the text instead.')}
+      </ErrorText>
+      {values.length > 0 && <Button label="Use this version" kind="secondary" onPress={restore} />}
+      <View style={styles.actions}>
+        {values.length > 0 && (
+          <Button
+            label={wasCopied ? 'Copied' : 'Copy'}
+            kind="link"
+            onPress={() => copying.run(() => copyText(whole).then(() => setCopied(true)))}
+          />
+        )}
+        {children}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.md, paddingBottom: SPACE.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+  heading: { gap: 2, marginTop: -SPACE.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -SPACE.xs,
+    marginRight: -SPACE.sm,
+  },
+});

@@ -1,0 +1,2 @@
+/** @type {typeof import('./clipboard').copyText} */
+export const copyText = (text) => navigator.clipboard.writeText(text);
