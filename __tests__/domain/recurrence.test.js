@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { addDays, daysBetween, isDay, localDay, localNoon, weekdayOf } from '../../src/domain/days';
-import { nextDueDate, nextOccurrence } from '../../src/domain/recurrence';
+import { nextDueDate } from '../../src/domain/recurrence';
+import { nextOccurrence } from '../../src/domain/series';
 import { aTask } from '../support/records';
 import { inTimeZone } from '../support/timeZone';
 

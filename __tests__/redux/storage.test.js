@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { wipeDevice } from '../../src/redux/account';
 import { setTaskDone } from '../../src/redux/edits/tasks';
-import { remove } from '../../src/redux/edits/write';
+import { remove, write } from '../../src/redux/edits/write';
 import { until } from '../support/client';
-import { aGoal, aNote, aTask } from '../support/records';
+import { aCheckIn, aGoal, aNote, aTask, dayIn, done } from '../support/records';
 import { setUpDevices } from '../support/syncWorld';
 
 const world = setUpDevices();
@@ -39,6 +40,7 @@ test.each([
   await device.sync();
   expect(await world.account.copies()).toHaveLength(331);
   for (const { id } of device.all('note')) device.dispatch(remove('note', id));
+  await device.sync();
   await device.store.save();
   expect(device.disk.text().includes('🌱')).toBe(false);
 });
@@ -51,14 +53,15 @@ test('case 23: a slow read is waited for', async () => {
 });
 
 const inFormat = (format) => (disk) =>
-  (disk.values.header = disk.values.header.replace('"format":1', `"format":${format}`));
+  (disk.values.header = disk.values.header.replace('"format":2', `"format":${format}`));
 
 test.each([
   ['the read throws', 'unreadable', (disk) => (disk.beforeRead = () => Promise.reject(new Error('I/O')))],
-  ['a bucket is damaged', 'unreadable', (disk) => (disk.values['goal/0/0'] = '[{"id":')],
-  ['the header is missing', 'unreadable', (disk) => delete disk.values.header],
+  ['a bucket is damaged', 'damaged', (disk) => (disk.values['goal/0/0'] = '[{"id":')],
+  ['the header is missing', 'damaged', (disk) => delete disk.values.header],
+  ['a value has gone', 'damaged', (disk) => (disk.values['note/7/past/1@1'] = '[]')],
   ['it cannot be migrated', 'unreadable', inFormat(0)],
-  ['its format is newer', 'newerFormat', inFormat(2)],
+  ['its format is newer', 'newerFormat', inFormat(3)],
 ])('case 23: when %s, nothing is written', async (_name, storage, damage) => {
   const device = await offlineDeviceWith([aGoal()]);
   damage(device.disk);
@@ -100,7 +103,7 @@ test('a tap writes its record and its change together, and no other bucket', asy
   device.dispatch(setTaskDone(tasks[0].id, true));
   await device.store.save();
   const tablesWritten = device.disk.writes.map((batch) => Object.keys(batch).map((key) => key.split('/')[0]));
-  expect(tablesWritten).toEqual([['header', 'task', 'queue']]);
+  expect(tablesWritten).toEqual([['task', 'queue', 'header']]);
 });
 
 test('starting and syncing with nothing new writes nothing', async () => {
@@ -110,4 +113,89 @@ test('starting and syncing with nothing new writes nothing', async () => {
   await device.sync();
   await device.store.save();
   expect(device.disk.writes).toEqual([]);
+});
+
+/** Enough to fill every bucket of three tables, with a past and a present, which is over 999 pages. */
+const manyRecords = (goal) =>
+  Array.from({ length: 1500 }, () => [
+    { entity: 'task', record: aTask() },
+    { entity: 'task', record: aTask(done(-400)) },
+    { entity: 'checkIn', record: aCheckIn() },
+    { entity: 'note', record: aNote(goal) },
+  ]).flat();
+
+test.each([1, 2])(
+  'a write of several batches that is killed after %i is all or nothing',
+  async (survivors) => {
+    const goal = aGoal();
+    const device = await offlineDeviceWith([goal]);
+    const killed = new Promise((resolve) => {
+      device.disk.beforeWrite = async () =>
+        device.disk.writes.length === survivors && new Promise(() => resolve());
+    });
+    device.dispatch(write(manyRecords(goal)));
+    await killed;
+    device.disk.beforeWrite = async () => {};
+
+    const expected = survivors === 1 ? [0, 0] : [3000, 6000];
+    await device.launch();
+    expect([device.all('task').length, device.queue().length]).toEqual(expected);
+    // The next write must not adopt what the killed one left behind.
+    device.save(goal, { title: 'Later' });
+    await device.store.save();
+    await device.launch();
+    expect([device.all('task').length, device.queue().length - 1]).toEqual(expected);
+  },
+);
+
+test('signing out of a workspace of more than 999 pages leaves only the header', async () => {
+  const goal = aGoal();
+  const device = await offlineDeviceWith([goal]);
+  device.dispatch(write(manyRecords(goal)));
+  await device.store.save();
+  expect(Object.keys(device.disk.values).length).toBeGreaterThan(999);
+  await device.dispatch(wipeDevice());
+  expect(Object.keys(device.disk.values)).toEqual(['header']);
+});
+
+test('draining a long queue writes less than the queue holds', async () => {
+  const goal = aGoal();
+  const device = await offlineDeviceWith([goal]);
+  device.dispatch(write(manyRecords(goal)));
+  await device.store.save();
+  const queued = JSON.stringify(device.queue()).length;
+  device.disk.writes.length = 0;
+  device.network.isOnline = true;
+  await device.sync();
+  await device.store.save();
+  expect(device.queue()).toEqual([]);
+  expect(JSON.stringify(device.disk.writes).length).toBeLessThan(queued / 2);
+});
+
+test('a start opens without the past, and an edit at that moment loses none of it', async () => {
+  const goal = aGoal();
+  const [open, recent] = [aTask(), aTask(done(-1))];
+  const past = [aTask(done(-400)), aCheckIn({ date: dayIn(-400) }), aNote(goal)];
+  const device = await offlineDeviceWith([goal, open, recent, ...past]);
+  await device.launch({ withPast: false });
+  expect([goal, open, recent, ...past].filter(device.get)).toEqual([goal, open, recent]);
+
+  device.dispatch(setTaskDone(open.id, true));
+  await device.store.save();
+  await device.launch({ withPast: false });
+  await until(() => device.state().status.storage === 'ready');
+  expect([past.filter(device.get), device.get(open).status]).toEqual([past, 'done']);
+});
+
+test('when a page of the queue is damaged, the edits in it still reach the server', async () => {
+  const goal = aGoal();
+  const device = await offlineDeviceWith([goal]);
+  device.save(goal, { title: 'Written offline' });
+  await device.store.save();
+  device.disk.values[Object.keys(device.disk.values).find((key) => key.startsWith('queue/'))] = '[{';
+  device.network.isOnline = true;
+  await device.launch();
+  device.store.replaceDamaged();
+  await device.sync();
+  expect(await world.account.copies()).toMatchObject([{ title: 'Written offline' }]);
 });

@@ -25,7 +25,9 @@ test('every library with native code is autolinked on both platforms', () => {
     execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config']),
   );
   const isNative = (name) =>
-    /^(react-native-(?!web|draggable)|@react-native-(async|community\/(netinfo|datetime)))/.test(name);
+    /^(react-native-(?!web|draggable)|@react-native-(async|clipboard|community\/(netinfo|datetime)))/.test(
+      name,
+    );
   const linked = Object.keys(dependencies).filter(
     (name) => dependencies[name].platforms.android && dependencies[name].platforms.ios,
   );

@@ -2,6 +2,7 @@
 // that changes a format, and never edit one.
 import { readdirSync, readFileSync } from 'node:fs';
 import { exportWorkspace } from '../../src/redux/exportWorkspace';
+import { FORMAT } from '../../src/redux/storage/migrations';
 import { closeDevices, createDevice } from '../support/device';
 import { createDisk } from '../support/disk';
 import { startServer } from '../support/server';
@@ -26,6 +27,26 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
     await device.dispatch(exportWorkspace());
     expect(device.exported).toEqual(exported);
     expect([device.queue().length, device.notices().length, exported.drafts.length]).toEqual([2, 1, 1]);
+  });
+
+  test('opens the same from what this release stored in its place', async () => {
+    await device.store.save();
+    expect(JSON.parse(device.disk.values.header).format).toBe(FORMAT);
+    const queue = device.queue();
+    await (await device.launch()).dispatch(exportWorkspace());
+    expect([device.exported, device.queue()]).toEqual([exported, queue]);
+  });
+
+  test.each([0, 1])('is still whole after a migration that stopped at write %i', async (survivors) => {
+    const disk = createDisk(JSON.parse(read('device.json')));
+    const killed = new Promise((resolve) => {
+      disk.beforeWrite = async () => disk.writes.length === survivors && new Promise(() => resolve());
+    });
+    const phone = await createDevice(server.url, { disk }).launch();
+    await killed;
+    disk.beforeWrite = async () => {};
+    await (await phone.launch()).dispatch(exportWorkspace());
+    expect([phone.exported, phone.queue().length]).toEqual([exported, 2]);
   });
 
   test('opens on the server, where sync carries on from where it was', async () => {

@@ -13,6 +13,7 @@ import {
   setOnline,
   setUpApp,
   signIn,
+  tap,
   tick,
   type,
   world,
@@ -116,7 +117,9 @@ test('signing out with unsynced changes or unread notices asks first', async () 
   const task = aTask({ title: SECRET_TITLE, dueDate: dayIn(0) });
   const account = await openWith([task]);
   setOnline(false);
-  await tick(SECRET_TITLE);
+  await tap(SECRET_TITLE);
+  await type('Notes', 'From the phone');
+  await press('Save');
   await press('Settings');
   await press('Sign out');
   await see(/1 unsynced change\./);

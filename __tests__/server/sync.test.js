@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { aCheckIn, aGoal, aNote, aTask, deleteOf, editOf, timeIn, upsert } from '../support/records';
 import { startServer } from '../support/server';
 
@@ -138,4 +139,38 @@ test('one account cannot read or change another’s records, even under the same
   await server.http.delete('/account', { headers: other.headers });
   expect(await account.copies()).toEqual([stored(goal)]);
   expect((await server.http.get('/sync')).status).toBe(401);
+});
+
+test('a change that is only for its base stores nothing on any other copy, whatever its version', async () => {
+  const goal = aGoal();
+  const onBase = (fields) => ({ ...editOf(goal, fields), onlyOnBase: true });
+  const [first, second] = [onBase({ title: 'First' }), onBase({ title: 'Second', version: 9 })];
+  expect(await results(upsert(goal), first, second)).toMatchObject([
+    { status: 'applied' },
+    { status: 'applied' },
+    { status: 'conflict', record: stored(first.payload) },
+  ]);
+  expect(await account.copies()).toEqual([stored(first.payload)]);
+});
+
+test('a waiting request is answered by its own account’s push, or at once if one has come already', async () => {
+  const other = await server.newAccount();
+  const since = (await account.pull()).data.cursor;
+  const wait = () => server.http.get('/sync/wait', { params: { since }, headers: account.headers });
+  const waiting = wait();
+  await other.seed([aGoal()]);
+  expect(await Promise.race([waiting, other.copies()])).toHaveLength(1);
+  await account.seed([aGoal()]);
+  expect([(await waiting).data, (await wait()).data]).toEqual([{ changed: true }, { changed: true }]);
+});
+
+test('stopping answers the requests that are waiting', async () => {
+  const own = await startServer();
+  const { headers, pull } = await own.newAccount();
+  const waiting = own.http.get('/sync/wait', { params: { since: (await pull()).data.cursor }, headers });
+  await once(own.app.server, 'request');
+  await pull();
+  await own.app.close();
+  expect((await waiting).data).toEqual({ changed: false });
+  await own.stop();
 });

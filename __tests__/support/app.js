@@ -1,9 +1,10 @@
 // The whole app on a stand-in phone, talking to the real server over loopback.
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, StyleSheet } from 'react-native';
 import { App } from '../../src/App';
 import { device } from '../../src/services/device';
 import { PASSWORD } from './client';
+import { closeDevices, signedInDevice } from './device';
 import { phone } from './phone';
 import { startServer } from './server';
 
@@ -31,7 +32,10 @@ export function setUpApp(serverOptions) {
     // Replies and disk writes arrive in their own time, as on a phone.
     global.IS_REACT_ACT_ENVIRONMENT = false;
   });
-  afterEach(() => jest.useRealTimers());
+  afterEach(() => {
+    closeDevices();
+    jest.useRealTimers();
+  });
 }
 
 export const launch = () => render(<App />);
@@ -39,8 +43,20 @@ export const see = async (text) => (await screen.findAllByText(text))[0];
 export const isShown = (text) => screen.queryAllByText(text).length > 0;
 export const gone = (text) => waitFor(() => expect(isShown(text)).toBe(false));
 export const control = (role, name) => screen.findByRole(role, { name });
-export const press = async (name, role = 'button') => void fireEvent.press(await control(role, name));
-export const tap = async (text) => void fireEvent.press(await see(text));
+
+/** Whether it has just moved, and so takes no tap. */
+export const isInert = (node) =>
+  Boolean(node) && (StyleSheet.flatten(node.props.style)?.pointerEvents === 'none' || isInert(node.parent));
+
+/** Waits, as a person does, until what `find` returns has come to rest. */
+export async function atRest(find) {
+  await waitFor(async () => expect(isInert(await find())).toBe(false));
+  return find();
+}
+
+export const press = async (name, role = 'button') =>
+  void fireEvent.press(await atRest(() => control(role, name)));
+export const tap = async (text) => void fireEvent.press(await atRest(() => see(text)));
 export const tick = (title) => press(title, 'checkbox');
 export const field = (label) => screen.findByLabelText(label);
 export const type = async (label, text) => fireEvent.changeText(await field(label), text);
@@ -56,8 +72,10 @@ export async function choose(label, option) {
 }
 
 export async function pickDate(label, ...localDate) {
-  await press(new RegExp(`^${label}: `));
-  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(...localDate)));
+  // On iOS the calendar stays open after a choice.
+  const picker = () => screen.UNSAFE_queryByType('DateTimePicker');
+  if (!picker()) await press(new RegExp(`^${label}: `));
+  act(() => picker().props.onValueChange({}, new Date(...localDate)));
 }
 
 export async function signIn(email, password = PASSWORD) {
@@ -104,6 +122,12 @@ export async function onServer(fields) {
     return copies.find((copy) => matcher.asymmetricMatch(copy));
   });
 }
+
+/** Waits until this text is in the phone's own copy. */
+export const arrived = (text) => waitFor(() => expect(phone.disk.text()).toContain(text));
+
+/** Another device of the same account: the real store and sync, with no screens. */
+export const otherDevice = () => signedInDevice(world.server, world.account);
 
 /** Sets the date. It keeps running from there, and timers stay real. */
 export function setClock(...localTime) {

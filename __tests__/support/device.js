@@ -24,7 +24,7 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
     secrets,
     exported: null,
     /** Also the way to restart: whatever the running copy had not written is lost. */
-    async launch() {
+    async launch({ withPast = true } = {}) {
       device.store?.close();
       const copy = (device.running = {});
       const whileRunning =
@@ -33,7 +33,11 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
           device.running === copy ? work(...args) : new Promise(() => {});
       device.store = createStore({
         server: { baseURL: url, adapter: whileRunning(network.adapter), ...http },
-        storage: { ...disk.storage, setMany: whileRunning(disk.storage.setMany) },
+        storage: {
+          ...disk.storage,
+          setMany: whileRunning(disk.storage.setMany),
+          removeMany: whileRunning(disk.storage.removeMany),
+        },
         secrets: { ...secrets, write: whileRunning(secrets.write) },
         claimWorkspace: async () => {},
         exports: {
@@ -43,6 +47,8 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
       });
       opened.add(device.store);
       await device.store.open();
+      // Any thunk makes it read the past at once.
+      if (withPast) device.dispatch(() => {});
       return device;
     },
     dispatch: (action) => device.store.dispatch(action),
@@ -56,11 +62,7 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
     get: (record) => selectRecord(device.state(), entityOf(record), record.id),
     all: (entity) => selectLive(device.state(), entity),
     notices: () => selectNotices(device.state()),
-    queue: () =>
-      device
-        .state()
-        .workspace.tables.queue.flat()
-        .flatMap(({ changes }) => changes),
+    queue: () => device.state().workspace.tables.queue.flat(),
     /** Opens the record's editor, or a new one's, changes the fields and saves. */
     save(record, fields) {
       const current = device.get(record) ?? record;

@@ -1,3 +1,7 @@
+function checkKeyLimit(keys) {
+  if (keys.length > 999) throw new Error('too many SQL variables');
+}
+
 /** Stands in for AsyncStorage's native side, with the limits of Android's. */
 export function createDisk(values = {}) {
   const disk = {
@@ -11,15 +15,21 @@ export function createDisk(values = {}) {
       getAllKeys: async () => Object.keys(values),
       async getMany(keys) {
         await disk.beforeRead();
-        if (keys.length > 999) throw new Error('too many SQL variables');
+        checkKeyLimit(keys);
         if (keys.some((key) => Buffer.byteLength(values[key]) > 2e6))
           throw new Error('Row too big for CursorWindow');
         return Object.fromEntries(keys.map((key) => [key, values[key]]));
       },
       async setMany(batch) {
         await disk.beforeWrite();
+        checkKeyLimit(Object.keys(batch));
         disk.writes.push(batch);
         for (const [key, value] of Object.entries(batch)) values[key] = Buffer.from(value).toString();
+      },
+      async removeMany(keys) {
+        await disk.beforeWrite();
+        checkKeyLimit(keys);
+        for (const key of keys) delete values[key];
       },
     },
   };

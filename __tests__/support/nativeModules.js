@@ -6,7 +6,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => (props) => {
+  if (mockPhone.datePickerFault) throw mockPhone.datePickerFault;
+  return require('react').createElement('DateTimePicker', props);
+});
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: () => new Proxy({}, { get: (_target, method) => mockPhone.disk.storage[method] }),
@@ -35,6 +38,8 @@ jest.mock('react-native-fs', () => {
     appendFile: async (path, text) => mockPhone.files.set(path, (mockPhone.files.get(path) ?? '') + text),
   };
 });
+
+jest.mock('@react-native-clipboard/clipboard', () => ({ setString: (text) => (mockPhone.clipboard = text) }));
 
 jest.mock('react-native-share', () => ({ open: (options) => mockPhone.share(options) }));
 

@@ -14,6 +14,8 @@ export const phone = {
     phone.share = async ({ url }) => phone.shared.push(phone.files.get(url.replace('file://', '')));
     phone.openedUrls = [];
     phone.launchUrl = null;
+    phone.clipboard = '';
+    phone.datePickerFault = null;
   },
   listen(event, listener) {
     const { events } = phone;

@@ -1,27 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import * as blanks from '../../src/domain/blanks.js';
 import { addDays, localDay } from '../../src/domain/days.js';
+import { blankOf } from '../../src/domain/entities/index.js';
 
-const origin = () => ({ id: randomUUID(), now: new Date().toISOString() });
+const blank = (entity) => blankOf(entity, { id: randomUUID(), now: new Date().toISOString() });
 
 export const dayIn = (days) => addDays(localDay(new Date()), days);
 export const timeIn = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 
-export const aGoal = (fields) => ({ ...blanks.blankGoal(origin()), title: 'Run a half marathon', ...fields });
+export const aGoal = (fields) => ({ ...blank('goal'), title: 'Run a half marathon', ...fields });
 export const aMilestone = (goal, fields) => ({
-  ...blanks.blankMilestone(origin(), goal.id, []),
+  ...blank('milestone'),
+  goalId: goal.id,
   title: 'Run 10 km',
   ...fields,
 });
-export const aTask = (fields) => ({ ...blanks.blankTask(origin(), {}), title: 'Easy run', ...fields });
+export const aTask = (fields) => ({ ...blank('task'), title: 'Easy run', ...fields });
 export const aCheckIn = (fields) => ({
-  ...blanks.blankCheckIn(origin(), dayIn(0)),
+  ...blank('checkIn'),
+  date: dayIn(0),
   mood: 4,
   energy: 3,
   ...fields,
 });
 export const aNote = (goal, fields) => ({
-  ...blanks.blankNote(origin(), goal.id),
+  ...blank('note'),
+  goalId: goal.id,
   title: 'Plan',
   body: 'Start slowly.',
   ...fields,

@@ -67,11 +67,13 @@ export async function tour(person, server, account, visit) {
   await text('Training plan').click();
   await stop('note-editor', 'Saved');
   const note = (await account.copies()).find(({ body }) => body);
-  await account.push([editOf(note, { body: 'Four runs a week, says the coach.' })]);
   await fill('Body', 'Three runs a week, and a swim.');
-  await text('Updated on another device').click();
+  await account.push([editOf(note, { body: 'Four runs a week, says the coach.', version: 9 })]);
+  await text('Review 1').click();
   await stop('notices', 'Four runs a week, says the coach.');
   await press('Dismiss');
+  await stop('notices-dismissed', 'Nothing to review');
+  await back();
   await back();
   await back();
   await press('Settings');

@@ -1,4 +1,3 @@
-import { deleteGoal } from '../../src/redux/edits/goals';
 import { moveMilestone } from '../../src/redux/edits/milestones';
 import { setTaskDone } from '../../src/redux/edits/tasks';
 import { remove } from '../../src/redux/edits/write';
@@ -39,7 +38,7 @@ test('an unedited repeat that loses to an edited copy of itself raises no notice
   expect([b.get(next).notes, a.notices(), b.notices()]).toEqual(['Bring water', [], []]);
 });
 
-test('a reopening that loses is shown, since it took the next occurrence with it', async () => {
+test('a reopening and a note on the finished task both hold, and leave it the one open occurrence', async () => {
   const [a, b] = await world.devicesWith([daily()]);
   const openTask = () => a.all('task').find(({ status }) => status === 'open');
   a.dispatch(setTaskDone(openTask().id, true));
@@ -48,8 +47,11 @@ test('a reopening that loses is shown, since it took the next occurrence with it
   await syncInTurn(a, b);
   b.dispatch(setTaskDone(second.id, false));
   for (const notes of ['Felt good', 'Felt great']) a.save(second, { notes });
-  await syncInTurn(a, b);
-  expect(b.notices()).toMatchObject([{ lost: { id: second.id, status: 'open' } }]);
+  await syncInTurn(a, b, a);
+  expect(a.all('task').filter(({ status }) => status === 'open')).toMatchObject([
+    { id: second.id, notes: 'Felt great' },
+  ]);
+  expect([a.notices(), b.notices()]).toEqual([[], []]);
 });
 
 test('case 13: three offline edits beat one, and the winner is shown what it replaced', async () => {
@@ -65,7 +67,8 @@ test('case 13: three offline edits beat one, and the winner is shown what it rep
   a.network.isOnline = true;
   await syncInTurn(a, b);
   expect([a.get(goal).title, b.get(goal).title]).toEqual(['A3', 'A3']);
-  expect(a.notices()).toMatchObject([{ lost: { title: 'B', why: 'Because' }, fields: ['title', 'why'] }]);
+  expect(b.get(goal).why).toBe('Because');
+  expect(a.notices()).toMatchObject([{ lost: { title: 'B' }, fields: ['title'] }]);
 });
 
 test('case 14: a push whose reply is lost is sent again, with no duplicate and no notice', async () => {
@@ -96,7 +99,7 @@ test('case 15: a deleted goal is gone, children and all, on a device that return
   const goal = aGoal();
   const family = [goal, aMilestone(goal), aTask({ goalId: goal.id }), aNote(goal)];
   const [a, b] = await world.devicesWith([...family, aCheckIn({ goalIds: [goal.id] })]);
-  a.dispatch(deleteGoal(goal.id));
+  a.dispatch(remove('goal', goal.id));
   await a.sync();
 
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 120 * 86_400_000);
@@ -120,7 +123,7 @@ describe.each(['note', 'goal'])('case 16: A deletes the %s while B adds a paragr
     const note = aNote(goal);
     const [a, b] = await world.devicesWith([goal, note]);
     for (let edit = 0; edit < edits; edit++) b.save(note, { body: `A new paragraph ${edit}` });
-    a.dispatch(deleted === 'goal' ? deleteGoal(goal.id) : remove('note', note.id));
+    a.dispatch(deleted === 'goal' ? remove('goal', goal.id) : remove('note', note.id));
     await syncInTurn(...(order === 'A first' ? [a, b, a, b] : [b, a, b, a]));
 
     const reachable = a.get(goal) ? a.all('note') : [];
@@ -136,7 +139,7 @@ test('case 17: a refused change becomes a notice, and holds up nothing', async (
   // As a release with looser rules might have queued it.
   const refused = aGoal({ title: 'x'.repeat(121) });
   device.save(aGoal());
-  device.dispatch(edited({ changes: [upsert(refused)], notices: [] }));
+  device.dispatch(edited({ taken: [], changes: [upsert(refused)], notices: [] }));
   device.save(aGoal());
   await device.sync();
   expect([(await world.account.copies()).length, device.all('goal').length]).toEqual([2, 2]);

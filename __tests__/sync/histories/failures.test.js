@@ -1,4 +1,4 @@
 import { anySteps } from './steps';
 import { testHistories } from './testHistories';
 
-testHistories('devices end up equal, and no edit disappears without being shown', anySteps(70));
+testHistories('devices end up equal, no edit disappears unseen, and only clashes make notices', anySteps(70));

@@ -1,57 +1,67 @@
 import { closeDevices } from '../../support/device';
+import { createFirstRelease } from './firstRelease';
 import { createLedger } from './ledger';
-import { makeRecord } from './person';
 import { createPhone } from './phone';
 import { createServer } from './server';
+import { factsOn, judge } from './verdict';
 
 const ACCESS_TOKEN_MS = 15 * 60_000;
 const MOST_ROUNDS = 10;
+const FIRST_RECORDS = ['goal', 'goal', 'milestone', 'milestone', 'task', 'note', 'checkIn'];
 
-export async function runHistory(steps) {
+export async function runHistory({ steps, hasFirstRelease }) {
   jest.setSystemTime(new Date('2027-01-05T12:00:00Z'));
   const ledger = createLedger();
   const server = await createServer();
-  const phones = [];
-  while (phones.length < 3) phones.push(await createPhone(server, ledger));
-  const devices = phones.map(({ device }) => device);
+  const phones = [await createPhone(server, ledger, 0), await createPhone(server, ledger, 1)];
+  phones.push(await (hasFirstRelease ? createFirstRelease : createPhone)(server, ledger, 2));
 
   /** Syncs everyone in turn until a whole round changes nothing. */
   async function settle() {
     for (let round = 0; round < MOST_ROUNDS; round++) {
-      const before = devices.map((device) => device.state().workspace);
+      const before = phones.map((phone) => phone.snapshot());
       for (const phone of phones) await phone.settle();
-      if (devices.every((device, index) => device.state().workspace === before[index])) return;
+      if (phones.every((phone, index) => phone.snapshot() === before[index])) return;
     }
     throw new Error('Sync does not come to rest.');
   }
 
+  let backedUpAt;
   const worldSteps = {
     expireTokens: () => jest.setSystemTime(Date.now() + ACCESS_TOKEN_MS),
-    backUp: server.backUp,
+    async backUp() {
+      backedUpAt = ledger.tick();
+      await server.backUp();
+    },
     async restore() {
       // Stopping the server ends the requests that are under way.
       for (const phone of phones) await phone.take({ kind: 'restart' });
-      ledger.keepOnly(devices.map(({ disk }) => disk.text()));
+      // A change that was never answered may or may not be part of the history that is lost.
+      for (const [name, phone] of phones.entries()) {
+        for (const { payload } of phone.unanswered?.() ?? []) ledger.noteUnexplained(name, payload);
+      }
+      ledger.noteRestore(
+        backedUpAt,
+        phones.flatMap((phone) => factsOn(phone, ledger)),
+      );
       await server.restore();
     },
   };
 
   try {
     await phones[0].settle();
-    const goal = makeRecord('goal', null, ledger);
-    devices[0].save(goal);
-    for (const entity of ['milestone', 'milestone', 'task', 'note', 'checkIn'])
-      devices[0].save(makeRecord(entity, goal, ledger));
+    for (const entity of FIRST_RECORDS) await phones[0].take({ kind: 'create', entity, pick: 0 });
     await settle();
 
     for (const step of steps) {
       jest.setSystemTime(Date.now() + 1000);
       await (worldSteps[step.kind] ?? phones[step.device].take)(step);
     }
+    jest.setSystemTime(Date.now() + 1000);
     await settle();
     // What counts is what the disks hold.
     for (const phone of phones) await phone.take({ kind: 'restart' });
-    ledger.check(devices, await server.copies());
+    judge(phones, ledger, await server.copies());
   } finally {
     closeDevices();
     await server.stop();

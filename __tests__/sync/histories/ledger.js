@@ -1,60 +1,122 @@
-// What must still be there at the end, kept apart from the app's own bookkeeping.
+// What each person wrote, and what they could have known then. It is kept apart from the app's own
+// bookkeeping, and follows every field.
 import { v5 as uuidFromName } from 'uuid';
 
-const textsIn = (value) => JSON.stringify(value ?? '').match(/«\d+»/g) ?? [];
-const byId = (copies) => Object.fromEntries(copies.map((copy) => [copy.id, copy]));
+/** Spelled out here, so that a field which the app forgets is still followed. Groups change as one. */
+export const FIELDS = {
+  user: [['weekStart']],
+  goal: [['title'], ['description'], ['why'], ['priority'], ['status'], ['focused'], ['targetDate']],
+  milestone: [['goalId'], ['title'], ['description'], ['dueDate'], ['order'], ['status']],
+  task: [
+    ['goalId', 'milestoneId'],
+    ['title'],
+    ['notes'],
+    ['priority'],
+    ['dueDate', 'recurrence'],
+    ['status'],
+  ],
+  checkIn: [['date'], ['mood'], ['energy'], ['progress'], ['accomplishments'], ['challenges'], ['goalIds']],
+  note: [['goalId'], ['title'], ['body']],
+};
+
+export const groupOf = (entity, field) => FIELDS[entity].find((group) => group.includes(field))[0];
+
+const TEXT = /«\d+»/g;
+
+/**
+ * What one field says. Each line of text is unique, and counts wherever it is found. Any other value
+ * counts only in its own record.
+ */
+export function factsIn(record, field, goalIds = []) {
+  const value = record[field] ?? null;
+  if (field === 'goalIds') return goalIds.map((id) => `${record.id} names ${id}: ${value.includes(id)}`);
+  return JSON.stringify(value).match(TEXT) ?? [`${record.id} ${field}: ${JSON.stringify(value)}`];
+}
+
+/** The places in a field that an edit touched: lines of a text, or else the whole. */
+function placesChanged(before, after) {
+  if (![before, after].every((text) => typeof text === 'string' && text.includes('\n'))) return null;
+  const [old, lines] = [before.split('\n'), after.split('\n')];
+  return old.flatMap((line, index) => (line === lines[index] ? [] : index));
+}
 
 export function createLedger() {
   let count = 0;
-  let saved = new Set();
-  const givenUp = new Set();
-  const alteredSeries = new Set();
+  let clock = 0;
+  const goalIds = [];
+  /** Since a restore, the devices that have got over it. What the others write is settled whole. */
+  let recovered = null;
+  const ledger = {
+    /** Facts that were saved, and facts that a person knowingly replaced or deleted. */
+    saved: new Set(),
+    givenUp: new Set(),
+    /** `{ device, subject, group, places, at, knownAt, sharedAt }`. With no group, it is of the whole record. */
+    writes: [],
+    endedSeries: new Set(),
+    editedOccurrences: new Set(),
 
-  return {
-    newId: () => uuidFromName(String(++count), uuidFromName.URL),
+    wasRestored: () => recovered !== null,
+    tick: () => ++clock,
+    newNumber: () => ++count,
     newText: () => `«${++count}»`,
-    noteSaved: (value) => textsIn(value).forEach((text) => saved.add(text)),
-    giveUp: (value) => textsIn(value).forEach((text) => givenUp.add(text)),
-    alterSeries: (task) => alteredSeries.add(task.seriesId),
-    /** A restore loses what only the server had. */
-    keepOnly(held) {
-      saved = new Set(textsIn(held));
+    newId(entity) {
+      const id = uuidFromName(String(++count), uuidFromName.URL);
+      if (entity === 'goal') goalIds.push(id);
+      return id;
+    },
+    factsOf: (entity, record, fields = FIELDS[entity].flat()) =>
+      record.deleted ? [] : fields.flatMap((field) => factsIn(record, field, goalIds)),
+
+    /** `author` is `{ device, knownAt, isWhole }`. `before` is what they saw, and either may be missing. */
+    noteWrite(author, entity, before, after) {
+      const record = after ?? before;
+      const [old, written] = [before, after].map((copy) => (copy ? ledger.factsOf(entity, copy) : []));
+      for (const fact of old) if (!written.includes(fact)) ledger.givenUp.add(fact);
+      for (const fact of written)
+        if (!old.includes(fact) && !(!before && fact.endsWith(': false') && fact.includes(' names ')))
+          ledger.saved.add(fact);
+
+      const write = {
+        ...author,
+        subject: record.seriesId ?? record.id,
+        at: ledger.tick(),
+        sharedAt: Infinity,
+      };
+      if (!before || !after || author.isWhole || recovered?.has(author.device) === false)
+        return void ledger.writes.push(write);
+      for (const field of FIELDS[entity].flat()) {
+        if (JSON.stringify(before[field] ?? null) === JSON.stringify(after[field] ?? null)) continue;
+        ledger.writes.push({
+          ...write,
+          group: groupOf(entity, field),
+          places: placesChanged(before[field], after[field]),
+        });
+      }
     },
 
-    check(devices, serverCopies) {
-      for (const device of devices) {
-        const { queue, notices, drafts, ...records } = device.state().workspace.tables;
-        expect([queue.flat(), drafts.flat()]).toEqual([[], []]);
-        expect(notices.flat().filter(({ cause }) => cause === 'refused')).toEqual([]);
-        expect(byId(Object.values(records).flat(2))).toEqual(byId(serverCopies));
+    /** For a copy that other devices cannot tell from a new edit, though it is none. */
+    noteUnexplained(device, record) {
+      const subject = record.seriesId ?? record.withdrawnFrom ?? record.id;
+      ledger.writes.push({ device, subject, at: Infinity, knownAt: 0, sharedAt: Infinity });
+    },
+
+    /** The server has everything that this device had written by then. */
+    noteShared(device, writtenBy) {
+      const now = ledger.tick();
+      recovered?.add(device);
+      for (const write of ledger.writes) {
+        if (write.device === device && write.at < writtenBy) write.sharedAt = Math.min(write.sharedAt, now);
       }
+    },
 
-      const [device] = devices;
-      const underGoals = [...device.all('note'), ...device.all('milestone')];
-      expect(underGoals.filter(({ goalId }) => !device.all('goal').some(({ id }) => id === goalId))).toEqual(
-        [],
-      );
-
-      const notices = devices.flatMap((each) => each.notices());
-      const shown = new Set(
-        textsIn([serverCopies, notices.map(({ lost, fields }) => fields.map((field) => lost[field]))]),
-      );
-      expect({ lost: [...saved].filter((text) => !shown.has(text) && !givenUp.has(text)) }).toEqual({
-        lost: [],
-      });
-
-      // A notice explains a broken series only if it is about an occurrence's status or existence.
-      const seriesOf = ({ id, seriesId }) => seriesId ?? byId(serverCopies)[id]?.seriesId;
-      const explained = notices
-        .filter(({ lost, fields }) => lost.deleted || fields.includes('status'))
-        .map(({ lost }) => seriesOf(lost));
-      for (const series of new Set(device.all('task').map(seriesOf))) {
-        if (alteredSeries.has(series) || explained.includes(series)) continue;
-        const open = device
-          .all('task')
-          .filter(({ seriesId, status }) => seriesId === series && status === 'open');
-        expect(open).toHaveLength(1);
+    /** A restore loses what only the server had, and takes back what it had passed on since the backup. */
+    noteRestore(backedUpAt, heldFacts) {
+      recovered = new Set();
+      ledger.saved = new Set(heldFacts.filter((fact) => ledger.saved.has(fact)));
+      for (const write of ledger.writes) {
+        if (write.sharedAt > backedUpAt) Object.assign(write, { sharedAt: Infinity, group: undefined });
       }
     },
   };
+  return ledger;
 }

@@ -1,98 +1,119 @@
-// What someone does in the app, through the same actions as the screens. Every text is unique,
-// and the ledger is told whenever a person knowingly changes or deletes one.
-import { deleteGoal } from '../../../src/redux/edits/goals';
+// What someone does in the app, through the same actions as the screens. The ledger is told of every
+// value that they write, and of every one that they knowingly replace or delete.
 import { moveMilestone } from '../../../src/redux/edits/milestones';
 import { setWeekStart } from '../../../src/redux/edits/preferences';
 import { saveEditor } from '../../../src/redux/edits/saveEditor';
-import { deleteTask, setTaskDone, undo } from '../../../src/redux/edits/tasks';
+import { setTaskDone } from '../../../src/redux/edits/tasks';
+import { undo } from '../../../src/redux/edits/undo';
 import { remove } from '../../../src/redux/edits/write';
-import { aCheckIn, aGoal, aMilestone, aNote, aTask } from '../../support/records';
+import { finderOf } from '../../../src/redux/selectors/records';
+import { FIELDS } from './ledger';
+import { anEdit, aRecord } from './values';
 
-const TEXT_FIELDS = {
-  goal: ['title', 'why'],
-  milestone: ['title', 'description'],
-  task: ['title', 'notes'],
-  note: ['title', 'body'],
-  checkIn: ['accomplishments', 'challenges'],
-};
+export const choose = (records, pick) => records[pick % records.length];
 
-export function makeRecord(entity, goal, ledger) {
-  const id = ledger.newId();
-  const texts = Object.fromEntries(TEXT_FIELDS[entity].map((field) => [field, ledger.newText()]));
-  const repeating = { dueDate: '2027-01-01', recurrence: { kind: 'daily' }, seriesId: id };
-  return {
-    goal: () => aGoal({ id, ...texts }),
-    milestone: () => aMilestone(goal, { id, ...texts }),
-    task: () => aTask({ id, goalId: goal.id, ...repeating, ...texts }),
-    note: () => aNote(goal, { id, ...texts }),
-    checkIn: () => aCheckIn({ id, goalIds: [goal.id], ...texts }),
-  }[entity]();
-}
-
-export function createPerson(device, ledger) {
+/** `author()` says who is writing and what they know, and `isRecorded()` whether this edit can reach the disk. */
+export function createPerson(device, ledger, { author, isRecorded }) {
   let editor = null;
-  const choose = (entity, pick) => {
-    const records = device.all(entity);
-    return records[pick % records.length];
+  const everything = () =>
+    new Map(
+      Object.keys(FIELDS).flatMap((entity) =>
+        device.all(entity).map((record) => [record.id, { entity, record }]),
+      ),
+    );
+
+  function note(who, entity, before, after) {
+    if (!isRecorded()) return;
+    ledger.noteWrite(who, entity, before, after);
+    if (entity !== 'task') return;
+    const { id, seriesId } = after ?? before;
+    // A repeat added to a finished task makes no next one.
+    if (!after || (before && !before.recurrence && after.recurrence)) ledger.endedSeries.add(seriesId ?? id);
+    if (before && after && before.status === after.status) ledger.editedOccurrences.add(id);
+  }
+
+  /** For actions on what is in view. The occurrences that the app creates and takes back are its own doing. */
+  function act(action, seen = everything(), who = author()) {
+    const before = everything();
+    device.dispatch(action);
+    const after = everything();
+    for (const [id, { entity, record }] of before) {
+      const now = after.get(id)?.record;
+      if (now === record) continue;
+      if (now) note(author(), entity, record, now);
+      else if (!finderOf(device.state())(entity, id).withdrawnFrom) {
+        note(
+          who,
+          entity,
+          seen.get(id)?.record ?? { id, seriesId: record.seriesId, deleted: true },
+          undefined,
+        );
+      }
+    }
+    for (const [id, { entity, record }] of after) {
+      if (!before.has(id) && action.restores) note(who, entity, undefined, record);
+    }
+  }
+
+  function open({ entity, pick }) {
+    const opened = choose(device.all(entity), pick);
+    return opened && { entity, opened, who: author(), seen: everything(), find: finderOf(device.state()) };
+  }
+
+  function save({ entity, opened, who }, step) {
+    const values = { ...opened, ...anEdit(entity, opened, step, device.all, ledger) };
+    const wasDeleted = !device.get(opened);
+    const errors = device.dispatch(saveEditor(entity, opened, values));
+    if (errors) return expect(errors).toEqual({ goalId: 'Its goal was deleted.' });
+    if (wasDeleted) note(who, entity, undefined, device.get(opened));
+    // A link to what has been deleted is dropped as it is saved.
+    const saved = device.get(opened);
+    const isLinkKept = ['goalId', 'milestoneId'].every(
+      (field) => values[field] === opened[field] || values[field] === saved[field],
+    );
+    note(
+      who,
+      entity,
+      opened,
+      isLinkKept ? values : { ...values, goalId: saved.goalId, milestoneId: saved.milestoneId },
+    );
+  }
+
+  const deleteFrom = ({ entity, opened, who, seen, find }) => act(remove(entity, opened.id, find), seen, who);
+  const withEditor = (use) => (step) => {
+    if (editor) use(editor, step);
+    editor = null;
   };
-
-  function save({ entity, opened }, field) {
-    const name = TEXT_FIELDS[entity][field % 2];
-    ledger.giveUp(opened[name]);
-    expect(device.dispatch(saveEditor(entity, opened, { ...opened, [name]: ledger.newText() }))).toBeNull();
-  }
-
-  /** Reopening leaves a later occurrence that was edited or completed, in plain sight. */
-  function noteReopening(task) {
-    const isKept = (other) =>
-      other.status === 'done' || other.title !== task.title || other.notes !== task.notes;
-    const later = device
-      .all('task')
-      .filter(({ seriesId, dueDate }) => seriesId === task.seriesId && dueDate > task.dueDate);
-    if (later.some(isKept)) ledger.alterSeries(task);
-  }
+  const atOnce = (use) => (step) => {
+    const opened = open(step);
+    if (opened) use(opened, step);
+  };
 
   return {
     create({ entity, pick }) {
-      const goal = choose('goal', pick);
-      if (goal || entity === 'goal') device.save(makeRecord(entity, goal, ledger));
+      const goal = choose(device.all('goal'), pick);
+      if (!goal && entity !== 'goal') return;
+      const record = aRecord(entity, goal, ledger, pick % 3 < 2);
+      expect(device.save(record)).toBeNull();
+      note(author(), entity, undefined, record);
     },
-    edit({ entity, pick, field }) {
-      const opened = choose(entity, pick);
-      if (opened) save({ entity, opened }, field);
-    },
-    openEditor({ entity, pick }) {
-      editor = { entity, opened: choose(entity, pick) };
-    },
-    saveEditor({ field }) {
-      if (editor?.opened) save(editor, field);
-      editor = null;
-    },
-    remove({ entity, pick }) {
-      const record = choose(entity, pick);
-      if (!record) return;
-      const children = ['milestone', 'task', 'note']
-        .flatMap(device.all)
-        .filter(({ goalId }) => goalId === record.id);
-      for (const doomed of [record, ...children]) {
-        ledger.giveUp(doomed);
-        ledger.alterSeries(doomed);
-      }
-      device.dispatch(
-        ({ goal: deleteGoal, task: deleteTask }[entity] ?? ((id) => remove(entity, id)))(record.id),
-      );
-    },
+    edit: atOnce(save),
+    remove: atOnce(deleteFrom),
+    openEditor: (step) => (editor = open(step)),
+    saveEditor: withEditor(save),
+    deleteInEditor: withEditor(deleteFrom),
+    closeEditor: () => (editor = null),
     toggleTask({ pick }) {
-      const task = choose('task', pick);
-      if (task?.status === 'done') noteReopening(task);
-      if (task) device.dispatch(setTaskDone(task.id, task.status === 'open'));
+      const task = choose(device.all('task'), pick);
+      if (task) act(setTaskDone(task.id, task.status === 'open'));
     },
-    undo() {
-      const offer = device.state().status.undo;
-      if (offer?.action === 'completed' && device.get(offer.task)) noteReopening(device.get(offer.task));
-      device.dispatch(undo());
+    undo: () =>
+      act(Object.assign(undo(), { restores: device.state().status.toast?.text.startsWith('Deleted') })),
+    moveMilestone: ({ pick, to }) => act(moveMilestone(choose(device.all('milestone'), pick)?.id, to)),
+    setWeekStart({ pick }) {
+      const [before = { id: device.state().workspace.owner.id }] = device.all('user');
+      device.dispatch(setWeekStart(pick));
+      note(author(), 'user', before, device.all('user')[0]);
     },
-    moveMilestone: ({ pick, to }) => device.dispatch(moveMilestone(choose('milestone', pick)?.id, to)),
-    setWeekStart: ({ pick }) => device.dispatch(setWeekStart(pick)),
   };
 }

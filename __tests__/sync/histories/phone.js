@@ -2,16 +2,33 @@
 import { acceptTokens } from '../../../src/redux/account';
 import { createDevice } from '../../support/device';
 import { answered, dropped } from '../../support/network';
+import { FIELDS } from './ledger';
 import { createPerson } from './person';
 
 const DAY_MS = 86_400_000;
 const STOPPED_CLOCK = new Date('2027-01-01T00:00:00Z');
 
-export async function createPhone(server, ledger) {
+const PAGE = '<html>Not now</html>';
+/** What proxies, gateways and hotels answer in the server's place. */
+export const FOREIGN_REPLIES = {
+  page200: [200, PAGE],
+  page400: [400, PAGE],
+  page401: [401, PAGE],
+  page404: [404, PAGE],
+  page410: [410, PAGE],
+  page413: [413, PAGE],
+  json200: [200, { ok: true }],
+  json400: [400, { error: 'Bad Request', message: 'Blocked' }],
+  json401: [401, { error: 'Unauthorized', message: 'Sign in to the gateway' }],
+};
+
+export async function createPhone(server, ledger, name) {
   let fates = [];
   let isOnline = true;
   let clockError = 0;
   let isDiskStalled = false;
+  /** The device has everything that the server had at this tick of the ledger. */
+  let knownAt = 0;
   /** Lets through the message that the network is holding. */
   let release = null;
   let interrupt = () => {};
@@ -28,6 +45,13 @@ export async function createPhone(server, ledger) {
     lostReply: (request) => deliver(request).finally(() => dropped(request)),
     timeout: (request) => deliver(request).finally(() => dropped(request, 'ECONNABORTED')),
     serverError: (request) => answered(request, 503),
+    ...Object.fromEntries(
+      Object.entries(FOREIGN_REPLIES).map(([fate, reply]) => [
+        fate,
+        (request) => answered(request, ...reply),
+      ]),
+    ),
+    foreignAfterDelivery: (request) => deliver(request).finally(() => answered(request, 400, PAGE)),
     heldRequest: (request) => hold().then(() => deliver(request)),
     heldReply: (request) => deliver(request).finally(hold),
     crashBeforeReply: (request) => deliver(request).finally(() => new Promise(() => interrupt('crash'))),
@@ -38,7 +62,6 @@ export async function createPhone(server, ledger) {
   const { setMany } = device.disk.storage;
   device.disk.storage.setMany = (batch) => {
     if (isDiskStalled) return new Promise(() => interrupt());
-    ledger.noteSaved(batch);
     return setMany(batch);
   };
 
@@ -46,8 +69,13 @@ export async function createPhone(server, ledger) {
   async function run(start) {
     const stuck = new Promise((resolve) => (interrupt = resolve));
     await start?.();
+    const begun = ledger.tick();
     const outcome = await Promise.race([device.sync().then(device.store.save), stuck]);
-    if (outcome === 'crash') await restart();
+    if (outcome === 'crash') return restart();
+    const { status, workspace } = device.state();
+    if (release || isDiskStalled || status.sync !== 'fine' || !workspace.isSignedIn) return;
+    ledger.noteShared(name, begun);
+    knownAt = begun;
   }
 
   async function restart() {
@@ -55,6 +83,7 @@ export async function createPhone(server, ledger) {
     const wasOnline = isOnline;
     isOnline = false;
     await device.launch();
+    person.closeEditor();
     await device.sync();
     isOnline = wasOnline;
   }
@@ -64,12 +93,19 @@ export async function createPhone(server, ledger) {
     if (isDiskStalled) return restart();
     fates = [...newFates];
     if (release) return run(() => (release = void release()));
+    if (device.state().workspace.owner) {
+      // Nothing in a history but a restore gives the server a reason to end a sign-in.
+      expect(device.state().workspace.isSignedIn || ledger.wasRestored()).toBe(true);
+    }
     if (device.state().workspace.isSignedIn) return run();
     return run(async () => device.dispatch(acceptTokens(await server.newTokens())));
   }
 
+  const person = createPerson(device, ledger, {
+    author: () => ({ device: name, knownAt, openedAt: ledger.tick() }),
+    isRecorded: () => !isDiskStalled,
+  });
   await restart();
-  const person = createPerson(device, ledger);
   const steps = {
     sync: (step) => sync(step.fates),
     release: () => release && sync([]),
@@ -80,7 +116,13 @@ export async function createPhone(server, ledger) {
   };
 
   return {
-    device,
+    all: device.all,
+    notices: device.notices,
+    copies: () => Object.keys(FIELDS).flatMap((entity) => device.state().workspace.tables[entity].flat()),
+    unsent: () => [...device.queue(), ...device.state().workspace.tables.drafts.flat()],
+    unanswered: () =>
+      device.queue().filter(({ position }) => position <= device.state().workspace.sentThrough),
+    snapshot: () => device.state().workspace,
     settle() {
       isOnline = true;
       return sync([]);

@@ -1,14 +1,18 @@
 import fc from 'fast-check';
+import { FOREIGN_REPLIES } from './phone';
 
 const device = fc.nat(2);
 /** Chooses among whatever records the device has by then. */
 const pick = fc.nat(5);
+/** Chooses among a record's fields. */
+const field = fc.nat(167);
 const entity = fc.constantFrom('goal', 'milestone', 'task', 'task', 'note', 'checkIn');
 
 const fate = fc.oneof(
-  { weight: 5, arbitrary: fc.constant('delivered') },
+  { weight: 8, arbitrary: fc.constant('delivered') },
   fc.constantFrom('lostReply', 'lostReply', 'heldReply'),
   fc.constantFrom('lostRequest', 'timeout', 'serverError', 'heldRequest', 'crashBeforeReply'),
+  fc.constantFrom('foreignAfterDelivery', ...Object.keys(FOREIGN_REPLIES)),
 );
 
 const step = (weight, kind, fields) => ({
@@ -18,15 +22,16 @@ const step = (weight, kind, fields) => ({
 
 const anyStep = fc.oneof(
   step(2, 'create', { entity, pick }),
-  step(8, 'edit', { entity, pick, field: pick }),
-  step(2, 'openEditor', { entity, pick }),
-  step(2, 'saveEditor', { field: pick }),
-  step(2, 'remove', { entity, pick }),
+  step(14, 'edit', { entity, pick, field }),
+  step(3, 'openEditor', { entity, pick }),
+  step(2, 'saveEditor', { field, pick }),
+  step(1, 'deleteInEditor'),
+  step(1, 'remove', { entity, pick }),
   step(6, 'toggleTask', { pick }),
   step(1, 'undo'),
   step(1, 'moveMilestone', { pick, to: fc.nat(2) }),
   step(1, 'setWeekStart', { pick }),
-  step(10, 'sync', { fates: fc.array(fate, { maxLength: 3 }) }),
+  step(12, 'sync', { fates: fc.array(fate, { maxLength: 4 }) }),
   step(2, 'release'),
   step(1, 'toggleNetwork'),
   step(1, 'expireTokens'),
@@ -34,5 +39,9 @@ const anyStep = fc.oneof(
   step(1, 'stallDisk'),
   step(1, 'restart'),
 );
+
+/** In one history in four, the third device still runs 0.1.0. */
+export const withAnyDevices = (steps) =>
+  fc.record({ steps, hasFirstRelease: fc.nat(3).map((draw) => draw === 3) });
 
 export const anySteps = (maxLength) => fc.array(anyStep, { maxLength, size: 'max' });

@@ -1,11 +1,12 @@
 // Three devices, random edits and every kind of failure. docs/architecture.md says how to run more.
 import fc from 'fast-check';
 import { runHistory } from './history';
+import { withAnyDevices } from './steps';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 150);
 const options = { numRuns: HISTORIES, seed: Number(process.env.SEED ?? 1), includeErrorInReport: true };
 
-export function testHistories(name, anyHistory) {
+export function testHistories(name, steps) {
   // The history alone decides when a device syncs, so that a seed replays the same way.
   beforeAll(
     () =>
@@ -16,7 +17,7 @@ export function testHistories(name, anyHistory) {
   afterAll(() => void jest.useRealTimers());
   test(
     `${name} (${HISTORIES} histories)`,
-    () => fc.assert(fc.asyncProperty(anyHistory, runHistory), options),
+    () => fc.assert(fc.asyncProperty(withAnyDevices(steps), runHistory), options),
     120_000 + HISTORIES * 2000,
   );
 }

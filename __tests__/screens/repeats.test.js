@@ -1,0 +1,168 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  atRest,
+  choose,
+  control,
+  field,
+  isShown,
+  onServer,
+  openGoal,
+  openTab,
+  openWith,
+  pickDate,
+  press,
+  see,
+  setClock,
+  setUpApp,
+  tap,
+  tick,
+  type,
+  world,
+} from '../support/app';
+import { aGoal, aMilestone, aTask, dayIn, done } from '../support/records';
+
+setUpApp();
+
+const daily = (fields) => aTask({ dueDate: dayIn(0), recurrence: { kind: 'daily' }, ...fields });
+const openRows = () => screen.queryAllByRole('checkbox', { checked: false });
+const percent = () => screen.getByRole('progressbar').props['aria-valuenow'];
+const tickOpenRow = async () =>
+  fireEvent.press(await atRest(() => screen.findByRole('checkbox', { checked: false })));
+const finishedRows = (count) =>
+  waitFor(() => expect(screen.queryAllByRole('checkbox', { checked: true })).toHaveLength(count));
+
+/** Ticks the open occurrence, and waits for the next to take its place. */
+async function tickRepeat(finished) {
+  await tickOpenRow();
+  await waitFor(() => expect(openRows()).toHaveLength(1));
+  await finishedRows(finished);
+}
+
+async function openWithRepeat() {
+  const goal = aGoal();
+  await openWith([goal, daily({ goalId: goal.id })]);
+  await openGoal(goal.title);
+}
+
+test('reopening a repeat takes the next one back, though the finished one has gained a note', async () => {
+  await openWithRepeat();
+  await tickRepeat(1);
+  await tap('Today');
+  await type('Notes', 'Felt good');
+  await press('Open', 'radio');
+  await press('Save');
+  await control('button', 'Edit');
+  expect([openRows().length, isShown('Tomorrow')]).toEqual([1, false]);
+});
+
+test('with the second of three finished repeats deleted, reopening and ticking the first leaves one open', async () => {
+  await openWithRepeat();
+  for (const finished of [1, 2, 3]) await tickRepeat(finished);
+  await tap('Tomorrow');
+  await press('Delete task');
+  await finishedRows(2);
+  await tap('Today');
+  await press('Open', 'radio');
+  await press('Save');
+  await finishedRows(1);
+  expect(openRows()).toHaveLength(1);
+  await tickRepeat(2);
+  await onServer({ status: 'open', dueDate: dayIn(3) });
+  await waitFor(async () =>
+    expect((await world.account.copies()).filter(({ status }) => status === 'open')).toHaveLength(1),
+  );
+});
+
+test('a monthly rule follows the due date until it is set by hand', async () => {
+  setClock(2027, 0, 4, 9);
+  await openWith();
+  await press('New task');
+  await choose('Repeat', 'Monthly');
+  await pickDate('Due date', 2027, 1, 1);
+  await see('Next: Mon, Mar 1');
+  expect(await field('Day of the month')).toHaveDisplayValue('1');
+  await type('Day of the month', '1');
+  await pickDate('Due date', 2027, 1, 10);
+  await see('Next: Mon, Mar 1');
+});
+
+test('a series counts once, in the goal that its open occurrence was moved to', async () => {
+  const [goal, other] = [aGoal(), aGoal({ title: 'Other goal' })];
+  await openWith([goal, other, daily({ goalId: goal.id })]);
+  await openGoal(goal.title);
+  await tickRepeat(1);
+  await see('0 of 1 task');
+  await tap('Tomorrow');
+  await choose('Goal', other.title);
+  await press('Save');
+  await see('No steps yet');
+  expect([percent(), isShown('Mark goal complete?')]).toEqual([0, false]);
+});
+
+test('finishing a milestone says what becomes of its repeat, and the completed goal leaves the Dashboard', async () => {
+  const goal = aGoal();
+  const milestone = aMilestone(goal);
+  await openWith([
+    goal,
+    milestone,
+    daily({ goalId: goal.id, milestoneId: milestone.id, dueDate: dayIn(-3) }),
+  ]);
+  await openGoal(goal.title);
+  await tick(milestone.title);
+  await see(/1 repeating task will carry on under Unassigned/);
+  await press('Complete tasks');
+  await press('Mark complete');
+  await onServer({ status: 'open', dueDate: dayIn(-2), goalId: goal.id, milestoneId: null });
+  await press('Back');
+  await openTab('Dashboard');
+  await see('Nothing needs attention');
+});
+
+test('deleting the last open step asks to complete the goal, and undoing that offers to reopen it', async () => {
+  const goal = aGoal();
+  await openWith([
+    goal,
+    aTask({ goalId: goal.id, ...done() }),
+    aTask({ goalId: goal.id, title: 'Last step' }),
+  ]);
+  await openGoal(goal.title);
+  await tap('Last step');
+  await press('Delete task');
+  await press('Mark complete');
+  await press('Undo');
+  await press('Reopen goal');
+  await onServer({ id: goal.id, status: 'active', version: 3 });
+});
+
+test('undoing the tick that completed a goal offers to reopen it', async () => {
+  const goal = aGoal();
+  await openWith([goal, aTask({ goalId: goal.id })]);
+  await openGoal(goal.title);
+  await tick('Easy run');
+  await press('Mark complete');
+  await press('Undo');
+  await press('Reopen goal');
+  await onServer({ id: goal.id, status: 'active', completedAt: null, version: 3 });
+});
+
+test('a repeat added to a finished task promises no next one', async () => {
+  await openWith([aTask({ dueDate: dayIn(0), ...done() })]);
+  await openTab('History');
+  await tap('Easy run');
+  await choose('Repeat', 'Daily');
+  expect(isShown(/^Next: /)).toBe(false);
+  await press('Open', 'radio');
+  await see(/^Next: /);
+});
+
+test('undoing a tick from inside the next occurrence’s editor blames no other device', async () => {
+  await openWith([daily()]);
+  await tick('Easy run');
+  await tap('Tomorrow');
+  await type('Notes', 'For tomorrow');
+  await press('Undo');
+  await see('This task has been deleted. Saving brings it back.');
+  await press('Save');
+  await onServer({ notes: 'For tomorrow', dueDate: dayIn(1) });
+  expect(isShown('Updated on another device')).toBe(false);
+});

@@ -1,0 +1,82 @@
+// New values for any field. Wherever a field has room for it, each is one that no one has used before.
+import { addDays } from '../../../src/domain/days';
+import { aCheckIn, aGoal, aMilestone, aNote, aTask } from '../../support/records';
+import { FIELDS } from './ledger';
+
+const LINES = 3;
+const LONG_TEXTS = ['description', 'why', 'notes', 'accomplishments', 'challenges', 'body'];
+
+const other = (options, current, pick) => {
+  const others = options.filter((option) => option !== current);
+  return others.length > 0 ? others[pick % others.length] : current;
+};
+
+/** The fields that one edit of `record` changes. `all(entity)` lists what the person can choose from. */
+export function anEdit(entity, record, { field: fieldPick, pick }, all, ledger) {
+  const fields = FIELDS[entity]
+    .flat()
+    .filter((name) => name !== 'order' && !(entity === 'milestone' && name === 'goalId'));
+  const field = fields[fieldPick % fields.length];
+  const current = record[field];
+  const goalIds = all('goal').map(({ id }) => id);
+
+  if (LONG_TEXTS.includes(field))
+    return {
+      [field]: current
+        .split('\n')
+        .with(pick % LINES, ledger.newText())
+        .join('\n'),
+    };
+  switch (field) {
+    case 'title':
+      return { title: ledger.newText() };
+    case 'priority':
+      return { priority: other(['low', 'medium', 'high'], current, pick) };
+    case 'status':
+      return {
+        status: other(
+          entity === 'goal' ? ['active', 'paused', 'completed', 'archived'] : ['open', 'done'],
+          current,
+          pick,
+        ),
+      };
+    case 'focused':
+      return { focused: !current };
+    case 'recurrence':
+      return { recurrence: { kind: 'interval', intervalDays: ledger.newNumber() } };
+    case 'goalId':
+      return { goalId: other(goalIds, current, pick), ...(entity === 'task' && { milestoneId: null }) };
+    case 'milestoneId': {
+      const milestones = all('milestone').filter(({ goalId }) => goalId === record.goalId);
+      return { milestoneId: other([null, ...milestones.map(({ id }) => id)], current, pick) };
+    }
+    case 'goalIds': {
+      const id = other(goalIds, null, pick);
+      return {
+        goalIds: current.includes(id) ? current.filter((each) => each !== id) : current.concat(id ?? []),
+      };
+    }
+    default:
+      return {
+        [field]: /date/i.test(field)
+          ? addDays('2020-01-01', ledger.newNumber())
+          : other([1, 2, 3, 4, 5], current, pick),
+      };
+  }
+}
+
+export function aRecord(entity, goal, ledger, repeats = true) {
+  const id = ledger.newId(entity);
+  const textFor = (field) =>
+    field === 'title' ? ledger.newText() : Array.from({ length: LINES }, ledger.newText).join('\n');
+  const names = FIELDS[entity].flat().filter((field) => field === 'title' || LONG_TEXTS.includes(field));
+  const fields = { id, ...Object.fromEntries(names.map((field) => [field, textFor(field)])) };
+  const schedule = { dueDate: '2027-01-01', ...(repeats && { recurrence: { kind: 'daily' }, seriesId: id }) };
+  return {
+    goal: () => aGoal(fields),
+    milestone: () => aMilestone(goal, fields),
+    task: () => aTask({ goalId: goal.id, ...schedule, ...fields }),
+    note: () => aNote(goal, fields),
+    checkIn: () => aCheckIn({ goalIds: [goal.id], date: '2020-01-01', ...fields }),
+  }[entity]();
+}

@@ -1,0 +1,79 @@
+import { acceptTokens } from '../../src/redux/account';
+import { keepUpToDate } from '../../src/redux/lifecycle';
+import { until } from '../support/client';
+import { closeDevices, createDevice } from '../support/device';
+import { answered, dropped } from '../support/network';
+import { aGoal, editOf } from '../support/records';
+import { setUpDevices } from '../support/syncWorld';
+import { createServer } from './histories/server';
+
+const world = setUpDevices();
+const WAIT = 'GET /sync/wait';
+const MINUTE_MS = 60_000;
+
+test('an edit reaches a device that is in front, with no poll, and the open request delays no push', async () => {
+  const goal = aGoal();
+  const [a, b] = await world.devicesWith([goal]);
+  const stops = [a, b].map((device) => device.dispatch(keepUpToDate()));
+  await until(() => a.network.count(WAIT) && b.network.count(WAIT));
+  for (const [from, to, title] of [
+    [a, b, 'From A'],
+    [b, a, 'From B'],
+  ]) {
+    from.save(goal, { title });
+    await until(() => to.get(goal).title === title, 1000);
+    expect(to.notices()).toEqual([]);
+  }
+  stops.forEach((stop) => stop());
+});
+
+test('in the background no request stays open', async () => {
+  const goal = aGoal();
+  const [device] = await world.devicesWith([goal], 1);
+  const opened = new Promise((resolve) =>
+    device.network.once(WAIT, (request, send) => send(resolve(request))),
+  );
+  const stop = device.dispatch(keepUpToDate());
+  const { signal } = await opened;
+  stop();
+  await world.account.push([editOf(goal, { title: 'Later' })]);
+  await device.sync();
+  expect([signal.aborted, device.network.count(WAIT)]).toEqual([true, 1]);
+});
+
+describe('over half an idle hour', () => {
+  beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+  afterEach(() => void jest.useRealTimers());
+
+  test.each([
+    ['the server holds each request', undefined],
+    ['a proxy cuts each one', (request) => dropped(request)],
+    ['a proxy answers each one at once', (request) => answered(request, 200, { changed: true })],
+  ])('no minute has more than five requests when %s', async (_name, answerWait) => {
+    const server = await createServer();
+    const times = [];
+    function adapter(request) {
+      times.push(Date.now());
+      return ((request.url === '/sync/wait' && answerWait) || server.answer)(request);
+    }
+    const device = await createDevice('http://127.0.0.1', { network: { adapter } }).launch();
+    await device.dispatch(acceptTokens(await server.newTokens()));
+    const stop = device.dispatch(keepUpToDate());
+    // The first two minutes are the start, and the time that it takes to back off.
+    const idleFrom = Date.now() + 2 * MINUTE_MS;
+    for (let second = 0; second < 32 * 60; second++) {
+      await new Promise(setImmediate);
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+    stop();
+    closeDevices();
+    await server.stop();
+
+    const idle = times.filter((time) => time >= idleFrom);
+    const perMinute = idle.map(
+      (start) => idle.filter((time) => time >= start && time < start + MINUTE_MS).length,
+    );
+    expect(idle.length).toBeGreaterThan(55);
+    expect(Math.max(...perMinute)).toBeLessThanOrEqual(5);
+  });
+});

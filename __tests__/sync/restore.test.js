@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { until } from '../support/client';
+import { closeDevices, signedInDevice } from '../support/device';
+import { aGoal, editOf } from '../support/records';
+import { startServer } from '../support/server';
+import { syncInTurn } from '../support/syncWorld';
+
+const RESTORED = { cause: 'restored' };
+let server, account, goal, a, b, c, restore;
+
+/** Three devices hold one goal when the backup is made. A then renames it twice, and B sees the first. */
+beforeEach(async () => {
+  server = await startServer();
+  account = await server.newAccount();
+  goal = aGoal({ title: 'In the backup' });
+  await account.seed([goal]);
+  [a, b, c] = await Promise.all([1, 2, 3].map(() => signedInDevice(server, account)));
+  const file = path.join(server.dataDir, 'backup');
+  await sql`vacuum into ${file}`.execute(server.db);
+  const backup = readFileSync(file);
+  restore = async () => {
+    await server.stop();
+    server = await startServer({ file: backup, port: server.port });
+    await until(() => server.http.get('/health').catch(() => null));
+  };
+  a.save(goal, { title: 'Second' });
+  await syncInTurn(a, b);
+  a.save(goal, { title: 'Third' });
+  await a.sync();
+});
+afterEach(() => {
+  closeDevices();
+  return server.stop();
+});
+
+test.each(['A first', 'B first'])('older copies of one’s own are no conflicts, syncing %s', async (order) => {
+  await restore();
+  await syncInTurn(...(order === 'A first' ? [a, a, b, b, c] : [b, b, a, a, b, c]));
+  expect([a, b, c].map((device) => device.get(goal).title)).toEqual(['Third', 'Third', 'Third']);
+  expect([a.notices(), b.notices(), c.notices()]).toMatchObject([[RESTORED], [RESTORED], []]);
+});
+
+test('an edit made on the restored copy is a conflict, and is shown', async () => {
+  await restore();
+  await account.push([editOf(goal, { why: 'Written after the restore' })]);
+  await syncInTurn(a, a);
+  expect(a.notices()).toContainEqual(
+    expect.objectContaining({ lost: expect.objectContaining({ why: 'Written after the restore' }) }),
+  );
+});
+
+test('an edit queued on a copy that the server lost is not merged with the backup’s', async () => {
+  b.network.isOnline = false;
+  b.save(goal, { why: 'Queued' });
+  await restore();
+  b.network.isOnline = true;
+  await syncInTurn(b, b);
+  expect(await account.copies()).toMatchObject([{ title: 'Second', why: 'Queued' }]);
+  expect(b.notices()).toMatchObject([RESTORED]);
+});

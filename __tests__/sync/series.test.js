@@ -1,0 +1,87 @@
+import { setTaskDone } from '../../src/redux/edits/tasks';
+import { remove } from '../../src/redux/edits/write';
+import { aTask } from '../support/records';
+import { setUpDevices, syncInTurn } from '../support/syncWorld';
+
+const world = setUpDevices();
+const daily = () => aTask({ title: 'Take 10 mg', dueDate: '2027-01-05', recurrence: { kind: 'daily' } });
+const openTasks = (device) => device.all('task').filter(({ status }) => status === 'open');
+
+const tick = (device) => device.dispatch(setTaskDone(openTasks(device)[0].id, true));
+const edit = (fields) => (device) => device.save(openTasks(device)[0], fields);
+const rename = edit({ title: 'Take 20 mg' });
+const sync = (device) => device.sync();
+const untick = (device) =>
+  device.dispatch(setTaskDone(device.all('task').find(({ status }) => status === 'done').id, false));
+
+const RENAMED = { title: 'Take 20 mg', dueDate: '2027-01-06' };
+
+describe.each(['A first', 'B first'])(
+  'syncing %s, one occurrence stays open with no notice when',
+  (order) => {
+    test.each([
+      [
+        'A ticks and B adds a note',
+        [tick],
+        [edit({ notes: 'With food' })],
+        { notes: 'With food', dueDate: '2027-01-06' },
+      ],
+      ['A renames and ticks, and B ticks', [rename, tick], [tick], RENAMED],
+      ['A’s rename has synced before both tick', [rename, sync, tick], [tick], RENAMED],
+      ['A renames and B ticks', [rename], [tick], RENAMED],
+      [
+        'A renames and B ticks three days',
+        [rename],
+        [tick, tick, tick],
+        { ...RENAMED, dueDate: '2027-01-08' },
+      ],
+      [
+        'both tick and edit the next',
+        [tick, rename],
+        [tick, edit({ priority: 'high' })],
+        { ...RENAMED, priority: 'high' },
+      ],
+      ['A ticks and B ticks and unticks', [tick], [tick, untick], { dueDate: '2027-01-06' }],
+      [
+        'A ticks and unticks online, and B ticks',
+        [tick, sync, untick, sync],
+        [tick],
+        { dueDate: '2027-01-06' },
+      ],
+      ['A postpones and B ticks', [edit({ dueDate: '2027-01-10' })], [tick], { dueDate: '2027-01-11' }],
+      ['A ends the repeat and B ticks', [edit({ recurrence: null })], [tick], { recurrence: null }],
+    ])('%s', async (_name, onA, onB, expected) => {
+      const [a, b] = await world.devicesWith([daily()]);
+      for (const step of onA) await step(a);
+      for (const step of onB) await step(b);
+      await syncInTurn(...(order === 'A first' ? [a, b, a] : [b, a, b]));
+      for (const device of [a, b])
+        expect([openTasks(device), device.notices()]).toMatchObject([[expected], []]);
+    });
+  },
+);
+
+test('two renames of a repeat that both tick make one notice, and the next has the name that won', async () => {
+  const task = daily();
+  const [a, b] = await world.devicesWith([task]);
+  for (const [device, title] of [
+    [a, 'Take 20 mg'],
+    [b, 'Take 30 mg'],
+  ]) {
+    device.save(task, { title });
+    tick(device);
+  }
+  await syncInTurn(a, b, a);
+  expect([a.notices().length, b.notices().length]).toEqual([0, 1]);
+  expect(openTasks(a)).toMatchObject([{ title: a.get(task).title }]);
+});
+
+test('deleting an old occurrence that was reopened brings the series’ next one back', async () => {
+  const task = daily();
+  const [device] = await world.devicesWith([task], 1);
+  [1, 2, 3].forEach(() => tick(device));
+  device.dispatch(setTaskDone(task.id, false));
+  expect(openTasks(device)).toMatchObject([{ id: task.id }]);
+  device.dispatch(remove('task', task.id));
+  expect(openTasks(device)).toMatchObject([{ dueDate: '2027-01-08' }]);
+});

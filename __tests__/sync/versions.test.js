@@ -1,0 +1,51 @@
+import { setWeekStart } from '../../src/redux/edits/preferences';
+import { answered } from '../support/network';
+import { aGoal, editOf, timeIn, upsert } from '../support/records';
+import { setUpDevices, syncInTurn } from '../support/syncWorld';
+
+const world = setUpDevices();
+
+test('fields from a newer release are kept and sent back, and its entities are passed over', async () => {
+  const [device] = await world.devicesWith([], 1);
+  const goal = aGoal({ colour: 'red' });
+  const user = { id: world.account.user.id, weekStart: 1, version: 1, updatedAt: timeIn(0), theme: 'dark' };
+  device.network.once('GET /sync', async (request, send) => {
+    const changes = [
+      { entity: 'habit', record: aGoal() },
+      { entity: 'goal', record: goal },
+      { entity: 'user', record: user },
+    ];
+    return answered(request, 200, { ...JSON.parse((await send()).data), changes });
+  });
+  await device.sync();
+  expect([device.state().status.sync, device.all('goal')]).toEqual(['fine', [goal]]);
+
+  device.save(goal, { title: 'Renamed' });
+  device.dispatch(setWeekStart(0));
+  expect(device.queue().map(({ payload }) => payload)).toMatchObject([
+    { title: 'Renamed', colour: 'red' },
+    { weekStart: 0, theme: 'dark' },
+  ]);
+});
+
+test('a whole copy from a 0.1.0 client merges with an edit made here', async () => {
+  const goal = aGoal();
+  const [device] = await world.devicesWith([goal], 1);
+  device.save(goal, { why: 'From the new app' });
+  await world.account.push([editOf(goal, { title: 'From the old app' })]);
+  await syncInTurn(device);
+  expect(await world.account.copies()).toMatchObject([
+    { title: 'From the old app', why: 'From the new app' },
+  ]);
+});
+
+test('a 0.1.0 client still wins by version, and is handed what it replaced', async () => {
+  const goal = aGoal();
+  const [device] = await world.devicesWith([goal], 1);
+  device.save(goal, { why: 'From the new app' });
+  await device.sync();
+  const { data } = await world.account.push([
+    upsert({ ...goal, version: 3, title: 'From the old app' }, goal),
+  ]);
+  expect(data.results).toMatchObject([{ status: 'applied', replaced: { why: 'From the new app' } }]);
+});
