@@ -1,6 +1,6 @@
 import axios, { AxiosError } from 'axios';
 
-const overHttp = axios.getAdapter('http');
+export const overHttp = axios.getAdapter('http');
 
 export const dropped = (request, code = 'ERR_NETWORK') =>
   Promise.reject(new AxiosError('Dropped', code, request));

@@ -67,8 +67,11 @@ export async function tour(person, server, account, visit) {
   await text('Training plan').click();
   await stop('note-editor', 'Saved');
   const note = (await account.copies()).find(({ body }) => body);
+  // Another device gets its edit in just ahead of this one.
+  const clash = (route) =>
+    account.push([editOf(note, { body: 'Four runs a week, says the coach.' })]).then(() => route.continue());
+  await page.route('**/sync', clash, { times: 1 });
   await fill('Body', 'Three runs a week, and a swim.');
-  await account.push([editOf(note, { body: 'Four runs a week, says the coach.', version: 9 })]);
   await text('Review 1').click();
   await stop('notices', 'Four runs a week, says the coach.');
   await press('Dismiss');

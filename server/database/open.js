@@ -8,6 +8,9 @@ import * as lineage from './migrations/002-lineage.js';
 
 const MIGRATIONS = { '001-first-release': firstRelease, '002-lineage': lineage };
 
+/** The log between checkpoints, where the default would run one for every large push. */
+const LOG_BYTES = 48 * 1024 * 1024;
+
 /** Longer statements list a batch's rows, and seldom come again. */
 const LONGEST_REUSED_SQL = 400;
 
@@ -28,13 +31,12 @@ function reuseStatements(sqlite) {
 /** @param {string} file a path, or `:memory:` */
 export async function openDatabase(file) {
   const sqlite = new Sqlite(file, { timeout: 1000 });
-  // Measured a sixth faster than the default for large pushes. It must come before the first write.
-  sqlite.pragma('page_size = 8192');
   sqlite.pragma('journal_mode = WAL');
   // A commit returns only once it is on the disk.
   sqlite.pragma('synchronous = FULL');
-  // About 16 MB of log between checkpoints, where the default would run one for every large push.
-  sqlite.pragma('wal_autocheckpoint = 4000');
+  sqlite.pragma(`wal_autocheckpoint = ${LOG_BYTES / Number(sqlite.pragma('page_size', { simple: true }))}`);
+  // A statement of many rows copies each page that it touches, by default to a file.
+  sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('foreign_keys = ON');
 
   reuseStatements(sqlite);
@@ -59,7 +61,11 @@ export async function openDatabase(file) {
  * @returns {Promise<boolean>} false when another reader, such as a backup, kept the log in use
  */
 export async function scrubFiles(db) {
-  await sql`vacuum`.execute(db);
+  // The copy that it makes is as large as the database, so it must not be held in memory.
+  await db.connection().execute(async (connection) => {
+    await sql`pragma temp_store = FILE`.execute(connection);
+    await sql`vacuum`.execute(connection).finally(() => sql`pragma temp_store = MEMORY`.execute(connection));
+  });
   const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
   return /** @type {{ busy: number }} */ (rows[0]).busy === 0;
 }

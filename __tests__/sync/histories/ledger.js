@@ -1,23 +1,13 @@
 // What each person wrote, and what they could have known then. It is kept apart from the app's own
 // bookkeeping, and follows every field.
+import mapValues from 'lodash/mapValues';
 import { v5 as uuidFromName } from 'uuid';
+import { DESCRIPTORS } from '../../../src/domain/entities';
 
-/** Spelled out here, so that a field which the app forgets is still followed. Groups change as one. */
-export const FIELDS = {
-  user: [['weekStart']],
-  goal: [['title'], ['description'], ['why'], ['priority'], ['status'], ['focused'], ['targetDate']],
-  milestone: [['goalId'], ['title'], ['description'], ['dueDate'], ['order'], ['status']],
-  task: [
-    ['goalId', 'milestoneId'],
-    ['title'],
-    ['notes'],
-    ['priority'],
-    ['dueDate', 'recurrence'],
-    ['status'],
-  ],
-  checkIn: [['date'], ['mood'], ['energy'], ['progress'], ['accomplishments'], ['challenges'], ['goalIds']],
-  note: [['goalId'], ['title'], ['body']],
-};
+/** Every field that a person can see, in the groups that change as one. */
+export const FIELDS = mapValues(DESCRIPTORS, ({ units, visible }) =>
+  units.map((unit) => unit.filter((field) => visible.includes(field))).filter((unit) => unit.length > 0),
+);
 
 export const groupOf = (entity, field) => FIELDS[entity].find((group) => group.includes(field))[0];
 

@@ -1,10 +1,12 @@
 // New values for any field. Wherever a field has room for it, each is one that no one has used before.
+import { is } from 'valibot';
 import { addDays } from '../../../src/domain/days';
+import { DESCRIPTORS } from '../../../src/domain/entities';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask } from '../../support/records';
 import { FIELDS } from './ledger';
 
 const LINES = 3;
-const LONG_TEXTS = ['description', 'why', 'notes', 'accomplishments', 'challenges', 'body'];
+const isLongText = (entity, field) => DESCRIPTORS[entity].fields[field].kind === 'lines';
 
 const other = (options, current, pick) => {
   const others = options.filter((option) => option !== current);
@@ -20,7 +22,7 @@ export function anEdit(entity, record, { field: fieldPick, pick }, all, ledger) 
   const current = record[field];
   const goalIds = all('goal').map(({ id }) => id);
 
-  if (LONG_TEXTS.includes(field))
+  if (isLongText(entity, field))
     return {
       [field]: current
         .split('\n')
@@ -28,20 +30,6 @@ export function anEdit(entity, record, { field: fieldPick, pick }, all, ledger) 
         .join('\n'),
     };
   switch (field) {
-    case 'title':
-      return { title: ledger.newText() };
-    case 'priority':
-      return { priority: other(['low', 'medium', 'high'], current, pick) };
-    case 'status':
-      return {
-        status: other(
-          entity === 'goal' ? ['active', 'paused', 'completed', 'archived'] : ['open', 'done'],
-          current,
-          pick,
-        ),
-      };
-    case 'focused':
-      return { focused: !current };
     case 'recurrence':
       return { recurrence: { kind: 'interval', intervalDays: ledger.newNumber() } };
     case 'goalId':
@@ -56,12 +44,22 @@ export function anEdit(entity, record, { field: fieldPick, pick }, all, ledger) 
         goalIds: current.includes(id) ? current.filter((each) => each !== id) : current.concat(id ?? []),
       };
     }
-    default:
+    default: {
+      const { schema } = DESCRIPTORS[entity].fields[field];
+      const unique = [ledger.newText(), addDays('2020-01-01', ledger.newNumber())].find((value) =>
+        is(schema, value),
+      );
+      const options = [...((schema.wrapped ?? schema).options ?? []), true, false, 1, 2, 3, 4, 5];
       return {
-        [field]: /date/i.test(field)
-          ? addDays('2020-01-01', ledger.newNumber())
-          : other([1, 2, 3, 4, 5], current, pick),
+        [field]:
+          unique ??
+          other(
+            options.filter((value) => is(schema, value)),
+            current,
+            pick,
+          ),
       };
+    }
   }
 }
 
@@ -69,7 +67,7 @@ export function aRecord(entity, goal, ledger, repeats = true) {
   const id = ledger.newId(entity);
   const textFor = (field) =>
     field === 'title' ? ledger.newText() : Array.from({ length: LINES }, ledger.newText).join('\n');
-  const names = FIELDS[entity].flat().filter((field) => field === 'title' || LONG_TEXTS.includes(field));
+  const names = FIELDS[entity].flat().filter((field) => field === 'title' || isLongText(entity, field));
   const fields = { id, ...Object.fromEntries(names.map((field) => [field, textFor(field)])) };
   const schedule = { dueDate: '2027-01-01', ...(repeats && { recurrence: { kind: 'daily' }, seriesId: id }) };
   return {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { undo } from '../../redux/edits/undo';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncToastExpired, toastChanged } from '../../redux/statusSlice';
-import { INERT } from '../ui/settling';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -43,7 +42,7 @@ export function Toast({ name }) {
   const toast = useAppSelector((state) => (isFocused ? state.status[name] : null));
   if (!toast) return null;
   return (
-    <View role="status" aria-live="polite" style={[styles.bar, !toast.undo && INERT]}>
+    <View role="status" aria-live="polite" style={styles.bar}>
       <Text color="background" numberOfLines={toast.undo ? 1 : 3} style={styles.text}>
         {toast.text}
       </Text>

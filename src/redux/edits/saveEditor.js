@@ -1,4 +1,3 @@
-import { differingFields } from '../../domain/content';
 import { merge } from '../../domain/merge';
 import { lossTo } from '../../domain/notices';
 import { selectRecord } from '../selectors/records';
@@ -27,10 +26,9 @@ export const saveEditor =
     const { merged, clashes } = stored
       ? merge(entity, { base: opened, ours: values, theirs: stored }, 'ours')
       : { merged: values, clashes: [] };
-    const isChanged = !stored || differingFields(entity, stored, merged).length > 0;
     const others = along?.(state, /** @type {Records[E]} */ (merged)) ?? [];
     const isAmongOthers = others.some(({ record }) => record.id === merged.id);
-    const writes = isChanged && !isAmongOthers ? [{ entity, record: merged }, ...others] : others;
+    const writes = isAmongOthers ? others : [{ entity, record: merged }, ...others];
     const losses = [stored && lossTo({ entity, lost: stored, fields: clashes, side: 'elsewhere' }, merged)];
     return dispatch(write(writes, { ...options, losses }));
   };

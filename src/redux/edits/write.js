@@ -85,6 +85,7 @@ export const write =
       const before = live(batch.find(entity, record.id));
       const after = 'deleted' in record ? undefined : completed(batch, entity, record);
       if (after) {
+        if (before && differingFields(entity, before, after).length === 0) continue;
         const errors = errorsIn(entity, after, before);
         if (errors) return errors;
       } else {

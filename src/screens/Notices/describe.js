@@ -98,15 +98,18 @@ export function describeNotice(state, notice) {
     goal: selectGoalTitle(state, record.goalId),
     explanation: explain(notice),
     needsGoal: !current && !lost.deleted && Boolean(brokenLink(entity, lost, finderOf(state))),
-    values: fields.map((field) => {
-      const spec = descriptor.fields[field];
-      const differs = current && !looksSame(lost[field], current[field]);
-      return {
-        label: spec.label ?? field,
-        isLong: spec.kind === 'lines',
-        text: describeValue(state, spec, lost[field]),
-        now: differs ? describeValue(state, spec, current[field]) : undefined,
-      };
-    }),
+    // A record that is gone has its goal in the heading.
+    values: fields
+      .filter((field) => current || field !== 'goalId')
+      .map((field) => {
+        const spec = descriptor.fields[field];
+        const differs = current && !looksSame(lost[field], current[field]);
+        return {
+          label: spec.label ?? field,
+          isLong: spec.kind === 'lines',
+          text: describeValue(state, spec, lost[field]),
+          now: differs ? describeValue(state, spec, current[field]) : undefined,
+        };
+      }),
   };
 }
