@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { saveEditor } from '../../src/redux/edits/saveEditor';
 import { setTaskDone } from '../../src/redux/edits/tasks';
-import { remove, update } from '../../src/redux/edits/write';
+import { undo } from '../../src/redux/edits/undo';
+import { remove, update, write } from '../../src/redux/edits/write';
 import { selectQuietGoals } from '../../src/redux/selectors/dashboard';
 import { groupsOf } from '../../src/redux/selectors/groups';
 import { editTable, EMPTY_TABLE } from '../../src/redux/table';
-import { aCheckIn, aGoal, aMilestone, aNote, aTask, editOf, timeIn } from '../support/records';
+import { aCheckIn, aGoal, aMilestone, aNote, aTask, deleteOf, editOf, timeIn } from '../support/records';
 import { setUpDevices, syncInTurn } from '../support/syncWorld';
 
 const world = setUpDevices();
@@ -90,6 +91,60 @@ describe('an editor that was open while its record changed', () => {
       { dueDate: '2027-01-05', recurrence: { kind: 'daily' } },
       [{ lost: { dueDate: null } }],
     ]);
+  });
+});
+
+describe('the write path', () => {
+  test('refuses a whole batch for one record that is invalid or past a limit', async () => {
+    const goal = aGoal();
+    const [device] = await world.devicesWith([goal], 1);
+    const milestones = (count, fields) =>
+      Array.from({ length: count }, () => ({ entity: 'milestone', record: aMilestone(goal, fields) }));
+    expect(device.dispatch(write([...milestones(1), ...milestones(1, { title: ' ' })]))).toEqual({
+      title: 'Enter a title.',
+    });
+    expect(device.dispatch(write(milestones(101))).title).toMatch(/^A goal can have 100 milestones/);
+    expect([device.all('milestone'), device.queue()]).toEqual([[], []]);
+  });
+
+  test('undoes only its own fields, and says so when another device has overtaken it', async () => {
+    const task = aTask();
+    const [a, b] = await world.devicesWith([task]);
+    for (const [theirs, toast] of [
+      [{ notes: 'Theirs' }, null],
+      [{ priority: 'low' }, { text: 'Not undone. It has changed since.' }],
+    ]) {
+      a.dispatch(update('task', task.id, { priority: 'high' }, { undoable: 'Raised' }));
+      await syncInTurn(a, b);
+      b.save(task, theirs);
+      await syncInTurn(b, a);
+      a.dispatch(undo());
+      expect([a.get(task), a.state().status.toast]).toMatchObject([{ priority: 'medium', ...theirs }, toast]);
+    }
+  });
+
+  test('undoes the delete of a goal that two devices had taken past a limit', async () => {
+    const goal = aGoal();
+    const [device] = await world.devicesWith(
+      [goal, ...Array.from({ length: 101 }, () => aMilestone(goal))],
+      1,
+    );
+    device.dispatch(remove('goal', goal.id));
+    device.dispatch(undo());
+    expect(device.all('milestone')).toHaveLength(101);
+  });
+
+  test('leaves a stale link alone, so that a tick cannot clash with a move', async () => {
+    const [goal, other] = [aGoal(), aGoal()];
+    const milestone = aMilestone(goal);
+    const task = aTask({ goalId: goal.id, milestoneId: milestone.id });
+    const [a, b] = await world.devicesWith([goal, other, milestone, task]);
+    await world.account.push([deleteOf(milestone)]);
+    await a.sync();
+    a.dispatch(setTaskDone(task.id, true));
+    b.save(task, { goalId: other.id, milestoneId: null });
+    await syncInTurn(b, a);
+    expect([a.get(task), a.notices()]).toMatchObject([{ goalId: other.id, status: 'done' }, []]);
   });
 });
 

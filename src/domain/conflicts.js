@@ -3,9 +3,9 @@ import { differingFields } from './content.js';
 import { copyIn, hasStamp, isWithdrawn, live, stampAfter, wins } from './copies.js';
 import { merge } from './merge.js';
 import { lossTo } from './notices.js';
-import { keepUnedited } from './series.js';
+import { isUnedited, keepUnedited } from './series.js';
 
-/** @import { AnyRecord, Copy, Lineage, PendingChange } from './types.js' */
+/** @import { AnyRecord, Copy, Entity, Lineage, PendingChange } from './types.js' */
 
 /**
  * @typedef {object} Settlement
@@ -23,26 +23,48 @@ import { keepUnedited } from './series.js';
 export function settleConflict(change, theirs, lineage) {
   const { entity, baseCopy: base, isDerived } = change;
   const ours = copyIn(change);
-  const winner = !isDerived && wins(ours, theirs) ? 'ours' : 'theirs';
-  const side = winner === 'ours' ? 'elsewhere' : 'here';
-
-  if (base && !('deleted' in ours) && !('deleted' in theirs)) {
-    const mergedFrom = { base, ours, theirs };
-    const { merged, clashes } = merge(entity, mergedFrom, winner);
-    const isNews = differingFields(entity, merged, theirs).length > 0;
-    const latest = wins(ours, theirs) ? ours : theirs;
-    const stamp = stampAfter(latest, ours.updatedAt > theirs.updatedAt ? ours.updatedAt : theirs.updatedAt);
-    const copy = isNews ? { ...keepUnedited(merged, [ours, theirs]), ...stamp } : theirs;
-    const lost = winner === 'ours' ? theirs : ours;
-    const loss = isDerived ? undefined : lossTo({ entity, lost, side, fields: clashes }, copy);
-    return { copy, loss, mergedFrom };
-  }
+  if (base && !('deleted' in ours) && !('deleted' in theirs))
+    return settleByField(entity, { base, ours, theirs }, isDerived);
 
   const unopposed = unopposedSide(change, ours, theirs, lineage);
-  const [kept, lost] = (unopposed ?? winner) === 'ours' ? [ours, theirs] : [theirs, ours];
-  const needsStamp = kept === ours && !wins(ours, theirs);
-  const copy = needsStamp ? { ...ours, ...stampAfter(theirs, ours.updatedAt) } : kept;
-  return { copy, loss: unopposed ? undefined : lossTo({ entity, lost, side }, copy) };
+  if ((unopposed ?? winnerOf(ours, theirs)) === 'theirs') {
+    return {
+      copy: theirs,
+      loss: unopposed ? undefined : lossTo({ entity, lost: ours, side: 'here' }, theirs),
+    };
+  }
+  const copy = wins(ours, theirs) ? ours : { ...ours, ...stampAfter(theirs, ours.updatedAt) };
+  return { copy, loss: unopposed ? undefined : lossTo({ entity, lost: theirs, side: 'elsewhere' }, copy) };
+}
+
+/** @type {(ours: Copy, theirs: Copy) => 'ours' | 'theirs'} */
+const winnerOf = (ours, theirs) => (wins(ours, theirs) ? 'ours' : 'theirs');
+
+/**
+ * @param {Entity} entity
+ * @param {NonNullable<Settlement['mergedFrom']>} copies
+ * @param {boolean} [isDerived]
+ * @returns {Settlement}
+ */
+function settleByField(entity, copies, isDerived) {
+  const { ours, theirs } = copies;
+  // An unedited occurrence has its values from the one before, which keeps them or gets a notice of its own.
+  const unopposed = isDerived || isUnedited(ours) ? 'theirs' : isUnedited(theirs) ? 'ours' : undefined;
+  const winner = unopposed ?? winnerOf(ours, theirs);
+  const { merged, clashes } = merge(entity, copies, winner);
+
+  const updatedAt = ours.updatedAt > theirs.updatedAt ? ours.updatedAt : theirs.updatedAt;
+  const stamp = stampAfter(copies[winnerOf(ours, theirs)], updatedAt);
+  const isNews = differingFields(entity, merged, theirs).length > 0;
+  const copy = isNews ? { ...keepUnedited(merged, [ours, theirs]), ...stamp } : theirs;
+
+  const [lost, side] =
+    winner === 'ours' ? [theirs, /** @type {const} */ ('elsewhere')] : [ours, /** @type {const} */ ('here')];
+  return {
+    copy,
+    loss: unopposed ? undefined : lossTo({ entity, lost, side, fields: clashes }, copy),
+    mergedFrom: copies,
+  };
 }
 
 /**

@@ -1,7 +1,7 @@
 // The occurrences of a repeating task. Each one's id follows from the id before it, so they form a chain
 // that every device can walk, and two devices that tick the same one create the same record.
 import { v5 as uuidFromName } from 'uuid';
-import { differingFields, looksSame } from './content.js';
+import { differingFields } from './content.js';
 import { isWithdrawn, live } from './copies.js';
 import { DESCRIPTORS } from './entities/index.js';
 import { merge } from './merge.js';
@@ -71,17 +71,13 @@ export function nextOccurrence(task) {
 }
 
 /**
- * Whether `task` has these values only because it follows `previous`.
+ * Whether `task` is just what completing `previous` generates.
  * @param {Task} task
  * @param {Task} previous
- * @param {string[]} [fields]
  */
-export function inherits(task, previous, fields = DESCRIPTORS.task.visible) {
-  /** @type {Values | null} */
+function isGeneratedFrom(task, previous) {
   const generated = nextOccurrence(previous);
-  return (
-    generated?.id === task.id && fields.every((name) => looksSame(generated[name], Reflect.get(task, name)))
-  );
+  return generated?.id === task.id && differingFields('task', generated, task).length === 0;
 }
 
 /**
@@ -109,7 +105,7 @@ export function withdrawalsAfter(task, find) {
   return later
     .filter(
       (each, index) =>
-        each.status === 'open' && (isUnedited(each) || inherits(each, later[index - 1] ?? task)),
+        each.status === 'open' && (isUnedited(each) || isGeneratedFrom(each, later[index - 1] ?? task)),
     )
     .map(({ id }) => ({ id, deleted: true, withdrawnFrom: seriesOf(task) ?? task.id }));
 }

@@ -65,9 +65,10 @@ export function createPerson(device, ledger, { author, isRecorded }) {
     const wasDeleted = !device.get(opened);
     const errors = device.dispatch(saveEditor(entity, opened, values));
     if (errors) return expect(errors).toEqual({ goalId: 'Its goal was deleted.' });
-    if (wasDeleted) note(who, entity, undefined, device.get(opened));
+    // An occurrence that is edited back to how it was generated may be taken back at once.
+    const saved = device.get(opened) ?? values;
+    if (wasDeleted) note(who, entity, undefined, saved);
     // A link to what has been deleted is dropped as it is saved.
-    const saved = device.get(opened);
     const isLinkKept = ['goalId', 'milestoneId'].every(
       (field) => values[field] === opened[field] || values[field] === saved[field],
     );

@@ -10,8 +10,9 @@ import { selectGoals, selectMilestones } from '../selectors/goals';
 /**
  * Returns a function that checks each record of a batch in turn.
  * @param {import('./batch').Batch} batch
+ * @param {boolean} isUndo it returns to what was there, even if that was past a limit
  */
-export function createChecker({ state, find }) {
+export function createChecker({ state, find }, isUndo) {
   let activeGoals = selectGoals(state, 'active').length;
   /** @type {Map<string, number>} By goal. */
   const milestones = new Map();
@@ -52,6 +53,9 @@ export function createChecker({ state, find }) {
           : `Choose a ${link.to}.`,
       };
     }
-    return fieldErrors(DESCRIPTORS[entity].schema, record) ?? (limits[entity]?.(record, before) || null);
+    return (
+      fieldErrors(DESCRIPTORS[entity].schema, record) ??
+      ((!isUndo && limits[entity]?.(record, before)) || null)
+    );
   };
 }

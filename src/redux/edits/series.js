@@ -67,7 +67,7 @@ export function keepOneOpen(batch, seriesId, written = []) {
 /**
  * After a merge in which one side ticked a repeat, gives its next occurrence the other side's edits.
  * @param {Batch} batch
- * @param {import('../sync/replies').TaskMerge} merge
+ * @param {Record<'base' | 'ours' | 'theirs' | 'merged', Task>} merge
  */
 export function carryEdits(batch, { base, ours, theirs, merged }) {
   if (base.status !== 'open') return;

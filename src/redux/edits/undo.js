@@ -36,6 +36,7 @@ export const undo = () => (dispatch, getState) => {
   const written = new Map(steps.map(({ after }) => [after?.id, after]));
   const errors = dispatch(
     write(writes, {
+      isUndo: true,
       notices: dismissed,
       // A notice of a delete has nothing to add once its record is back.
       dismissed: added.filter((notice) => 'isGone' in notice && notice.isGone),

@@ -1,7 +1,7 @@
 // The one path by which a person's edits enter the workspace. A batch goes in whole or not at all.
 import { differingFields, nameOf } from '../../domain/content';
 import { live } from '../../domain/copies';
-import { ENTITIES } from '../../domain/entities';
+import { DESCRIPTORS, ENTITIES } from '../../domain/entities';
 import { withSoundLinks } from '../../domain/links';
 import { lossTo } from '../../domain/notices';
 import { seriesOf } from '../../domain/series';
@@ -29,6 +29,7 @@ import { continueSeries, keepOneOpen } from './series';
  * @property {(Loss | undefined)[]} [losses] To become notices.
  * @property {Notice[]} [notices] To put back.
  * @property {Notice[]} [dismissed]
+ * @property {boolean} [isUndo]
  */
 
 const STILL_FETCHING =
@@ -50,9 +51,14 @@ const parentsFirst = (writes) =>
  * @param {Batch} batch
  * @param {Entity} entity
  * @param {AnyRecord} record
+ * @param {AnyRecord | undefined} before
  */
-function completed(batch, entity, record) {
-  const linked = withSoundLinks(entity, record, batch.find);
+function completed(batch, entity, record, before) {
+  // A stale link that this write leaves alone stays, or mending it could clash with another device's edit.
+  const isRelinked = differingFields(entity, before ?? {}, record).some(
+    (field) => DESCRIPTORS[entity].fields[field].link,
+  );
+  const linked = isRelinked ? withSoundLinks(entity, record, batch.find) : record;
   if (!('status' in linked)) return linked;
   const timed = withCompletionTime(linked, batch.now);
   return entity === 'task' ? { ...timed, seriesId: seriesOf(/** @type {Task} */ (timed)) } : timed;
@@ -64,13 +70,13 @@ function completed(batch, entity, record) {
  * @returns {Thunk<FieldErrors | null>} why nothing was written, if so
  */
 export const write =
-  (writes, { undoable, seen, losses = [], notices = [], dismissed = [] } = {}) =>
+  (writes, { undoable, seen, losses = [], notices = [], dismissed = [], isUndo = false } = {}) =>
   (dispatch, getState, { sync }) => {
     const state = getState();
     // An editor may save as it closes, just after the workspace was removed.
     if (!state.workspace.owner) return null;
     const batch = openBatch(state);
-    const errorsIn = createChecker(batch);
+    const errorsIn = createChecker(batch, isUndo);
     /** @type {Step[]} */
     const steps = [];
     /** @type {Map<string, string[]>} The occurrences written, by series. */
@@ -83,7 +89,7 @@ export const write =
 
     for (const { entity, record } of parentsFirst(writes).flatMap((each) => withDependents(state, each))) {
       const before = live(batch.find(entity, record.id));
-      const after = 'deleted' in record ? undefined : completed(batch, entity, record);
+      const after = 'deleted' in record ? undefined : completed(batch, entity, record, before);
       if (after) {
         if (before && differingFields(entity, before, after).length === 0) continue;
         const errors = errorsIn(entity, after, before);

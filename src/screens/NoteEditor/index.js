@@ -22,7 +22,7 @@ export function NoteEditor({ route: { params = {} } }) {
   async function confirmDelete() {
     const question = {
       title: 'Delete this note?',
-      message: 'It will be removed from its goal.',
+      message: 'You can undo this for a few seconds.',
       action: 'Delete',
     };
     if (await confirm(question)) note.remove();
