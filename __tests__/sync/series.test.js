@@ -1,4 +1,5 @@
 import { setTaskDone } from '../../src/redux/edits/tasks';
+import { undo } from '../../src/redux/edits/undo';
 import { remove } from '../../src/redux/edits/write';
 import { aTask } from '../support/records';
 import { setUpDevices, syncInTurn } from '../support/syncWorld';
@@ -48,6 +49,12 @@ describe.each(['A first', 'B first'])(
         [tick],
         { dueDate: '2027-01-06' },
       ],
+      [
+        'A renames, and B ticks and edits the next',
+        [rename],
+        [tick, edit({ priority: 'high' })],
+        { ...RENAMED, priority: 'high' },
+      ],
       ['A postpones and B ticks', [edit({ dueDate: '2027-01-10' })], [tick], { dueDate: '2027-01-11' }],
       ['A ends the repeat and B ticks', [edit({ recurrence: null })], [tick], { recurrence: null }],
     ])('%s', async (_name, onA, onB, expected) => {
@@ -84,4 +91,28 @@ test('deleting an old occurrence that was reopened brings the series’ next one
   expect(openTasks(device)).toMatchObject([{ id: task.id }]);
   device.dispatch(remove('task', task.id));
   expect(openTasks(device)).toMatchObject([{ dueDate: '2027-01-08' }]);
+});
+
+test('a late tick does not bring back a rename that was taken off the next occurrence', async () => {
+  const [a, b] = await world.devicesWith([daily()]);
+  for (const step of [rename, tick, sync, edit({ title: 'Take 10 mg' }), sync]) await step(a);
+  tick(b);
+  await syncInTurn(b, a);
+  expect(openTasks(a)).toMatchObject([{ title: 'Take 10 mg' }]);
+});
+
+test('Undo brings back a finished occurrence that was taken back as it was reopened', async () => {
+  const task = daily();
+  const [device] = await world.devicesWith([task], 1);
+  [tick, tick].forEach((step) => step(device));
+  device.dispatch(setTaskDone(task.id, false));
+  untick(device);
+  expect(openTasks(device)).toHaveLength(1);
+  device.dispatch(undo());
+  expect(
+    device
+      .all('task')
+      .map(({ status }) => status)
+      .sort(),
+  ).toEqual(['done', 'open']);
 });

@@ -35,17 +35,20 @@ export function createFirstRelease(server, ledger, name) {
     held.set(record.id, { entity, record });
   }
 
-  function write(entity, record) {
+  /** An occurrence that `isGenerated` holds nothing that a person wrote. */
+  function write(entity, record, isGenerated) {
     const before = held.get(record.id)?.record;
     const stamped = { ...record, version: (before?.version ?? 0) + 1, updatedAt: new Date().toISOString() };
     enqueue(entity, record.deleted ? stamped : { ...stamped, userId: server.userId }, stampOf(before));
     const author = { device: name, knownAt, openedAt: ledger.tick(), isWhole: true };
-    ledger.noteWrite(
-      author,
-      entity,
-      before?.deleted ? undefined : before,
-      record.deleted ? undefined : record,
-    );
+    if (isGenerated) ledger.noteWrite(author, entity, record, record);
+    else
+      ledger.noteWrite(
+        author,
+        entity,
+        before?.deleted ? undefined : before,
+        record.deleted ? undefined : record,
+      );
     // Whole copies can end a series or double it, which 0.1.0 showed with a notice.
     if (entity === 'task') ledger.endedSeries.add(record.seriesId ?? before?.seriesId ?? record.id);
   }
@@ -119,7 +122,11 @@ export function createFirstRelease(server, ledger, name) {
       const id = uuidFromName(task.id, OCCURRENCE_NAMESPACE);
       const isNew = task.recurrence && !all('task').some((other) => other.id === id);
       if (isNew)
-        write('task', { ...task, id, dueDate: addDays(task.dueDate, task.recurrence.intervalDays ?? 1) });
+        write(
+          'task',
+          { ...task, id, dueDate: addDays(task.dueDate, task.recurrence.intervalDays ?? 1) },
+          true,
+        );
       write('task', { ...task, status: 'done', completedAt: new Date().toISOString() });
     },
   };

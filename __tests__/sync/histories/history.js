@@ -53,7 +53,15 @@ export async function runHistory({ steps, hasFirstRelease }) {
     for (const entity of FIRST_RECORDS) await phones[0].take({ kind: 'create', entity, pick: 0 });
     await settle();
 
-    for (const step of steps) {
+    let lastEdit;
+    for (const drawn of steps) {
+      // Clashes are too rare by chance, so a rival edits the very field that was edited last.
+      const step =
+        drawn.kind === 'rivalEdit'
+          ? lastEdit && { ...lastEdit, device: drawn.device, value: drawn.pick }
+          : drawn;
+      if (!step) continue;
+      if (step.kind === 'edit') lastEdit = step;
       jest.setSystemTime(Date.now() + 1000);
       await (worldSteps[step.kind] ?? phones[step.device].take)(step);
     }

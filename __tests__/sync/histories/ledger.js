@@ -61,7 +61,12 @@ export function createLedger() {
     noteWrite(author, entity, before, after) {
       const record = after ?? before;
       const [old, written] = [before, after].map((copy) => (copy ? ledger.factsOf(entity, copy) : []));
-      for (const fact of old) if (!written.includes(fact)) ledger.givenUp.add(fact);
+      for (const fact of old.filter((each) => !written.includes(each))) {
+        ledger.givenUp.add(fact);
+        // An edit of one occurrence can be carried to the next, and replace the same value there.
+        if (record.seriesId && !fact.includes('status'))
+          ledger.givenUp.add(fact.replace(record.id, `series ${record.seriesId}`));
+      }
       for (const fact of written)
         if (!old.includes(fact) && !(!before && fact.endsWith(': false') && fact.includes(' names ')))
           ledger.saved.add(fact);
@@ -69,6 +74,7 @@ export function createLedger() {
       const write = {
         ...author,
         subject: record.seriesId ?? record.id,
+        isRepeat: Boolean(record.recurrence),
         at: ledger.tick(),
         sharedAt: Infinity,
       };

@@ -107,6 +107,8 @@ export function createPerson(device, ledger, { author, isRecorded }) {
     toggleTask({ pick }) {
       const task = choose(device.all('task'), pick);
       if (task) act(setTaskDone(task.id, task.status === 'open'));
+      // Reopened behind an open occurrence, it is taken back at once.
+      if (task && !device.get(task)) note(author(), 'task', task, { ...task, status: 'open' });
     },
     undo: () =>
       act(Object.assign(undo(), { restores: device.state().status.toast?.text.startsWith('Deleted') })),

@@ -23,6 +23,7 @@ const step = (weight, kind, fields) => ({
 const anyStep = fc.oneof(
   step(2, 'create', { entity, pick }),
   step(14, 'edit', { entity, pick, field }),
+  step(4, 'rivalEdit', { pick }),
   step(3, 'openEditor', { entity, pick }),
   step(2, 'saveEditor', { field, pick }),
   step(1, 'deleteInEditor'),

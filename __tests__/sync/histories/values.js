@@ -14,7 +14,13 @@ const other = (options, current, pick) => {
 };
 
 /** The fields that one edit of `record` changes. `all(entity)` lists what the person can choose from. */
-export function anEdit(entity, record, { field: fieldPick, pick }, all, ledger) {
+export function anEdit(
+  entity,
+  record,
+  { field: fieldPick, pick: recordPick, value: pick = recordPick },
+  all,
+  ledger,
+) {
   const fields = FIELDS[entity]
     .flat()
     .filter((name) => name !== 'order' && !(entity === 'milestone' && name === 'goalId'));

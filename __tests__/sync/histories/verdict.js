@@ -31,10 +31,10 @@ function expectNothingLost(phones, ledger, serverCopies) {
   const shown = new Set(phones.flatMap((phone) => factsOn(phone, ledger)));
   const copies = byId(serverCopies);
   // A link to a record that is gone says nothing, and nor does anything but text in a deleted record.
-  const isMoot = (fact) => fact.match(/[\da-f-]{36}/g)?.some((id) => copies[id]?.deleted ?? true);
-  const lost = [...ledger.saved].filter(
-    (fact) => !shown.has(fact) && !ledger.givenUp.has(fact) && !isMoot(fact),
-  );
+  const isMoot = (fact) => fact.match(/[\da-f-]{36}/g)?.some((id) => !copies[id] || copies[id].deleted);
+  const inSeries = (fact) => fact.replace(/^[\da-f-]{36}/, (id) => `series ${copies[id]?.seriesId}`);
+  const isGivenUp = (fact) => ledger.givenUp.has(fact) || ledger.givenUp.has(inSeries(fact));
+  const lost = [...ledger.saved].filter((fact) => !shown.has(fact) && !isGivenUp(fact) && !isMoot(fact));
   expect({ lost }).toEqual({ lost: [] });
 }
 
@@ -46,16 +46,33 @@ const overlap = (one, other) =>
   (one.group === other.group &&
     (!one.places || !other.places || one.places.some((place) => other.places.includes(place))));
 
+const crossed = (one, other) => !knewOf(one, other) && !knewOf(other, one);
+
+/** A tick that crosses an edit writes that edit again, on the next occurrence, where it can meet a third write. */
+const carriedBy = (writes) =>
+  writes
+    .filter(({ group, isRepeat }) => group === 'status' && isRepeat)
+    .flatMap((tick) =>
+      writes
+        .filter((edit) => edit.group && edit.group !== 'status' && crossed(tick, edit))
+        .map((source) => ({
+          ...tick,
+          group: source.group,
+          places: source.places,
+          source,
+          sharedAt: Math.max(tick.sharedAt, source.sharedAt),
+        })),
+    );
+
 function expectNoticesOnlyForClashes(phones, ledger, serverCopies) {
   /** The writes to this group of fields that met one which neither author knew of. */
   function clashing(subject, group) {
-    const writes = ledger.writes.filter((write) => write.subject === subject);
+    const own = ledger.writes.filter((write) => write.subject === subject);
+    const writes = [...own, ...carriedBy(own)];
+    const clash = (one, other) =>
+      (one.source ?? one) !== (other.source ?? other) && overlap(one, other) && crossed(one, other);
     return writes.filter(
-      (one) =>
-        (!group || !one.group || one.group === group) &&
-        writes.some(
-          (other) => one !== other && overlap(one, other) && !knewOf(one, other) && !knewOf(other, one),
-        ),
+      (one) => (!group || !one.group || one.group === group) && writes.some((other) => clash(one, other)),
     );
   }
 

@@ -68,13 +68,16 @@ export function keepOneOpen(batch, seriesId, written = []) {
  * After a merge in which one side ticked a repeat, gives its next occurrence the other side's edits.
  * @param {Batch} batch
  * @param {Record<'base' | 'ours' | 'theirs' | 'merged', Task>} merge
+ * @param {Set<string>} ownIds records whose copy on the server is the one that this device just sent
  */
-export function carryEdits(batch, { base, ours, theirs, merged }) {
+export function carryEdits(batch, { base, ours, theirs, merged }, ownIds) {
   if (base.status !== 'open') return;
   for (const ticked of [ours, theirs].filter(({ status }) => status === 'done')) {
     for (const next of series.carryForward(ticked, merged, tasksIn(batch))) {
-      const baseCopy = live(batch.find('task', next.task.id)) ?? next.base;
-      batch.put('task', next.task, { baseCopy, isDerived: true });
+      const existing = live(batch.find('task', next.task.id));
+      // Another device may have seen its own edit arrive on that occurrence, and changed it back on purpose.
+      if (ticked === ours && existing && !series.isUnedited(existing) && !ownIds.has(existing.id)) break;
+      batch.put('task', next.task, { baseCopy: existing ?? next.base, isDerived: true });
     }
   }
 }

@@ -1,6 +1,7 @@
 import { differingFields } from '../../domain/content';
+import { isWithdrawn, live } from '../../domain/copies';
 import { merge } from '../../domain/merge';
-import { selectRecord } from '../selectors/records';
+import { selectCopy } from '../selectors/records';
 import { toastChanged } from '../statusSlice';
 import { deletion } from './dependents';
 import { write } from './write';
@@ -17,8 +18,9 @@ import { write } from './write';
  * @returns {Write[]}
  */
 function reverse(state, { entity, before, after }) {
-  const current = selectRecord(state, entity, (before ?? after)?.id);
-  if (!after) return before && !current ? [{ entity, record: before }] : [];
+  const copy = selectCopy(state, entity, (before ?? after)?.id);
+  const current = live(copy);
+  if (!after || isWithdrawn(copy)) return before && !current ? [{ entity, record: before }] : [];
   if (!current) return [];
   if (!before)
     return differingFields(entity, after, current).length > 0 ? [] : [deletion(entity, current.id)];

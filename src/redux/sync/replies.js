@@ -35,13 +35,17 @@ function takeConflict(batch, change, record, lineage) {
 export function readResults(state, changes, results) {
   const batch = openBatch(state);
   const merges = [];
+  const ownIds = new Set();
 
   for (const [index, sent] of changes.entries()) {
     const { entity, entityId, base, baseCopy, restore } = sent;
     const { status, record, lineage, replaced, error } = results[index];
     // Only the receipt of a change that 0.1.0 sent can hold one.
     if (replaced) batch.report(lossTo({ entity, lost: replaced, side: 'elsewhere' }, copyIn(sent)));
-    if (!record && status !== 'rejected') continue;
+    if (!record && status !== 'rejected') {
+      ownIds.add(entityId);
+      continue;
+    }
 
     const later = changesOf(state.workspace, entityId).at(1);
     // The later change will bring the server's copy back with its own result.
@@ -58,6 +62,7 @@ export function readResults(state, changes, results) {
   }
 
   // Last, since a repeat's next occurrence may have a result of its own.
-  for (const merge of merges) if (merge.entity === 'task') carryEdits(batch, /** @type {any} */ (merge));
+  for (const merge of merges)
+    if (merge.entity === 'task') carryEdits(batch, /** @type {any} */ (merge), ownIds);
   return { ...batch.finish(), hasMerged: merges.some(({ isWorthSaying }) => isWorthSaying) };
 }
