@@ -32,6 +32,10 @@ export function createPerson(device, ledger, { author, isRecorded }) {
     if (before && after && before.status === after.status) ledger.editedOccurrences.add(id);
   }
 
+  /** It loses nothing, but an edit elsewhere brings the occurrence back whole. */
+  const noteWithdrawn = (task) =>
+    isRecorded() && ledger.noteWrite({ ...author(), isWhole: true }, 'task', task, task);
+
   /** For actions on what is in view. The occurrences that the app creates and takes back are its own doing. */
   function act(action, seen = everything(), who = author()) {
     const before = everything();
@@ -48,7 +52,7 @@ export function createPerson(device, ledger, { author, isRecorded }) {
           seen.get(id)?.record ?? { id, seriesId: record.seriesId, deleted: true },
           undefined,
         );
-      }
+      } else noteWithdrawn(record);
     }
     for (const [id, { entity, record }] of after) {
       if (!before.has(id) && action.restores) note(who, entity, undefined, record);
@@ -63,9 +67,11 @@ export function createPerson(device, ledger, { author, isRecorded }) {
   function save({ entity, opened, who }, step) {
     const values = { ...opened, ...anEdit(entity, opened, step, device.all, ledger) };
     const wasDeleted = !device.get(opened);
+    const others = device.all('task').filter(({ id }) => id !== opened.id);
     const errors = device.dispatch(saveEditor(entity, opened, values));
+    for (const task of others) if (!device.get(task)) noteWithdrawn(task);
     if (errors) return expect(errors).toEqual({ goalId: 'Its goal was deleted.' });
-    // An occurrence that is edited back to how it was generated may be taken back at once.
+    // Reopened behind an open occurrence, it is taken back at once.
     const saved = device.get(opened) ?? values;
     if (wasDeleted) note(who, entity, undefined, saved);
     // A link to what has been deleted is dropped as it is saved.

@@ -75,8 +75,9 @@ export function carryEdits(batch, { base, ours, theirs, merged }, ownIds) {
   for (const ticked of [ours, theirs].filter(({ status }) => status === 'done')) {
     for (const next of series.carryForward(ticked, merged, tasksIn(batch))) {
       const existing = live(batch.find('task', next.task.id));
-      // Another device may have seen its own edit arrive on that occurrence, and changed it back on purpose.
-      if (ticked === ours && existing && !series.isUnedited(existing) && !ownIds.has(existing.id)) break;
+      // Where someone has edited that occurrence, they may have seen this edit there and changed it back.
+      const isNewToIt = ticked === ours ? ownIds.has(next.task.id) : ours.status === 'open';
+      if (existing && !series.isUnedited(existing) && !isNewToIt) break;
       batch.put('task', next.task, { baseCopy: existing ?? next.base, isDerived: true });
     }
   }

@@ -105,7 +105,7 @@ export const write =
         const [was, is] = /** @type {(Task | undefined)[]} */ ([before, after]);
         // The next occurrence is queued first: a device that sees half of the pair then cannot end the series.
         if (was?.status === 'open' && is?.status === 'done') noteOccurrence(continueSeries(batch, was, is));
-        noteOccurrence(is ?? was);
+        if (was?.status !== is?.status) noteOccurrence(is ?? was);
       }
       batch.put(entity, after ?? record);
       steps.push({ entity, before, after });
