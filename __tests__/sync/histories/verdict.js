@@ -34,7 +34,13 @@ function expectNothingLost(phones, ledger, serverCopies) {
   const isMoot = (fact) => fact.match(/[\da-f-]{36}/g)?.some((id) => !copies[id] || copies[id].deleted);
   const inSeries = (fact) => fact.replace(/^[\da-f-]{36}/, (id) => `series ${copies[id]?.seriesId}`);
   const isGivenUp = (fact) => ledger.givenUp.has(fact) || ledger.givenUp.has(inSeries(fact));
-  const lost = [...ledger.saved].filter((fact) => !shown.has(fact) && !isGivenUp(fact) && !isMoot(fact));
+  // A value that lost on one occurrence is shown once for its series.
+  const noticed = phones.flatMap(lossesOf).filter(({ lost }) => lost.seriesId);
+  const shownForSeries = new Set(
+    noticed.flatMap(({ lost, fields }) => ledger.factsOf('task', lost, fields)).map(inSeries),
+  );
+  const isShown = (fact) => shown.has(fact) || shownForSeries.has(inSeries(fact));
+  const lost = [...ledger.saved].filter((fact) => !isShown(fact) && !isGivenUp(fact) && !isMoot(fact));
   expect({ lost }).toEqual({ lost: [] });
 }
 
