@@ -3,7 +3,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { until } from '../support/client';
 import { closeDevices, signedInDevice } from '../support/device';
-import { aGoal, editOf } from '../support/records';
+import { aGoal, editOf, upsert } from '../support/records';
 import { startServer } from '../support/server';
 import { syncInTurn } from '../support/syncWorld';
 
@@ -50,6 +50,24 @@ test('an edit made on the restored copy is a conflict, and is shown', async () =
     expect.objectContaining({ lost: expect.objectContaining({ why: 'Written after the restore' }) }),
   );
 });
+
+test.each(['A first', 'C first'])(
+  'a copy that a rival overwrote unseen is shown, syncing %s',
+  async (order) => {
+    // A 0.1.0 client, whose reply held A's copy and never arrived.
+    const rival = {
+      ...goal,
+      title: 'Rival',
+      version: 3,
+      updatedAt: new Date(Date.now() + 1000).toISOString(),
+    };
+    await account.push([upsert(rival, goal)]);
+    await c.sync();
+    await restore();
+    await syncInTurn(...(order === 'A first' ? [a, a, c, c, a] : [c, c, a, a]));
+    expect([...a.notices(), ...c.notices()].flatMap(({ lost }) => lost?.title ?? [])).toEqual(['Third']);
+  },
+);
 
 test('an edit queued on a copy that the server lost is not merged with the backup’s', async () => {
   b.network.isOnline = false;

@@ -12,8 +12,9 @@ const tick = (device) => device.dispatch(setTaskDone(openTasks(device)[0].id, tr
 const edit = (fields) => (device) => device.save(openTasks(device)[0], fields);
 const rename = edit({ title: 'Take 20 mg' });
 const sync = (device) => device.sync();
-const untick = (device) =>
-  device.dispatch(setTaskDone(device.all('task').find(({ status }) => status === 'done').id, false));
+const finished = (device) => device.all('task').find(({ status }) => status === 'done');
+const untick = (device) => device.dispatch(setTaskDone(finished(device).id, false));
+const renameFinished = (device) => device.save(finished(device), { title: 'Take 20 mg' });
 
 const RENAMED = { title: 'Take 20 mg', dueDate: '2027-01-06' };
 
@@ -41,6 +42,12 @@ describe.each(['A first', 'B first'])(
         [tick, rename],
         [tick, edit({ priority: 'high' })],
         { ...RENAMED, priority: 'high' },
+      ],
+      [
+        'both tick and rename the finished one, and B renames the next and unticks',
+        [tick, renameFinished],
+        [tick, rename, renameFinished, untick],
+        RENAMED,
       ],
       ['A ticks and B ticks and unticks', [tick], [tick, untick], { dueDate: '2027-01-06' }],
       [

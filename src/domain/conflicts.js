@@ -1,6 +1,6 @@
 // What becomes of a change when the server holds a copy other than the one that it was made on.
 import { differingFields } from './content.js';
-import { copyIn, hasStamp, isWithdrawn, live, stampAfter, wins } from './copies.js';
+import { copyIn, hasStamp, isWithdrawn, leadsTo, live, stampAfter, wins } from './copies.js';
 import { merge } from './merge.js';
 import { lossTo } from './notices.js';
 import { isUnedited, keepUnedited } from './series.js';
@@ -78,11 +78,11 @@ function unopposedSide({ entity, baseCopy, isDerived, restore }, ours, theirs, l
   const isResent = hasStamp(ours, restore?.lostBase);
   // Copies from before a restore all lie on one line of history, where the later one succeeded the earlier.
   if (restore && lineage && lineage.storedAt <= restore.lostAt) {
-    if (restore.lostBase && !wins(theirs, restore.lostBase)) return 'ours';
-    if (isResent) return 'theirs';
+    if (restore.lostBase && leadsTo(theirs, restore.lostBase)) return 'ours';
+    if (isResent && leadsTo(ours, theirs)) return 'theirs';
   }
   const { ancestor } = lineage ?? {};
-  if (isResent && restore && ancestor && ancestor.storedAt <= restore.lostAt && !wins(ours, ancestor))
+  if (isResent && restore && ancestor && ancestor.storedAt <= restore.lostAt && leadsTo(ours, ancestor))
     return 'theirs';
   if (isWithdrawn(ours)) return 'theirs';
   if (isWithdrawn(theirs)) return 'ours';

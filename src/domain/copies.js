@@ -21,6 +21,13 @@ export const hasStamp = (copy, other) =>
   copy.version === other?.version && copy.updatedAt === other.updatedAt;
 
 /**
+ * Whether `later` can be this copy, or an edit of it. Two copies of one version are rivals.
+ * @param {Stamp} copy
+ * @param {Stamp} later
+ */
+export const leadsTo = (copy, later) => copy.version < later.version || hasStamp(copy, later);
+
+/**
  * @param {Stamp} copy
  * @returns {Stamp}
  */

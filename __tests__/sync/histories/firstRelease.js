@@ -58,8 +58,9 @@ export function createFirstRelease(server, ledger, name) {
     change.isSent = true;
     if (fate === 'lostRequest') return false;
     const { results, ...answer } = await server.call('POST', '/sync', {
-      payload: { changes: [change], mark },
+      payload: { changes: [{ ...change, result: undefined }], mark },
     });
+    [change.result] = results;
     if (fate && fate !== 'delivered') return false;
 
     const [{ status, record, replaced }] = results;
@@ -137,6 +138,11 @@ export function createFirstRelease(server, ledger, name) {
     notices: () => notices,
     copies: () => [...held.values()].map(({ record }) => record),
     unsent: () => queue,
+    /** What it overwrote with a higher version, and has not been told of. */
+    owedFacts: () =>
+      queue.flatMap(({ entity, payload, result }) =>
+        result?.replaced?.version < payload.version ? ledger.factsOf(entity, result.replaced) : [],
+      ),
     snapshot: () => cursor,
     settle: () => sync([]),
     take: (step) => steps[step.kind]?.(step),

@@ -40,9 +40,11 @@ export async function runHistory({ steps, hasFirstRelease }) {
       for (const [name, phone] of phones.entries()) {
         for (const { payload } of phone.unanswered?.() ?? []) ledger.noteUnexplained(name, payload);
       }
+      // Only the lost database knew that these were overwritten. docs/architecture.md states the limit.
+      const owed = phones.flatMap((phone) => phone.owedFacts?.() ?? []);
       ledger.noteRestore(
         backedUpAt,
-        phones.flatMap((phone) => factsOn(phone, ledger)),
+        phones.flatMap((phone) => factsOn(phone, ledger)).filter((fact) => !owed.includes(fact)),
       );
       await server.restore();
     },
