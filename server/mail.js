@@ -6,7 +6,7 @@ import { createTransport } from 'nodemailer';
 const MAILS = {
   verify: {
     subject: 'Verify your email for Goal Workspace',
-    intro: 'Open this link within 24 hours to finish creating your account:',
+    intro: 'Open this link to finish creating your account. It works for up to 24 hours:',
   },
   reset: {
     subject: 'Reset your Goal Workspace password',

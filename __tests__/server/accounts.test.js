@@ -1,5 +1,5 @@
 import { cleanUp } from '../../server/database/cleanUp';
-import { PASSWORD } from '../support/client';
+import { PASSWORD, until } from '../support/client';
 import { startServer } from '../support/server';
 
 const MINUTE = 60_000;
@@ -49,9 +49,53 @@ test('signing up again replaces an unverified password, and never a verified one
   expect([await logIn('a third password'), await logIn()]).toEqual(['401 invalid_credentials', '200']);
 });
 
+describe('asking for a new verification link', () => {
+  const askAgain = (more) => server.tokenMailedBy(() => post('verification', { email, ...more }));
+  const users = () => server.db.selectFrom('users').selectAll().execute();
+  const subjects = () => server.output().match(/^.*(?=: http)/gm);
+
+  test('mails one that works, and changes nothing about the account', async () => {
+    await signUp();
+    const before = await users();
+    wait(2 * DAY);
+    const token = await askAgain({ password: 'another password' });
+    expect(await users()).toEqual(before);
+    expect(await outcome(post('verify', { token, password: PASSWORD }))).toBe('200');
+  });
+
+  test('tells a verified address that it has an account, and mails an unknown one nothing', async () => {
+    await server.newAccount(email);
+    for (const address of ['nobody@example.com', email]) {
+      expect(await post('verification', { email: address })).toMatchObject({ status: 202, data: {} });
+    }
+    await until(() => subjects().length > 1);
+    expect(subjects().slice(1)).toEqual(['You already have a Goal Workspace account']);
+  });
+
+  test('gives none that outlives the unverified account', async () => {
+    await signUp();
+    wait(7 * DAY - 10 * MINUTE);
+    const token = await askAgain();
+    wait(10 * MINUTE);
+    expect(await outcome(post('verify', { token, password: PASSWORD }))).toBe('400 invalid_token');
+    await post('verification', { email });
+    await server.http.get('/health');
+    expect(subjects()).toHaveLength(2);
+  });
+});
+
+test('a device can find out, with no sign-in, whether its account was deleted', async () => {
+  const { user, headers } = await server.newAccount(email);
+  const status = async () => (await post('account-status', { userId: user.id })).data;
+  expect(await status()).toEqual({ exists: true });
+  await server.http.delete('/account', { headers });
+  await server.newAccount(email);
+  expect(await status()).toEqual({ exists: false });
+});
+
 test('replies do not tell who has an account', async () => {
   await server.newAccount(email);
-  for (const path of ['login', 'password-reset', 'signup']) {
+  for (const path of ['login', 'password-reset', 'verification', 'signup']) {
     const [known, unknown] = await Promise.all(
       [email, 'nobody@example.com'].map((address) =>
         post(path, { email: address, password: 'a wrong password' }),

@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 const POSTS = [
   'signup',
   'verify',
+  'verification',
+  'account-status',
   'login',
   'refresh',
   'logout',
@@ -17,7 +19,7 @@ const POSTS = [
   .concat('/sync');
 const nested = (depth) => '['.repeat(depth) + ']'.repeat(depth);
 const everyField = (json) =>
-  `{${['email', 'password', 'token', 'refreshToken', 'code', 'codeVerifier', 'changes'].map((name) => `"${name}":${json}`)}}`;
+  `{${['email', 'password', 'token', 'refreshToken', 'code', 'codeVerifier', 'userId', 'changes'].map((name) => `"${name}":${json}`)}}`;
 
 let server, account;
 beforeAll(async () => {
@@ -139,6 +141,12 @@ test('calls are limited for each address, and sync for each account', async () =
     'rate_limited',
     true,
   ]);
+  for (const [path, body] of [
+    ['/auth/verification', { email: busy.user.email }],
+    ['/auth/account-status', { userId: busy.user.id }],
+  ]) {
+    expect((await strict.http.post(path, body)).data.error).toBe('rate_limited');
+  }
   const statuses = [await busy.pull(), await busy.push([]), await busy.pull(), await quiet.pull()].map(
     ({ status }) => status,
   );

@@ -29,10 +29,11 @@ const selectToken = compiledOnce((db, /** @type {string} */ digest) =>
  * @param {Db} db
  * @param {TokenRow['kind']} kind
  * @param {Partial<Pick<TokenRow, 'userId' | 'sessionId' | 'detail'>>} about
+ * @param {number} [notAfter] a time that cuts its usual lifetime short
  */
-export async function issueToken(db, kind, about) {
+export async function issueToken(db, kind, about, notAfter = Infinity) {
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = Date.now() + LIFETIME_MS[kind];
+  const expiresAt = Math.min(Date.now() + LIFETIME_MS[kind], notAfter);
   await db
     .insertInto('tokens')
     .values({ ...about, hash: sha256(token), kind, expiresAt })

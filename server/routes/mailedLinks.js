@@ -55,31 +55,43 @@ export async function mailedLinkRoutes(app, { db, log, mailer, passwords, public
    * @param {UserRow} user
    */
   async function mailLink(kind, user) {
-    const token = await issueToken(db, kind, { userId: user.id });
+    const accountEndsAt = user.unverifiedUntil ?? Infinity;
+    // It only waits for the next clean-up.
+    if (accountEndsAt <= Date.now()) return;
+    const token = await issueToken(db, kind, { userId: user.id }, accountEndsAt);
     mailer.send(kind, user.email, `${publicUrl()}${LINKS[kind].path}?token=${token}`);
   }
+
+  /** @param {UserRow} user */
+  async function mailVerification(user) {
+    if (isVerified(user)) mailer.send('alreadyRegistered', user.email, publicUrl());
+    else await mailLink('verify', user);
+  }
+
+  /**
+   * A route that mails an address, if it has an account.
+   * @param {string} path
+   * @param {(user: UserRow) => Promise<void>} mail
+   */
+  const mailOnRequest = (path, mail) =>
+    app.post(path, limited, async (request, reply) => {
+      const { email } = parseRequest(credentials.resetRequestSchema, request.body);
+      const user = await findUser(db, 'email', email);
+      // Answered first: the time that storing a link takes would tell who has an account.
+      reply.status(202).send({});
+      if (user) await mail(user).catch((fault) => log(`Mail was not sent: ${describeFault(fault)}`));
+      return reply;
+    });
 
   app.post('/auth/signup', limited, async (request, reply) => {
     const { email, password } = parseRequest(credentials.signUpSchema, request.body);
     const passwordHash = await hashPassword(password);
     const user = await db.transaction().execute((transaction) => signUp(transaction, email, passwordHash));
-    if (isVerified(user)) mailer.send('alreadyRegistered', email, publicUrl());
-    else await mailLink('verify', user);
+    await mailVerification(user);
     return reply.status(202).send({});
   });
-
-  app.post('/auth/password-reset', limited, async (request, reply) => {
-    const user = await findUser(
-      db,
-      'email',
-      parseRequest(credentials.resetRequestSchema, request.body).email,
-    );
-    // Answered first: the time that storing a link takes would tell who has an account.
-    reply.status(202).send({});
-    if (user)
-      await mailLink('reset', user).catch((fault) => log(`Mail was not sent: ${describeFault(fault)}`));
-    return reply;
-  });
+  mailOnRequest('/auth/verification', mailVerification);
+  mailOnRequest('/auth/password-reset', (user) => mailLink('reset', user));
 
   /**
    * Each does its slow hashing first, and returns the step that belongs in the transaction.

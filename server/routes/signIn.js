@@ -6,6 +6,7 @@ import { endSession, refreshSession, startSession } from '../auth/sessions.js';
 import { ApiError, parseRequest } from '../errors.js';
 
 const refreshTokenSchema = v.object({ refreshToken: v.string() });
+const accountStatusSchema = v.object({ userId: v.pipe(v.string(), v.uuid()) });
 
 /** @type {import('../app.js').Routes} */
 export async function signInRoutes(app, { db, passwords, limitByAddress }) {
@@ -22,7 +23,7 @@ export async function signInRoutes(app, { db, passwords, limitByAddress }) {
         throw new ApiError(
           403,
           'email_unverified',
-          'Verify your email first, with the link that we sent you.',
+          'Verify your email first. If no link has arrived, ask for a new one.',
         );
       }
       return startSession(transaction, user.id);
@@ -36,5 +37,11 @@ export async function signInRoutes(app, { db, passwords, limitByAddress }) {
   app.post('/auth/logout', async (request, reply) => {
     await endSession(db, parseRequest(refreshTokenSchema, request.body).refreshToken);
     return reply.status(204).send();
+  });
+
+  // Needs no sign-in, since a deletion ends them all. Only the account's devices know its random id.
+  app.post('/auth/account-status', { onRequest: limitByAddress }, async (request) => {
+    const { userId } = parseRequest(accountStatusSchema, request.body);
+    return { exists: Boolean(await findUser(db, 'id', userId)) };
   });
 }
