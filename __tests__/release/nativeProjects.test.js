@@ -1,11 +1,19 @@
 // Read as text: nothing here builds the native apps.
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { APP_RETURN_URL } from '../../src/domain/addresses';
 
 const read = (file) => readFileSync(file, 'utf8');
 const { version, devDependencies } = JSON.parse(read('package.json'));
+const { name: appName } = JSON.parse(read('app.json'));
 const [appId, host] = APP_RETURN_URL.split('://');
+
+/** A file of the iOS app on one line, without comments, so that a comment cannot pass a check. */
+const readIos = (name) =>
+  read(`ios/GoalWorkspace/${name}`)
+    .replace(/<!--.*?-->|^\s*\/\/[^\n]*/gms, '')
+    .replace(/>\s+</g, '><')
+    .replace(/\s+/g, ' ');
 
 test('both apps have the package’s version, and the id and link that the server returns to', () => {
   expect(read('android/app/build.gradle')).toMatch(
@@ -25,11 +33,111 @@ test('every library with native code is autolinked on both platforms', () => {
     execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config']),
   );
   const isNative = (name) =>
-    /^(react-native-(?!web|draggable)|@react-native-(async|clipboard|community\/(netinfo|datetime)))/.test(
+    /^(react-native-(?!web|draggable)|@swan-io\/react-native-|@react-native-(async|clipboard|community\/(netinfo|datetime)))/.test(
       name,
     );
   const linked = Object.keys(dependencies).filter(
     (name) => dependencies[name].platforms.android && dependencies[name].platforms.ios,
   );
   expect(linked.sort()).toEqual(Object.keys(devDependencies).filter(isNative).sort());
+});
+
+describe('iOS', () => {
+  const info = readIos('Info.plist');
+  const privacy = readIos('PrivacyInfo.xcprivacy');
+  const app = readIos('AppDelegate.swift');
+  const scene = readIos('SceneDelegate.swift');
+
+  test('every Swift file is among the Xcode project’s sources', () => {
+    const project = read('ios/GoalWorkspace.xcodeproj/project.pbxproj');
+    const [, sources] = project.match(/isa = PBXSourcesBuildPhase;.*?files = \((.*?)\)/s);
+    const groups = project.match(/children = \(.*?\)/gs).join();
+    const field = (id, name) => project.match(new RegExp(`${id} [^=\\n]*= {.*? ${name} = ([\\w./]+)`))?.[1];
+    const files = sources.match(/\w{24}/g).map((id) => field(id, 'fileRef'));
+    const onDisk = readdirSync('ios/GoalWorkspace').filter((name) => name.endsWith('.swift'));
+
+    expect(files.map((id) => field(id, 'path')).sort()).toEqual(
+      onDisk.map((name) => `GoalWorkspace/${name}`),
+    );
+    for (const id of files) expect(groups).toContain(id);
+  });
+
+  test('one scene makes the window and starts React Native, as Xcode 27 requires', () => {
+    expect(info).toContain(
+      '<key>UIApplicationSceneManifest</key><dict><key>UIApplicationSupportsMultipleScenes</key><false/>',
+    );
+    expect(info).toMatch(
+      /UIWindowSceneSessionRoleApplication<.*UISceneDelegateClassName<\/key><string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</,
+    );
+    expect(scene).toContain('class SceneDelegate: UIResponder, UIWindowSceneDelegate');
+    expect(scene).toMatch(
+      new RegExp(
+        `window = UIWindow\\(windowScene: .*startReactNative\\( withModuleName: "${appName}", in: window`,
+      ),
+    );
+    expect(app).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+
+  test('the app delegate keeps the window, and a scene that reconnects takes it over', () => {
+    expect(app).toContain('var window: UIWindow?');
+    expect(scene).toContain('app.window = window');
+    expect(scene).toMatch(/if let \w+ = app\.window {[^}]*\.windowScene = windowScene[^}]* return }/);
+  });
+
+  test('the sign-in link is passed on when it starts the app, reconnects the scene or arrives warm', () => {
+    expect(scene).toMatch(
+      /connectionOptions\.urlContexts\.first { launchOptions\[\.url\] = .*launchOptions: launchOptions/,
+    );
+    expect(scene).toContain('forward(connectionOptions.urlContexts)');
+    expect(scene).toMatch(/openURLContexts links: [^{]*{ forward\(links\)/);
+    expect(scene).toMatch(/func forward\([^}]*RCTLinkingManager\.application\([^}]*open: link\.url/);
+  });
+
+  test('every pod target is raised to the oldest iOS that React Native supports', () => {
+    expect(read('ios/Podfile')).toMatch(
+      /^ +installer\.pods_project\.targets\b.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/ms,
+    );
+  });
+
+  test('the folder of async-storage’s databases is kept out of backups', () => {
+    expect(app).toMatch(/didFinishLaunchingWithOptions[^}]*keepWorkspaceOutOfBackups\(\)/);
+    expect(app).toContain('bundleId = Bundle.main.bundleIdentifier');
+    expect(app).toMatch(
+      /applicationSupportDirectory[^}]*"\\\(bundleId\)\/async-storage"[^}]*isExcludedFromBackup = true[^}]*setResourceValues/,
+    );
+  });
+
+  test.each(['NSPhotoLibraryUsageDescription', 'NSPhotoLibraryAddUsageDescription'])(
+    'react-native-share has its %s',
+    (key) => expect(info).toMatch(new RegExp(`<key>${key}</key><string>[^<]+</string>`)),
+  );
+
+  test('react-native-fs has its reason for the disk space API', () => {
+    expect(privacy).toContain(
+      'CategoryDiskSpace</string><key>NSPrivacyAccessedAPITypeReasons</key><array><string>E174.1<',
+    );
+  });
+
+  test.each(['EmailAddress', 'UserID', 'OtherUserContent', 'Health'])(
+    'the privacy manifest declares %s as linked to the person and not used for tracking',
+    (type) => {
+      const entry = privacy.split('<dict>').find((text) => text.includes(`CollectedDataType${type}<`));
+      expect(entry).toContain('Linked</key><true/>');
+      expect(entry).toContain('DataTypeTracking</key><false/>');
+      expect(entry).toContain(
+        '<array><string>NSPrivacyCollectedDataTypePurposeAppFunctionality</string></array>',
+      );
+    },
+  );
+});
+
+describe('Android', () => {
+  test('every version draws edge to edge, and still reports the keyboard', () => {
+    expect(read('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('windowSoftInputMode="adjustResize"');
+  });
+
+  test('the sign-in link returns to the running activity, which closes the Custom Tab above it', () => {
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('launchMode="singleTask"');
+  });
 });
