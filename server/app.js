@@ -9,7 +9,9 @@ import { authenticate } from './auth/sessions.js';
 import { cleanUp } from './database/cleanUp.js';
 import { ApiError, describeFault, rateLimited, toApiError } from './errors.js';
 import { createMailer } from './mail.js';
+import { errorPage, expectsPage, sendPage } from './pages.js';
 import { accountRoutes } from './routes/account.js';
+import { linkPageRoutes } from './routes/linkPages.js';
 import { mailedLinkRoutes } from './routes/mailedLinks.js';
 import { oauthRoutes } from './routes/oauth.js';
 import { signInRoutes } from './routes/signIn.js';
@@ -50,14 +52,15 @@ const CONTENT_SECURITY_POLICY = {
 export async function buildApp({ settings, db, log, webRoot }) {
   /**
    * @param {Error} error
-   * @param {FastifyRequest} _request
+   * @param {FastifyRequest} request
    * @param {FastifyReply} reply
    */
-  function sendError(error, _request, reply) {
+  function sendError(error, request, reply) {
     const { status, code, message, retryAfter, details } = toApiError(error);
     if (status === 500) log(`Request failed: ${describeFault(error)}`);
     if (retryAfter) reply.header('retry-after', retryAfter);
-    reply.status(status).send({ error: code, message, ...details });
+    if (expectsPage(request)) sendPage(reply, status, errorPage(message));
+    else reply.status(status).send({ error: code, message, ...details });
   }
 
   const app = Fastify({
@@ -117,7 +120,9 @@ export async function buildApp({ settings, db, log, webRoot }) {
     return { status: 'ok' };
   });
   app.get('/protocol', async () => ({ protocol: PROTOCOL }));
-  for (const routes of [signInRoutes, mailedLinkRoutes, oauthRoutes]) app.register(routes, context);
+  for (const routes of [signInRoutes, mailedLinkRoutes, linkPageRoutes, oauthRoutes]) {
+    app.register(routes, context);
+  }
   app.register(async (signedIn) => {
     signedIn.decorateRequest('userId', '');
     signedIn.addHook('onRequest', async (request) => {

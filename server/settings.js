@@ -9,6 +9,9 @@ import { PROVIDERS } from './auth/providers.js';
 /** @typedef {Record<string, string | undefined>} Env */
 /** @typedef {ReturnType<typeof readSettings>} Settings */
 
+/** For each call. A sign-in makes at most two in a row, while a browser waits. */
+const PROVIDER_TIMEOUT_SECONDS = 10;
+
 export class SettingError extends Error {
   /**
    * @param {string} name
@@ -130,7 +133,8 @@ function readProviders(env) {
   for (const [name, provider] of Object.entries(PROVIDERS)) {
     const prefix = name.toUpperCase();
     const [clientId, clientSecret] = [env[`${prefix}_CLIENT_ID`], env[`${prefix}_CLIENT_SECRET`]];
-    if (clientId && clientSecret) offered.set(name, { ...provider, clientId, clientSecret });
+    if (!clientId || !clientSecret) continue;
+    offered.set(name, { ...provider, clientId, clientSecret, timeoutSeconds: PROVIDER_TIMEOUT_SECONDS });
   }
   return offered;
 }

@@ -49,7 +49,8 @@ export const signUp = (transaction, email, passwordHash) =>
   claimAddress(transaction, email, { passwordHash, unverifiedUntil: Date.now() + UNVERIFIED_ACCOUNT_MS });
 
 /**
- * Finds, joins or creates the account of a provider's identity.
+ * Finds, joins or creates the account of a provider's identity. A recently deleted account's identity can
+ * only join a verified one, so that a stray tap does not undo the deletion.
  * @param {Db} transaction
  * @param {string} provider
  * @param {import('./providers.js').Identity} identity
@@ -69,7 +70,11 @@ export async function accountFor(transaction, provider, { subject, vouchedEmail 
     .select('hash')
     .where('hash', '=', hash)
     .executeTakeFirst();
-  if (deleted) return { error: 'account_deleted' };
+  if (deleted) {
+    const successor = vouchedEmail && (await findUser(transaction, 'email', vouchedEmail));
+    if (!successor || !isVerified(successor)) return { error: 'account_deleted' };
+    await transaction.deleteFrom('deletedIdentities').where('hash', '=', hash).execute();
+  }
   if (!vouchedEmail) return { error: 'email_unverified' };
 
   // Whoever set an unverified account's password may not own the address.

@@ -1,23 +1,20 @@
 // Two legs, each with its own state and PKCE pair: app to this server, and this server to the provider.
-import { CodeChallengeMethod, generateCodeVerifier, OAuth2Client } from 'arctic';
+import { randomPKCECodeVerifier } from 'openid-client';
 import * as v from 'valibot';
 import { APP_RETURN_URL } from '../../src/domain/addresses.js';
 import { accountFor } from '../auth/accounts.js';
+import { authorizationUrl, describeFailure, identify } from '../auth/providerClient.js';
 import { startSession } from '../auth/sessions.js';
 import { issueToken, sha256, spendToken } from '../auth/tokens.js';
-import { ApiError, describeFault, parseRequest } from '../errors.js';
-import { messagePage } from '../pages.js';
+import { ApiError, parseRequest } from '../errors.js';
+import { messagePage, sendPage } from '../pages.js';
 
 const startSchema = v.object({
   state: v.pipe(v.string(), v.nonEmpty(), v.maxLength(512)),
   code_challenge: v.pipe(v.string(), v.regex(/^[\w-]{43}$/, 'Expected an S256 challenge.')),
   client: v.picklist(['app', 'web'], 'Expected app or web.'),
 });
-const callbackSchema = v.object({
-  state: v.optional(v.string(), ''),
-  code: v.optional(v.string()),
-  error: v.optional(v.string()),
-});
+const callbackSchema = v.objectWithRest({ state: v.optional(v.string(), '') }, v.string());
 const exchangeSchema = v.object({ code: v.string(), codeVerifier: v.string() });
 
 /** @typedef {v.InferOutput<typeof startSchema> & { provider: string, verifier: string }} Attempt */
@@ -31,31 +28,19 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
     const { name } = /** @type {{ name: string }} */ (request.params);
     const provider = providers.get(name);
     if (!provider) throw new ApiError(404, 'not_found', 'This server does not offer that provider.');
-    const callback = `${publicUrl()}/auth/oauth/${name}/callback`;
-    return {
-      ...provider,
-      name,
-      client: new OAuth2Client(provider.clientId, provider.clientSecret, callback),
-    };
+    return { ...provider, name, callback: new URL(`/auth/oauth/${name}/callback`, publicUrl()).href };
   }
 
   /**
    * @param {ReturnType<typeof providerOf>} provider
    * @param {Attempt} attempt
-   * @param {v.InferOutput<typeof callbackSchema>} answer
+   * @param {Record<string, string>} answer the callback's query
    * @returns {Promise<{ code: string } | { error: string }>}
    */
-  async function finishAttempt(provider, attempt, { code, error }) {
-    if (!code) return { error: error === 'access_denied' ? error : 'provider_failed' };
+  async function finishAttempt(provider, attempt, answer) {
+    if (answer.error === 'access_denied') return { error: answer.error };
     try {
-      const tokens = await provider.client.validateAuthorizationCode(
-        provider.urls.token,
-        code,
-        attempt.verifier,
-      );
-      // GitHub reports a refused code with HTTP 200.
-      if ('error' in tokens.data) throw Object.assign(new Error(), { code: tokens.data.error });
-      const identity = await provider.identify(tokens, provider);
+      const identity = await identify(provider, answer, attempt.verifier);
       return await db.transaction().execute(async (transaction) => {
         const account = await accountFor(transaction, provider.name, identity);
         if ('error' in account) return account;
@@ -64,7 +49,7 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
         };
       });
     } catch (fault) {
-      log(`Sign-in with ${provider.name} failed: ${describeFault(fault)}`);
+      log(`Sign-in with ${provider.name} failed: ${describeFailure(fault)}`);
       return { error: 'provider_failed' };
     }
   }
@@ -75,15 +60,12 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
   }));
 
   app.get('/auth/oauth/:name', { onRequest: limitByAddress }, async (request, reply) => {
-    const { name, client, urls, scopes } = providerOf(request);
-    const verifier = generateCodeVerifier();
+    const provider = providerOf(request);
+    const verifier = randomPKCECodeVerifier();
     /** @type {Attempt} */
-    const attempt = { ...parseRequest(startSchema, request.query), provider: name, verifier };
+    const attempt = { ...parseRequest(startSchema, request.query), provider: provider.name, verifier };
     const state = await issueToken(db, 'oauthState', { detail: JSON.stringify(attempt) });
-    const { S256 } = CodeChallengeMethod;
-    return reply.redirect(
-      client.createAuthorizationURLWithPKCE(urls.authorize, state, S256, verifier, scopes).href,
-    );
+    return reply.redirect(authorizationUrl(provider, state, verifier).href);
   });
 
   app.get('/auth/oauth/:name/callback', async (request, reply) => {
@@ -91,9 +73,7 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
     const answer = parseRequest(callbackSchema, request.query);
     /** @type {Attempt | null} */
     const attempt = JSON.parse((await spendToken(db, 'oauthState', answer.state))?.detail ?? 'null');
-    if (attempt?.provider !== provider.name) {
-      return reply.status(400).type('text/html; charset=utf-8').send(messagePage(EXPIRED));
-    }
+    if (attempt?.provider !== provider.name) return sendPage(reply, 400, messagePage(EXPIRED));
     const query = new URLSearchParams({
       ...(await finishAttempt(provider, attempt, answer)),
       state: attempt.state,
