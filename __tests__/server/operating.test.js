@@ -199,7 +199,7 @@ test.each([
 ])('the app refuses %s before sending anything', async (url) => {
   const network = { adapter: jest.fn() };
   const device = await createDevice(url, { network }).launch();
-  await expect(device.signIn('ana@example.com')).rejects.toThrow('"serverUrl" in app.json');
+  await expect(device.signIn('ana@example.com')).rejects.toThrow('is not encrypted');
   expect(network.adapter).not.toHaveBeenCalled();
 });
 
