@@ -1,3 +1,4 @@
+import { saveEditor } from '../../src/redux/edits/saveEditor';
 import { setTaskDone } from '../../src/redux/edits/tasks';
 import { undo } from '../../src/redux/edits/undo';
 import { remove } from '../../src/redux/edits/write';
@@ -122,4 +123,24 @@ test('Undo brings back a finished occurrence that was taken back as it was reope
       .map(({ status }) => status)
       .sort(),
   ).toEqual(['done', 'open']);
+});
+
+test('an occurrence that was taken back, and then ticked in its open editor, continues the series', async () => {
+  const [a, b] = await world.devicesWith([daily()]);
+  tick(a);
+  const [opened] = openTasks(a);
+  untick(a);
+  a.dispatch(saveEditor('task', opened, { ...opened, status: 'done' }));
+  tick(b);
+  await syncInTurn(b, a, b);
+  expect(openTasks(b)).toMatchObject([{ dueDate: '2027-01-07' }]);
+});
+
+test('an edit of the next occurrence stays an edit when another device generates the same', async () => {
+  const [a, b, c] = await world.devicesWith([daily()], 3);
+  for (const step of [rename, tick]) step(a);
+  for (const step of [tick, rename]) step(b);
+  for (const step of [tick, edit({ title: 'Take 5 mg' })]) step(c);
+  await syncInTurn(a, b, c);
+  expect(c.notices()).toMatchObject([{ fields: ['title'] }]);
 });

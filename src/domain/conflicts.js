@@ -55,8 +55,10 @@ function settleByField(entity, copies, isDerived) {
 
   const updatedAt = ours.updatedAt > theirs.updatedAt ? ours.updatedAt : theirs.updatedAt;
   const stamp = stampAfter(copies[winnerOf(ours, theirs)], updatedAt);
-  const isNews = differingFields(entity, merged, theirs).length > 0;
-  const copy = isNews ? { ...keepUnedited(merged, [ours, theirs]), ...stamp } : theirs;
+  const result = keepUnedited(merged, [ours, theirs]);
+  const isNews =
+    differingFields(entity, result, theirs).length > 0 || isUnedited(result) !== isUnedited(theirs);
+  const copy = isNews ? { ...result, ...stamp } : theirs;
 
   const [lost, side] =
     winner === 'ours' ? [theirs, /** @type {const} */ ('elsewhere')] : [ours, /** @type {const} */ ('here')];

@@ -46,10 +46,13 @@ const asGenerated = (task) => ({ ...task, generatedAs: fingerprint(task) });
 export const isUnedited = (task) => task.generatedAs != null && task.generatedAs === fingerprint(task);
 
 /**
- * What is merged from unedited occurrences is unedited too.
+ * What is merged from unedited occurrences is unedited too. Nothing else is, though it may look the same.
  * @type {<T extends Values>(merged: T, sources: Values[]) => T}
  */
-export const keepUnedited = (merged, sources) => (sources.every(isUnedited) ? asGenerated(merged) : merged);
+export function keepUnedited(merged, sources) {
+  if (sources.every(isUnedited)) return asGenerated(merged);
+  return isUnedited(merged) ? { ...merged, generatedAs: 0 } : merged;
+}
 
 /**
  * The task that completing this one creates, if it repeats.

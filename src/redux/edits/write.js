@@ -1,6 +1,6 @@
 // The one path by which a person's edits enter the workspace. A batch goes in whole or not at all.
 import { differingFields, nameOf } from '../../domain/content';
-import { live } from '../../domain/copies';
+import { isWithdrawn, live } from '../../domain/copies';
 import { DESCRIPTORS, ENTITIES } from '../../domain/entities';
 import { withSoundLinks } from '../../domain/links';
 import { lossTo } from '../../domain/notices';
@@ -103,8 +103,10 @@ export const write =
       }
       if (entity === 'task') {
         const [was, is] = /** @type {(Task | undefined)[]} */ ([before, after]);
+        // One that was taken back was open, and an editor can bring it back ticked.
+        const wasOpen = was ? was.status === 'open' : isWithdrawn(batch.find(entity, record.id));
         // The next occurrence is queued first: a device that sees half of the pair then cannot end the series.
-        if (was?.status === 'open' && is?.status === 'done') noteOccurrence(continueSeries(batch, was, is));
+        if (wasOpen && is?.status === 'done') noteOccurrence(continueSeries(batch, was ?? is, is));
         if (was?.status !== is?.status) noteOccurrence(is ?? was);
       }
       batch.put(entity, after ?? record);
