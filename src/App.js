@@ -4,10 +4,12 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { useSpokenWarning } from './components/shell/Banners';
 import { ErrorBoundary } from './components/shell/ErrorBoundary';
 import { GoalQuestion } from './components/shell/GoalQuestion';
 import { ToastTimers } from './components/shell/Toast';
 import { DialogProvider } from './components/ui/Dialog';
+import { LayerHost } from './components/ui/Layer';
 import { TapGuard } from './components/ui/TapGuard';
 import { COLUMN_WIDTH, themed } from './components/ui/theme';
 import { Navigator } from './navigation/Navigator';
@@ -35,11 +37,13 @@ export function App() {
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider>
           <TapGuard>
-            <View role="main" style={styles.column}>
-              <DialogProvider>
-                <Workspace onRetry={store.open} onReplaceDamaged={store.replaceDamaged} />
-              </DialogProvider>
-            </View>
+            <LayerHost>
+              <View role="main" style={styles.column}>
+                <DialogProvider>
+                  <Workspace onRetry={store.open} onReplaceDamaged={store.replaceDamaged} />
+                </DialogProvider>
+              </View>
+            </LayerHost>
           </TapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
@@ -55,6 +59,7 @@ function Workspace({ onRetry, onReplaceDamaged }) {
   useEffect(() => (isInFront ? dispatch(keepUpToDate()) : undefined), [dispatch, isInFront]);
   useEffect(() => watchConnectivity((isConnected) => dispatch(connectivityChanged(isConnected))), [dispatch]);
 
+  useSpokenWarning();
   const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
   useEffect(() => (isWriteFailing ? askBeforeClosing() : undefined), [isWriteFailing]);
 

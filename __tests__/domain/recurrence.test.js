@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { addDays, daysBetween, isDay, localDay, localNoon, weekdayOf } from '../../src/domain/days';
+import { addDays, daysBetween, isDay, weekdayOf } from '../../src/domain/days';
+import { localDay, momentOn } from '../../src/domain/localTime';
 import { nextDueDate } from '../../src/domain/recurrence';
 import { nextOccurrence } from '../../src/domain/series';
 import { aTask } from '../support/records';
@@ -95,7 +96,7 @@ describe.each([
         const [from, to] = [CALENDAR[start], CALENDAR[start + count]];
         expect([addDays(from.day, count), addDays(to.day, -count)]).toEqual([to.day, from.day]);
         expect([daysBetween(from.day, to.day), weekdayOf(to.day)]).toEqual([count, to.weekday]);
-        expect(localDay(localNoon(to.day))).toBe(to.day);
+        expect(localDay(momentOn(to.day))).toBe(to.day);
         expect(isDay(to.day.slice(0, 8) + String(to.date + 1).padStart(2, '0'))).toBe(!to.isLastOfMonth);
       });
       fc.assert(property, { numRuns: 1000 });

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { wipeDevice } from '../../src/redux/account';
+import { wipeDevice } from '../../src/redux/account/leave';
 import { setTaskDone } from '../../src/redux/edits/tasks';
 import { remove, write } from '../../src/redux/edits/write';
 import { until } from '../support/client';

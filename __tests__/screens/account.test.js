@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { endSignIn, expectDeviceWiped, SECRET_TITLE, withSecretTask } from '../support/account';
 import {
   control,
   field,
@@ -24,20 +25,6 @@ import { aGoal, aNote, aTask, dayIn, editOf } from '../support/records';
 
 setUpApp();
 
-const SECRET_TITLE = 'See the doctor';
-const withSecretTask = () => openWith([aTask({ title: SECRET_TITLE, dueDate: dayIn(0) })]);
-
-async function endSignIn() {
-  await world.server.db.deleteFrom('sessions').execute();
-  setOnline(true);
-}
-
-async function expectDeviceWiped() {
-  await control('button', 'Sign in');
-  await waitFor(() => expect([phone.keychain.size, phone.files.size]).toEqual([0, 0]));
-  await waitFor(() => expect(phone.disk.text()).not.toMatch(new RegExp(`${SECRET_TITLE}|@example`)));
-}
-
 test('check 1: a new account is created, verified and signed in to', async () => {
   launch();
   await press('Create account');
@@ -54,13 +41,19 @@ test('check 1: a new account is created, verified and signed in to', async () =>
   await world.server.tokenMailedBy(() => press('Create account'));
   await see('Check your inbox');
   await world.server.tokenMailedBy(() => press('Send again'));
+  expect(isShown(/\b[sS]ent\b/)).toBe(false);
   await press('Go to sign in');
-  await signIn('new.person@example.com');
+  expect(await field('Email')).toHaveDisplayValue(/New.Person@Example.com/);
+  await type('Password', PASSWORD);
+  await press('Sign in');
   await see(/^Verify your email first/);
 
+  // Asking for a link must not make this the password.
+  await type('Password', 'something else altogether');
   const token = await world.server.tokenMailedBy(() => press('Send the link again'));
   await world.server.http.post('/auth/verify', { token, password: PASSWORD });
   await press('Go to sign in');
+  await type('Password', PASSWORD);
   await press('Sign in');
   await control('button', 'Add your first goal');
   expect(phone.disk.text()).not.toContain(JSON.parse(phone.keychain.get('signIn')).refreshToken);
@@ -149,8 +142,10 @@ test('check 12: deleting the account signs out, wipes the device and refuses the
   await press('Delete account');
   await see(/^No connection/);
   setOnline(true);
+  await see('Your account was not deleted');
   await press('Delete account');
   await expectDeviceWiped();
+  await see('Your account was deleted.');
   await signIn(user.email);
   await see('Wrong email or password.');
 });
@@ -179,7 +174,7 @@ test('an editor with unsaved text outlives the end of the sign-in', async () => 
   await control('checkbox', 'Still typing');
 });
 
-test('case 20: another account neither sees nor uploads what was left, which goes only after asking', async () => {
+test('another account neither sees nor uploads what was left, which goes only after asking', async () => {
   await withSecretTask();
   const other = await world.server.newAccount();
   setOnline(false);
@@ -206,6 +201,7 @@ test('Sign in offers to remove the data that an ended sign-in left', async () =>
   await press('Remove it from this device');
   await press('Remove');
   await expectDeviceWiped();
+  expect(await field('Email')).toHaveDisplayValue('');
 });
 
 test('the same email on a rebuilt server is offered an upload', async () => {

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { control, isShown, launch, press, see, setUpApp, type, world } from '../support/app';
+import { closeBrowser } from '@swan-io/react-native-browser';
+import { control, isShown, launch, press, restart, see, setUpApp, type, world } from '../support/app';
 import { PASSWORD } from '../support/client';
 import { phone } from '../support/phone';
 import { startProviders } from '../support/provider';
@@ -36,6 +37,7 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     expect(link).toMatch(/^org\.goalworkspace\.app:\/\/oauth\?code=/);
     openLink(link);
     await control('button', 'Add your first goal');
+    expect(phone.leaveBrowser).toBeNull();
     await press('Settings');
     await see(providers.person.email);
 
@@ -50,6 +52,16 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     screen.unmount();
     launch();
     await control('button', 'Add your first goal');
+
+    // The same link is reported again whenever the app asks.
+    await press('Settings');
+    await press('Sign out');
+    await browse(name);
+    closeBrowser();
+    await press('Create account');
+    restart();
+    await control('button', `Continue with ${name}`);
+    expect(isShown(/not started here/)).toBe(false);
   });
 
   test('returns quietly when cancelled', async () => {
@@ -107,7 +119,7 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     expect((await logIn()).status).toBe(401);
   });
 
-  test('is refused after the account is deleted', async () => {
+  test('is refused after the account is deleted, until it is created again by email', async () => {
     launch();
     await signInWith(name);
     await press('Settings');
@@ -115,6 +127,10 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     await press('Delete account');
     await signInWith(name);
     await see(/^This account was deleted/);
+
+    await world.server.newAccount(providers.person.email);
+    await signInWith(name);
+    await control('button', 'Add your first goal');
   });
 });
 

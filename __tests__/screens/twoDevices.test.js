@@ -68,7 +68,7 @@ test('a milestone ticked offline stays ticked when another device has reordered 
   await onOtherDevice(moveMilestone(steps[0].id, 1));
   setOnline(true);
   await onServer({ title: 'One', order: 1, status: 'done' });
-  expect([listed(/^(One|Two)$/), isShown(REVIEW)]).toEqual([['Two', 'One'], false]);
+  await waitFor(() => expect([listed(/^(One|Two)$/), isShown(REVIEW)]).toEqual([['Two', 'One'], false]));
 });
 
 test('a note added offline to a repeat that was ticked elsewhere leaves one open occurrence', async () => {

@@ -1,6 +1,6 @@
 // The whole app on a stand-in phone, talking to the real server over loopback.
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, StyleSheet } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Linking, StyleSheet } from 'react-native';
 import { App } from '../../src/App';
 import { device } from '../../src/services/device';
 import { PASSWORD } from './client';
@@ -28,13 +28,15 @@ export function setUpApp(serverOptions) {
     AppState.addEventListener.mockImplementation(phone.listen);
     Linking.addEventListener.mockImplementation(phone.listen);
     Linking.getInitialURL.mockImplementation(async () => phone.launchUrl);
-    Linking.openURL.mockImplementation(async (url) => phone.openedUrls.push(url));
+    AccessibilityInfo.announceForAccessibility.mockImplementation((text) => phone.spoken.push(text));
+    BackHandler.addEventListener = phone.listen;
     // Replies and disk writes arrive in their own time, as on a phone.
     global.IS_REACT_ACT_ENVIRONMENT = false;
   });
   afterEach(() => {
     closeDevices();
     jest.useRealTimers();
+    expect(phone.isFrozen).toBe(false);
   });
 }
 
@@ -112,6 +114,19 @@ export function setOnline(isOnline) {
 }
 
 export const setAppState = (state) => act(() => void phone.events.emit('change', state));
+
+/** Android's Back: the newest listener first. Returns whether the app took it, and so stays in front. */
+export function pressBack() {
+  let isTaken;
+  act(
+    () =>
+      void (isTaken = phone.events
+        .listeners('hardwareBackPress')
+        .reverse()
+        .some((listener) => listener())),
+  );
+  return isTaken;
+}
 
 /** Waits until the server holds a record with these fields, and returns it. */
 export async function onServer(fields) {

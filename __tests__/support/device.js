@@ -1,4 +1,4 @@
-import { signIn } from '../../src/redux/account';
+import { signIn } from '../../src/redux/account/signIn';
 import { saveEditor } from '../../src/redux/edits/saveEditor';
 import { syncNow } from '../../src/redux/lifecycle';
 import { selectLive, selectNotices, selectRecord } from '../../src/redux/selectors/records';

@@ -7,9 +7,35 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/datetimepicker', () => (props) => {
+  const { createElement, useEffect, useState } = require('react');
   if (mockPhone.datePickerFault) throw mockPhone.datePickerFault;
-  return require('react').createElement('DateTimePicker', props);
+  // As the library does on Android, it goes back to `value` whenever that or a handler changes.
+  const [shown, turnTo] = useState(props.value);
+  const time = props.value.getTime();
+  useEffect(() => turnTo(new Date(time)), [time, props.onValueChange, props.onDismiss]);
+  return createElement('DateTimePicker', { ...props, shown, turnTo });
 });
+
+// iOS shows one thing above the app at a time, and can freeze if another comes before that has left.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: function Modal({ children }) {
+    require('react').useLayoutEffect(() => mockPhone.present(), []);
+    return children;
+  },
+}));
+
+jest.mock('@swan-io/react-native-browser', () => ({
+  async openBrowser(url) {
+    if (mockPhone.leaveBrowser) throw new Error('An instance of the swan browser is already visible');
+    mockPhone.leaveBrowser = mockPhone.present();
+    mockPhone.openedUrls.push(url);
+  },
+  closeBrowser() {
+    mockPhone.leaveBrowser?.();
+    mockPhone.leaveBrowser = null;
+  },
+}));
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: () => new Proxy({}, { get: (_target, method) => mockPhone.disk.storage[method] }),
@@ -17,10 +43,20 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
-  getGenericPassword: async ({ service }) =>
-    mockPhone.keychain.has(service) && { password: mockPhone.keychain.get(service) },
-  setGenericPassword: async (_name, password, { service }) => mockPhone.keychain.set(service, password),
-  resetGenericPassword: async ({ service }) => mockPhone.keychain.delete(service),
+  async getGenericPassword({ service }) {
+    if (mockPhone.undecryptable.has(service))
+      throw Object.assign(new Error('Decryption failed'), { code: 'E_INTERNAL_ERROR' });
+    return mockPhone.keychain.has(service) && { password: mockPhone.keychain.get(service) };
+  },
+  async setGenericPassword(_name, password, { service }) {
+    if (mockPhone.isKeychainFailing || mockPhone.undecryptable.has(service))
+      throw Object.assign(new Error('Keystore operation failed'), { code: 'E_STORAGE_ACCESS_ERROR' });
+    return mockPhone.keychain.set(service, password);
+  },
+  async resetGenericPassword({ service }) {
+    mockPhone.undecryptable.delete(service);
+    return mockPhone.keychain.delete(service);
+  },
 }));
 
 jest.mock('@react-native-community/netinfo', () => ({
@@ -49,11 +85,14 @@ const LIBRARY_WARNINGS =
 const { warn } = console;
 console.warn = (message, ...rest) => LIBRARY_WARNINGS.test(message) || warn(message, ...rest);
 
-// The phone is set to US English, whatever this computer is set to.
+// The phone is set to US English, whatever this computer is set to. As in Hermes, only a new formatter follows a
+// change of zone, and Date does not.
 const { DateTimeFormat, NumberFormat } = Intl;
 jest
   .spyOn(Intl, 'DateTimeFormat')
-  .mockImplementation((locale = 'en-US', options) => new DateTimeFormat(locale, options));
+  .mockImplementation(
+    (locale = 'en-US', options) => new DateTimeFormat(locale, { timeZone: mockPhone.timeZone, ...options }),
+  );
 jest.spyOn(Number.prototype, 'toLocaleString').mockImplementation(function (locale = 'en-US') {
   return new NumberFormat(locale).format(this);
 });

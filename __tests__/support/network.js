@@ -30,7 +30,12 @@ export function createNetwork() {
     adapter(request) {
       if (!network.isOnline) return dropped(request);
       const call = `${request.method.toUpperCase()} ${request.url}`;
-      network.requests.push({ call, params: request.params, body: request.data && JSON.parse(request.data) });
+      network.requests.push({
+        call,
+        baseURL: request.baseURL,
+        params: request.params,
+        body: request.data && JSON.parse(request.data),
+      });
       const send = () => overHttp(request);
       const index = traps.findIndex((trap) => trap.call === call);
       return index < 0 ? send() : traps.splice(index, 1)[0].handle(request, send);

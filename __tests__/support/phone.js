@@ -2,6 +2,8 @@ import { EventEmitter } from 'node:events';
 import { createDisk } from './disk';
 import { createNetwork } from './network';
 
+const LEAVING_MS = 5;
+
 /** The state of the phone that the screens run on. */
 export const phone = {
   reset() {
@@ -16,6 +18,20 @@ export const phone = {
     phone.launchUrl = null;
     phone.clipboard = '';
     phone.datePickerFault = null;
+    phone.undecryptable = new Set();
+    phone.isKeychainFailing = false;
+    phone.timeZone = undefined;
+    phone.leaveBrowser = null;
+    phone.above = new Set();
+    phone.isFrozen = false;
+    phone.spoken = [];
+  },
+  /** Shows a Modal or the browser. Returns the function that makes it leave, which takes a moment. */
+  present() {
+    const [{ above }, shown] = [phone, {}];
+    phone.isFrozen ||= [...above].some(({ leftAt = Infinity }) => performance.now() < leftAt + LEAVING_MS);
+    above.add(shown);
+    return () => void (shown.leftAt = performance.now());
   },
   listen(event, listener) {
     const { events } = phone;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, localDay } from '../../src/domain/days.js';
+import { addDays } from '../../src/domain/days.js';
+import { localDay } from '../../src/domain/localTime.js';
 import { blankOf } from '../../src/domain/entities/index.js';
 
 const blank = (entity) => blankOf(entity, { id: randomUUID(), now: new Date().toISOString() });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { deleteAccount, wipeDevice } from '../../src/redux/account';
+import { deleteAccount, wipeDevice } from '../../src/redux/account/leave';
 import { remove } from '../../src/redux/edits/write';
 import { addressProblem } from '../../src/services/http';
 import { openSession } from '../../src/services/session';

@@ -1,4 +1,4 @@
-import { acceptTokens } from '../../src/redux/account';
+import { acceptTokens } from '../../src/redux/account/signIn';
 import { keepUpToDate } from '../../src/redux/lifecycle';
 import { until } from '../support/client';
 import { closeDevices, createDevice } from '../support/device';
@@ -57,7 +57,7 @@ describe('over half an idle hour', () => {
       return ((request.url === '/sync/wait' && answerWait) || server.answer)(request);
     }
     const device = await createDevice('http://127.0.0.1', { network: { adapter } }).launch();
-    await device.dispatch(acceptTokens(await server.newTokens()));
+    await device.dispatch(acceptTokens('http://127.0.0.1', await server.newTokens()));
     const stop = device.dispatch(keepUpToDate());
     // The first two minutes are the start, and the time that it takes to back off.
     const idleFrom = Date.now() + 2 * MINUTE_MS;

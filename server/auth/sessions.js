@@ -48,7 +48,7 @@ export async function refreshSession(db, refreshToken) {
       .where('id', '=', token.sessionId)
       .executeTakeFirstOrThrow();
     if (session.lastRefreshed !== token.hash && session.lastRefreshed !== token.detail) {
-      await endSession(transaction, refreshToken);
+      await endSession(transaction, token.hash);
       return null;
     }
     await transaction
@@ -66,11 +66,15 @@ export async function refreshSession(db, refreshToken) {
 
 /**
  * @param {Db} db
- * @param {string} refreshToken
+ * @param {string} refreshTokenHash
  */
-export async function endSession(db, refreshToken) {
-  const token = await findToken(db, 'refresh', refreshToken);
-  if (token) await db.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
+export function endSession(db, refreshTokenHash) {
+  const session = db
+    .selectFrom('tokens')
+    .select('sessionId')
+    .where('hash', '=', refreshTokenHash)
+    .where('kind', '=', 'refresh');
+  return db.deleteFrom('sessions').where('id', 'in', session).execute();
 }
 
 /**

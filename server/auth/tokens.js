@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { ACCESS_TOKEN_MS } from '../../src/domain/protocol.js';
+import { ACCESS_TOKEN_MS, REFRESH_TOKEN_MS } from '../../src/domain/protocol.js';
 import { compiledOnce } from '../database/compiledOnce.js';
 
 /** @import { Db, TokenRow } from '../database/tables.js' */
@@ -10,7 +10,7 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 /** @type {Record<TokenRow['kind'], number>} */
 export const LIFETIME_MS = {
   access: ACCESS_TOKEN_MS,
-  refresh: 90 * DAY_MS,
+  refresh: REFRESH_TOKEN_MS,
   verify: DAY_MS,
   reset: 30 * MINUTE_MS,
   oauthState: 10 * MINUTE_MS,

@@ -3,9 +3,11 @@ import { signInSchema } from '../../src/domain/credentials.js';
 import { findUser, isVerified } from '../auth/accounts.js';
 import { wrongCredentials } from '../auth/passwords.js';
 import { endSession, refreshSession, startSession } from '../auth/sessions.js';
+import { sha256 } from '../auth/tokens.js';
 import { ApiError, parseRequest } from '../errors.js';
 
 const refreshTokenSchema = v.object({ refreshToken: v.string() });
+const hashSchema = v.object({ refreshTokenHash: v.optional(v.string()) });
 const accountStatusSchema = v.object({ userId: v.pipe(v.string(), v.uuid()) });
 
 /** @type {import('../app.js').Routes} */
@@ -35,7 +37,11 @@ export async function signInRoutes(app, { db, passwords, limitByAddress }) {
   );
 
   app.post('/auth/logout', async (request, reply) => {
-    await endSession(db, parseRequest(refreshTokenSchema, request.body).refreshToken);
+    const { refreshTokenHash } = parseRequest(hashSchema, request.body);
+    await endSession(
+      db,
+      refreshTokenHash ?? sha256(parseRequest(refreshTokenSchema, request.body).refreshToken),
+    );
     return reply.status(204).send();
   });
 

@@ -1,5 +1,5 @@
 // A day is a `YYYY-MM-DD` string in no time zone. Arithmetic counts days on the calendar,
-// so daylight saving cannot shift one; only `localDay` and `localNoon` involve the device's zone.
+// so daylight saving cannot shift one. What involves the device's zone is in localTime.js.
 
 const DAY_MS = 86_400_000;
 
@@ -52,21 +52,3 @@ export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
  * @param {string} day
  */
 export const weekdayOf = (day) => new Date(day).getUTCDay();
-
-/**
- * The day that the device's calendar shows at that moment.
- * @param {Date | string} moment
- */
-export function localDay(moment) {
-  const date = new Date(moment);
-  return dayFrom(date.getFullYear(), date.getMonth() + 1, date.getDate());
-}
-
-/**
- * A moment well inside the day, for pickers and formatters that want a Date.
- * @param {string} day
- */
-export function localNoon(day) {
-  const [year, month, date] = partsOf(day);
-  return new Date(year, month - 1, date, 12);
-}

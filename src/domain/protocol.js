@@ -7,3 +7,4 @@ export const PROTOCOL = 2;
 export const LONGEST_WAIT_MS = 25_000;
 
 export const ACCESS_TOKEN_MS = 15 * 60_000;
+export const REFRESH_TOKEN_MS = 90 * 86_400_000;

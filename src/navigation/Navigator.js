@@ -12,6 +12,7 @@ import { GoalEditor } from '../screens/GoalEditor';
 import { MilestoneEditor } from '../screens/MilestoneEditor';
 import { NoteEditor } from '../screens/NoteEditor';
 import { Notices } from '../screens/Notices';
+import { Server } from '../screens/Server';
 import { Settings } from '../screens/Settings';
 import { SignIn } from '../screens/SignIn';
 import { TaskEditor } from '../screens/TaskEditor';
@@ -61,6 +62,7 @@ export function Navigator() {
         ) : (
           <>
             <Stack.Screen name="SignIn" component={SignIn} />
+            <Stack.Screen name="Server" component={Server} />
             <Stack.Screen name="CreateAccount" component={CreateAccount} />
             <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
           </>

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 /**
  * @typedef {object} Routes
  * @property {undefined} SignIn
+ * @property {undefined} Server
  * @property {undefined} CreateAccount
  * @property {undefined} ForgotPassword
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes> | undefined} Tabs

@@ -54,7 +54,18 @@ export const damageAccepted = createAction('workspace/damageAccepted');
 
 export const focusToggled = createAction('workspace/focusToggled');
 
-/** @type {Event<User>} */
+/** @type {Event<string>} */
+export const serverChosen = createAction('workspace/serverChosen');
+
+/** @type {Event<string>} For a workspace from 0.1.0, which kept no server of its own. */
+export const serverAssumed = createAction('workspace/serverAssumed');
+
+export const deletionAsked = createAction('workspace/deletionAsked');
+
+/** @type {Event<'deleted' | 'kept'>} */
+export const deletionAnswered = createAction('workspace/deletionAnswered');
+
+/** @type {Event<{ owner: User, serverUrl: string }>} */
 export const signedIn = createAction('workspace/signedIn');
 
 export const signInEnded = createAction('workspace/signInEnded');

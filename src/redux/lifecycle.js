@@ -1,6 +1,7 @@
 // What the app does by itself as time passes and the network comes and goes.
-import { localDay } from '../domain/days';
-import { dayChanged, syncChanged } from './statusSlice';
+import { followSystemZone, localDay } from '../domain/localTime';
+import { settleAccount } from './account/leave';
+import { dayChanged, syncChanged, zoneChanged } from './statusSlice';
 
 /** @import { Thunk } from './store' */
 
@@ -19,13 +20,14 @@ export const syncNow =
 export const connectivityChanged =
   (isConnected) =>
   (dispatch, _getState, { sync }) => {
-    if (isConnected) sync.reconnect();
-    else dispatch(syncChanged('offline'));
+    if (!isConnected) return void dispatch(syncChanged('offline'));
+    sync.reconnect();
+    dispatch(settleAccount());
   };
 
 /**
  * For while the app is in front. It listens for changes, and also checks the date and syncs as each
- * minute turns, so "today" moves on at midnight.
+ * minute turns, so "today" moves on at midnight and follows a change of time zone.
  * @returns {Thunk<() => void>} stops it
  */
 export const keepUpToDate =
@@ -35,8 +37,10 @@ export const keepUpToDate =
     let timer;
     /** @param {() => void} startRound */
     function tick(startRound) {
+      dispatch(zoneChanged(followSystemZone()));
       dispatch(dayChanged(localDay(new Date())));
       startRound();
+      dispatch(settleAccount());
       timer = setTimeout(() => tick(sync.now), MINUTE_MS - (Date.now() % MINUTE_MS));
     }
     sync.setLive(true);

@@ -1,13 +1,17 @@
 // What is true only while the app runs.
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { localDay } from '../domain/days';
-import { signInEnded, wiped } from './events';
+import { followSystemZone, localDay } from '../domain/localTime';
+import { deletionAnswered, deletionAsked, signedIn, signInEnded, wiped } from './events';
 
 /** @typedef {{ text: string, undo?: import('./edits/undo').Undo }} Toast */
 
 /**
  * @typedef {object} Status
  * @property {string} today
+ * @property {string} zone
+ * @property {string} defaultServerUrl
+ * @property {string | null} typedEmail Shared by the screens of signing in.
+ * @property {'asking' | 'unknown' | 'deleted' | 'kept' | null} deletion How the last try to delete the account stands.
  * @property {'loading' | 'current' | 'ready' | 'damaged' | 'unreadable' | 'newerFormat' | 'otherTab'} storage
  *   While it is `current`, only what the Dashboard's tasks need has been read.
  * @property {boolean} isWriteFailing
@@ -20,13 +24,23 @@ import { signInEnded, wiped } from './events';
  * @property {{ id: string, status: 'completed' | 'active' } | null} goalQuestion A status to offer for a goal.
  */
 
-/** @type {Pick<Status, 'sync' | 'fetched' | 'toast' | 'syncToast' | 'goalQuestion'>} */
-const PER_SIGN_IN = { sync: 'fine', fetched: 0, toast: null, syncToast: null, goalQuestion: null };
+/** @type {Pick<Status, 'typedEmail' | 'sync' | 'fetched' | 'toast' | 'syncToast' | 'goalQuestion'>} */
+const PER_SIGN_IN = {
+  typedEmail: null,
+  sync: 'fine',
+  fetched: 0,
+  toast: null,
+  syncToast: null,
+  goalQuestion: null,
+};
 
 /** @returns {Status} */
-const initialState = () => ({
+export const initialStatus = (defaultServerUrl = '') => ({
   ...PER_SIGN_IN,
+  defaultServerUrl,
+  zone: followSystemZone(),
   today: localDay(new Date()),
+  deletion: null,
   storage: 'loading',
   isWriteFailing: false,
   isEditing: false,
@@ -42,9 +56,12 @@ const sets = (key) => (status, event) => void (status[key] = event.payload);
 
 const { actions, reducer } = createSlice({
   name: 'status',
-  initialState,
+  initialState: initialStatus,
   reducers: {
     dayChanged: sets('today'),
+    zoneChanged: sets('zone'),
+    emailTyped: sets('typedEmail'),
+    deletionChanged: sets('deletion'),
     storageChanged: sets('storage'),
     writeFailingChanged: sets('isWriteFailing'),
     editingChanged: sets('isEditing'),
@@ -57,12 +74,20 @@ const { actions, reducer } = createSlice({
     goalQuestionChanged: sets('goalQuestion'),
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(signInEnded, wiped), (status) => ({ ...status, ...PER_SIGN_IN })),
+    builder
+      .addCase(deletionAsked, (status) => void (status.deletion = 'asking'))
+      .addCase(deletionAnswered, sets('deletion'))
+      .addCase(signedIn, (status) => void (status.deletion = null))
+      .addCase(signInEnded, (status) => void (status.deletion === 'kept' && (status.deletion = null)))
+      .addMatcher(isAnyOf(signInEnded, wiped), (status) => ({ ...status, ...PER_SIGN_IN })),
 });
 
 export const statusReducer = reducer;
 export const {
   dayChanged,
+  zoneChanged,
+  emailTyped,
+  deletionChanged,
   storageChanged,
   writeFailingChanged,
   editingChanged,

@@ -1,7 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { createAuthApi } from '../services/authApi';
-import { statusReducer, writeFailingChanged } from './statusSlice';
+import { initialStatus, statusReducer, writeFailingChanged } from './statusSlice';
 import { createEngine } from './storage/engine';
 import { createOpening } from './storage/opening';
 import { createSyncLoop } from './sync/loop';
@@ -14,7 +14,7 @@ import { workspaceReducer } from './workspaceReducer';
  * What thunks get as their third argument.
  * @typedef {object} Services
  * @property {Device} device
- * @property {ReturnType<typeof createAuthApi>} auth
+ * @property {import('../services/authApi').AuthAt} authAt
  * @property {ReturnType<typeof createSyncLoop>} sync
  * @property {() => Promise<void>} save Resolves once the state is on the disk.
  * @property {Map<string, string>} damaged The stored pages that cannot be read.
@@ -44,11 +44,12 @@ export function createStore(device) {
 
   const services = /** @type {Services} */ ({
     device,
-    auth: createAuthApi(device.server),
+    authAt: (baseURL) => createAuthApi({ ...device.server, baseURL }),
     damaged: engine.damaged,
   });
   const store = configureStore({
     reducer: persistReducer({ ...persistence, ...asObjects }, reducer),
+    preloadedState: /** @type {any} */ ({ status: initialStatus(device.server.baseURL) }),
     // The checks walk the whole state, and the developer tools would log check-ins.
     middleware: (defaults) =>
       defaults({

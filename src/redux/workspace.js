@@ -22,7 +22,10 @@ import { editTable, EMPTY_TABLE } from './table';
 /**
  * @typedef {object} Workspace
  * @property {User | null} owner
+ * @property {string | null} serverUrl The server that the records and the sign-in belong to.
+ * @property {string | null} chosenServerUrl Where to sign in next. It outlasts signing out.
  * @property {boolean} isSignedIn
+ * @property {boolean} isDeletionUnanswered The server was asked to delete the account, and may have.
  * @property {boolean} hasSynced Whether a pull has ever reached the end.
  * @property {boolean} focusOnly
  * @property {string | null} cursor
@@ -36,7 +39,10 @@ import { editTable, EMPTY_TABLE } from './table';
 /** @type {Workspace} */
 export const EMPTY_WORKSPACE = {
   owner: null,
+  serverUrl: null,
+  chosenServerUrl: null,
   isSignedIn: false,
+  isDeletionUnanswered: false,
   hasSynced: false,
   focusOnly: false,
   cursor: null,

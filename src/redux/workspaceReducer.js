@@ -89,8 +89,13 @@ export function workspaceReducer(workspace = EMPTY_WORKSPACE, event) {
     });
   }
   if (events.focusToggled.match(event)) return { ...workspace, focusOnly: !workspace.focusOnly };
-  if (events.signedIn.match(event)) return { ...workspace, owner: event.payload, isSignedIn: true };
+  if (events.serverChosen.match(event)) return { ...workspace, chosenServerUrl: event.payload };
+  if (events.serverAssumed.match(event)) return { ...workspace, serverUrl: event.payload };
+  if (events.deletionAsked.match(event)) return { ...workspace, isDeletionUnanswered: true };
+  if (events.deletionAnswered.match(event)) return { ...workspace, isDeletionUnanswered: false };
+  if (events.signedIn.match(event))
+    return { ...workspace, ...event.payload, isSignedIn: true, isDeletionUnanswered: false };
   if (events.signInEnded.match(event)) return { ...workspace, isSignedIn: false };
-  if (events.wiped.match(event)) return EMPTY_WORKSPACE;
+  if (events.wiped.match(event)) return { ...EMPTY_WORKSPACE, chosenServerUrl: workspace.chosenServerUrl };
   return workspace;
 }

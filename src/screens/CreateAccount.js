@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { EmailField, PasswordField } from '../components/forms/AccountFields';
+import { EmailField, PasswordField, useTypedEmail } from '../components/forms/AccountFields';
 import { MailSent } from '../components/forms/MailSent';
 import { Form, Screen } from '../components/shell/Screen';
 import { Button } from '../components/ui/Button';
@@ -8,14 +8,14 @@ import { useRequest } from '../components/ui/useRequest';
 import { signUpSchema } from '../domain/credentials';
 import { LIMITS } from '../domain/limits';
 import { fieldErrors } from '../domain/schemas';
-import { signUp } from '../redux/account';
+import { requestVerification, signUp } from '../redux/account/signIn';
 import { useAppDispatch } from '../redux/hooks';
 
 /** @param {import('../navigation/routes').ScreenProps<'CreateAccount'>} props */
 export function CreateAccount({ navigation }) {
   const dispatch = useAppDispatch();
   const { run, isBusy, error } = useRequest();
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useTypedEmail();
   const [password, setPassword] = useState('');
   const [confirmation, setConfirmation] = useState('');
   const [stage, setStage] = useState(/** @type {'typing' | 'submitted' | 'sent'} */ ('typing'));
@@ -34,8 +34,15 @@ export function CreateAccount({ navigation }) {
   }
 
   if (stage === 'sent') {
-    const text = `We sent a link to ${email.trim()}. Open it to verify your address.`;
-    return <MailSent text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
+    const text = `A link to verify ${email.trim()} should arrive in a few minutes.`;
+    return (
+      <MailSent
+        text={text}
+        onResend={() => dispatch(requestVerification(email))}
+        onBack={() => setStage('submitted')}
+        onDone={toSignIn}
+      />
+    );
   }
   return (
     <Screen title="Create account" onBack={toSignIn}>

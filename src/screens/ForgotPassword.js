@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { EmailField } from '../components/forms/AccountFields';
+import { EmailField, useTypedEmail } from '../components/forms/AccountFields';
 import { MailSent } from '../components/forms/MailSent';
 import { Form, Screen } from '../components/shell/Screen';
 import { Button } from '../components/ui/Button';
@@ -7,14 +7,14 @@ import { ErrorText, Text } from '../components/ui/Text';
 import { useRequest } from '../components/ui/useRequest';
 import { resetRequestSchema } from '../domain/credentials';
 import { fieldErrors } from '../domain/schemas';
-import { requestReset } from '../redux/account';
+import { requestReset } from '../redux/account/signIn';
 import { useAppDispatch } from '../redux/hooks';
 
 /** @param {import('../navigation/routes').ScreenProps<'ForgotPassword'>} props */
 export function ForgotPassword({ navigation }) {
   const dispatch = useAppDispatch();
   const { run, isBusy, error } = useRequest();
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useTypedEmail();
   const [stage, setStage] = useState(/** @type {'typing' | 'submitted' | 'sent'} */ ('typing'));
 
   const problem = fieldErrors(resetRequestSchema, { email })?.email;
@@ -26,13 +26,13 @@ export function ForgotPassword({ navigation }) {
   }
 
   if (stage === 'sent') {
-    const text = `If ${email.trim()} has an account, a link to choose a new password is on its way.`;
+    const text = `If ${email.trim()} has an account, a link to choose a new password should arrive in a few minutes.`;
     return <MailSent text={text} onResend={send} onBack={() => setStage('submitted')} onDone={toSignIn} />;
   }
   return (
     <Screen title="Forgot password" onBack={toSignIn}>
       <Form>
-        <Text color="muted">We will send you a link to choose a new one.</Text>
+        <Text color="muted">Ask for a link to choose a new one.</Text>
         <EmailField
           autoFocus
           value={email}

@@ -2,6 +2,7 @@ import { createHttp, onlyStatus, toRequestError, unreadableReply } from './http'
 
 /** @import { Tokens } from '../domain/types' */
 /** @typedef {{ email: string, password: string }} Credentials */
+/** @typedef {(serverUrl: string) => ReturnType<typeof createAuthApi>} AuthAt */
 
 /**
  * The calls that need no access token.
@@ -24,7 +25,17 @@ export function createAuthApi(server) {
 
   return {
     /** @returns {Promise<{ google: boolean, github: boolean }>} */
-    providers: async () => (await http.get('/auth/providers')).data,
+    async providers() {
+      const { data } = await http.get('/auth/providers');
+      if (typeof data?.google !== 'boolean') throw unreadableReply();
+      return data;
+    },
+    /** @type {(userId: string) => Promise<boolean>} */
+    async hasAccount(userId) {
+      const { data } = await http.post('/auth/account-status', { userId });
+      if (typeof data?.exists !== 'boolean') throw unreadableReply();
+      return data.exists;
+    },
     /** @returns {Promise<number>} */
     async protocol() {
       // 0.1.0 has no such call.
@@ -37,14 +48,15 @@ export function createAuthApi(server) {
     },
     signUp: (/** @type {Credentials} */ credentials) =>
       http.post('/auth/signup', credentials, onlyStatus(202)),
+    requestVerification: (/** @type {string} */ email) =>
+      http.post('/auth/verification', { email }, onlyStatus(202)),
     requestReset: (/** @type {string} */ email) =>
       http.post('/auth/password-reset', { email }, onlyStatus(202)),
     logIn: (/** @type {Credentials} */ credentials) => getTokens('/auth/login', credentials),
     exchange: (/** @type {{ code: string, codeVerifier: string }} */ body) =>
       getTokens('/auth/oauth/exchange', body),
     refresh: (/** @type {string} */ refreshToken) => getTokens('/auth/refresh', { refreshToken }),
-    /** Best effort: a token that the device has dropped also expires by itself. */
-    logOut: (/** @type {string} */ refreshToken) =>
-      http.post('/auth/logout', { refreshToken }).catch(() => {}),
+    logOut: (/** @type {string} */ refreshTokenHash) =>
+      http.post('/auth/logout', { refreshTokenHash }, onlyStatus(204)),
   };
 }

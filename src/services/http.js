@@ -1,6 +1,5 @@
 import axios from 'axios';
 import { isLoopback } from '../domain/addresses';
-import { SERVER_URL_SETTING } from './serverUrl';
 
 export const TIMEOUT_MS = 15_000;
 const ANDROID_EMULATOR_HOST = '10.0.2.2';
@@ -8,7 +7,7 @@ const ANDROID_EMULATOR_HOST = '10.0.2.2';
 /** Says what went wrong and no more: axios's own errors carry the request, tokens and check-ins included. */
 export class RequestError extends Error {
   /**
-   * @param {string} code the server's error code, or `offline`, `timeout`, `outage`, `server_outdated` or `signed_out`
+   * @param {string} code the server's error code, or `offline`, `timeout`, `foreign`, `outage`, `server_outdated` or `signed_out`
    * @param {string} message fit to show
    * @param {{ status?: number, retryAfterMs?: number, lostAt?: number }} [reply]
    */
@@ -21,7 +20,7 @@ export class RequestError extends Error {
   }
 }
 
-export const unreadableReply = () => new RequestError('offline', 'The reply was not from your server.');
+export const unreadableReply = () => new RequestError('foreign', 'The reply was not from your server.');
 
 /**
  * Proxies and gateways answer with the same statuses, some in JSON of the same shape. So an error is this
@@ -62,7 +61,7 @@ export function addressProblem(url) {
   const host = url.match(/^http:\/\/(\[::1\]|[\w.-]+)(:\d+)?(\/|$)/i)?.[1] ?? '';
   const isAllowed =
     /^https:\/\//i.test(url) || isLoopback(host) || (host === ANDROID_EMULATOR_HOST && __DEV__);
-  return isAllowed ? null : `${url} is not encrypted. Set ${SERVER_URL_SETTING} to an https address.`;
+  return isAllowed ? null : `${url} is not encrypted. Use an address that starts with https://.`;
 }
 
 /**

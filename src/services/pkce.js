@@ -9,5 +9,5 @@ const base64url = (bytes) =>
 
 export const randomSecret = () => base64url(crypto.getRandomValues(new Uint8Array(32)));
 
-/** @param {string} verifier */
-export const challengeFor = (verifier) => base64url(sha256(new TextEncoder().encode(verifier)));
+/** @param {string} secret */
+export const digestOf = (secret) => base64url(sha256(new TextEncoder().encode(secret)));

@@ -1,4 +1,4 @@
 import app from '../../app.json';
 
-export const serverUrl = app.serverUrl.replace(/\/+$/, '');
-export const SERVER_URL_SETTING = '"serverUrl" in app.json';
+export const defaultServerUrl = app.serverUrl.replace(/\/+$/, '');
+export const CAN_CHOOSE_SERVER = true;

@@ -1,2 +1,2 @@
-export const serverUrl = location.origin;
-export const SERVER_URL_SETTING = "the server's PUBLIC_URL";
+export const defaultServerUrl = location.origin;
+export const CAN_CHOOSE_SERVER = false;

@@ -1,37 +1,20 @@
 import { ACCESS_TOKEN_MS, LONGEST_WAIT_MS, PROTOCOL } from '../domain/protocol';
 import { createAuthApi } from './authApi';
 import { createHttp, onlyStatus, RequestError, TIMEOUT_MS, toRequestError, unreadableReply } from './http';
+import { readSignIn, saveSignIn } from './savedSignIn';
 
-/** @import { Change, ChangeResult, Page, Tokens } from '../domain/types' */
-/** @typedef {typeof import('./secrets').secrets} Secrets */
+/** @import { Change, ChangeResult, Page } from '../domain/types' */
 /** @typedef {ReturnType<typeof openSession>} Session */
 
-const SIGN_IN = 'signIn';
 /** A little before the token expires, which saves a refused request. */
 const RENEW_AFTER_MS = ACCESS_TOKEN_MS - 60_000;
 const RESULTS = ['applied', 'conflict', 'rejected'];
 
 /**
- * @param {Secrets} secrets
- * @param {Tokens} tokens
- */
-export const saveSignIn = (secrets, { user, refreshToken }) =>
-  secrets.write(SIGN_IN, JSON.stringify({ userId: user.id, refreshToken }));
-
-/**
- * @param {Secrets} secrets
- * @returns {Promise<{ userId?: string, refreshToken?: string }>}
- */
-export const readSignIn = async (secrets) => JSON.parse((await secrets.read(SIGN_IN)) ?? '{}');
-
-/** @param {Secrets} secrets */
-export const removeSignIn = (secrets) => secrets.remove(SIGN_IN);
-
-/**
  * The calls of one signed-in user. Once closed, it sends nothing and drops every reply.
  * @param {object} options
  * @param {import('./http').Server} options.server
- * @param {Secrets} options.secrets
+ * @param {import('./savedSignIn').Secrets} options.secrets
  * @param {string} options.userId
  * @param {string} [options.accessToken]
  * @param {() => void} options.onEnded called when the server no longer accepts the sign-in
@@ -51,7 +34,8 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
 
   async function trySavedToken() {
     const saved = await readSignIn(secrets);
-    if (saved.userId !== userId || !saved.refreshToken) return null;
+    const { serverUrl = server.baseURL } = saved;
+    if (serverUrl !== server.baseURL || saved.userId !== userId || !saved.refreshToken) return null;
     return auth
       .refresh(saved.refreshToken)
       .catch((error) =>
@@ -66,7 +50,8 @@ export function openSession({ server, secrets, userId, accessToken, onEnded }) {
       isClosed = true;
       return onEnded();
     }
-    await saveSignIn(secrets, tokens);
+    // The saved token works until its successor is used, so a keychain that fails does not stop sync.
+    await saveSignIn(secrets, server.baseURL, tokens).catch(() => {});
     accessToken = tokens.accessToken;
     renewedAt = Date.now();
   }

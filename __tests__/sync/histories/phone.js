@@ -1,9 +1,11 @@
 // A device whose network, clock and disk do what the history tells them.
-import { acceptTokens } from '../../../src/redux/account';
+import { acceptTokens } from '../../../src/redux/account/signIn';
 import { createDevice } from '../../support/device';
 import { answered, dropped } from '../../support/network';
 import { FIELDS } from './ledger';
 import { createPerson } from './person';
+
+const SERVER_URL = 'http://127.0.0.1';
 
 const DAY_MS = 86_400_000;
 const STOPPED_CLOCK = new Date('2027-01-01T00:00:00Z');
@@ -57,7 +59,7 @@ export async function createPhone(server, ledger, name) {
     crashBeforeReply: (request) => deliver(request).finally(() => new Promise(() => interrupt('crash'))),
   };
   const adapter = (request) => (isOnline ? FATES[fates.shift() ?? 'delivered'](request) : dropped(request));
-  const device = createDevice('http://127.0.0.1', { network: { adapter } });
+  const device = createDevice(SERVER_URL, { network: { adapter } });
 
   const { setMany } = device.disk.storage;
   device.disk.storage.setMany = (batch) => {
@@ -98,7 +100,7 @@ export async function createPhone(server, ledger, name) {
       expect(device.state().workspace.isSignedIn || ledger.wasRestored()).toBe(true);
     }
     if (device.state().workspace.isSignedIn) return run();
-    return run(async () => device.dispatch(acceptTokens(await server.newTokens())));
+    return run(async () => device.dispatch(acceptTokens(SERVER_URL, await server.newTokens())));
   }
 
   const person = createPerson(device, ledger, {

@@ -1,5 +1,17 @@
 // The email and password fields, set up for password managers.
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { emailTyped } from '../../redux/statusSlice';
 import { TextField } from '../ui/Field';
+
+/**
+ * One address for Sign in, Create account and Forgot password.
+ * @returns {[email: string, setEmail: (email: string) => void]}
+ */
+export function useTypedEmail() {
+  const dispatch = useAppDispatch();
+  const email = useAppSelector(({ status, workspace }) => status.typedEmail ?? workspace.owner?.email ?? '');
+  return [email, (typed) => dispatch(emailTyped(typed))];
+}
 
 /** @typedef {Omit<Parameters<typeof TextField>[0], 'label'>} Props */
 

@@ -1,9 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { localDay, localNoon } from '../../domain/days';
+import { localDay, momentOn } from '../../domain/localTime';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
+import { Button } from '../ui/Button';
 import { useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
@@ -22,9 +23,6 @@ import { Touchable } from '../ui/Touchable';
  */
 export function DateInput({ label, text, value, onChange, children }) {
   const [isOpen, setOpen] = useState(false);
-  const today = useToday();
-  const weekStart = useAppSelector(selectWeekStart);
-  const { accent } = useColors();
   return (
     <>
       <Touchable
@@ -36,21 +34,40 @@ export function DateInput({ label, text, value, onChange, children }) {
       >
         {children}
       </Touchable>
-      {isOpen && (
-        <DateTimePicker
-          {...(Platform.OS === 'ios'
-            ? { display: 'inline', accentColor: accent }
-            : { firstDayOfWeek: /** @type {0} */ (weekStart) })}
-          mode="date"
-          value={localNoon(value || today)}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            // iOS also reports each turn of its month and year wheels, so it stays open.
-            setOpen(Platform.OS === 'ios');
-            onChange(localDay(date));
-          }}
-        />
-      )}
+      {isOpen && <Calendar value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** @param {Pick<DateInputProps, 'value' | 'onChange'> & { onClose: () => void }} props */
+function Calendar(props) {
+  const today = useToday();
+  const weekStart = useAppSelector(selectWeekStart);
+  const { accent } = useColors();
+  const shown = props.value || today;
+
+  // Android's dialog goes back to `value` whenever it is given a new handler.
+  const latest = useRef(props);
+  useLayoutEffect(() => void (latest.current = props));
+  const close = useCallback(() => latest.current.onClose(), []);
+  const pick = useCallback((/** @type {unknown} */ _event, /** @type {Date} */ date) => {
+    latest.current.onChange(localDay(date));
+    if (Platform.OS !== 'ios') latest.current.onClose();
+  }, []);
+
+  const shared = { mode: /** @type {const} */ ('date'), value: momentOn(shown), onValueChange: pick };
+  if (Platform.OS !== 'ios')
+    return <DateTimePicker {...shared} firstDayOfWeek={/** @type {0} */ (weekStart)} onDismiss={close} />;
+
+  // iOS reports each turn of its wheels, so it stays open, and nothing for a tap on the day that it shows.
+  function keepShown() {
+    if (!props.value) props.onChange(shown);
+    close();
+  }
+  return (
+    <>
+      <DateTimePicker {...shared} display="inline" accentColor={accent} />
+      <Button label="Use this date" kind="secondary" onPress={keepShown} />
     </>
   );
 }

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { Form, Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
-import { ErrorText, Text } from '../ui/Text';
+import { ErrorText, StatusText } from '../ui/Text';
 import { useRequest } from '../ui/useRequest';
+
+// The server answers before it tries to send, so that its reply tells nobody who has an account.
+const IF_NONE_COMES = 'If nothing comes, look in your spam folder, or ask whoever runs your server.';
 
 /** @param {{ text: string, onResend: () => Promise<unknown>, onBack: () => void, onDone: () => void }} props */
 export function MailSent({ text, onResend, onBack, onDone }) {
@@ -12,13 +15,9 @@ export function MailSent({ text, onResend, onBack, onDone }) {
   return (
     <Screen onBack={onBack}>
       <Form>
-        <Message icon="mail" title="Check your inbox" text={text}>
+        <Message icon="mail" title="Check your inbox" text={`${text} ${IF_NONE_COMES}`}>
           <ErrorText>{error?.message}</ErrorText>
-          {wasResent && !error && (
-            <Text role="status" type="detail">
-              Sent again. Look in your spam folder too.
-            </Text>
-          )}
+          <StatusText>{wasResent && !error && !isBusy && 'Asked for another link.'}</StatusText>
         </Message>
         <Button label="Go to sign in" onPress={onDone} />
         <Button

@@ -9,6 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { SPACE, themed, TOUCH_SIZE } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const SYNC_WARNINGS = {
   fine: null,
@@ -24,12 +25,15 @@ function selectWarning({ status, workspace }) {
   return workspace.isSignedIn ? SYNC_WARNINGS[status.sync] : null;
 }
 
+/** Every screen draws the banners, but a warning is spoken once. */
+export const useSpokenWarning = () => useAnnouncement(useAppSelector(selectWarning));
+
 /** @param {{ icon: import('../ui/Icon').IconName, text: string, isWarning: boolean }} props */
 function Banner({ icon, text, isWarning }) {
   const styles = useStyles();
   const color = isWarning ? 'warning' : 'accent';
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, isWarning ? styles.warning : styles.calm]}>
+    <View role="status" style={[styles.banner, isWarning ? styles.warning : styles.calm]}>
       <Icon name={icon} color={color} size={16} />
       <Text type="label" color={color} style={styles.text}>
         {text}

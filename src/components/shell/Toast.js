@@ -7,6 +7,7 @@ import { syncToastExpired, toastChanged } from '../../redux/statusSlice';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const WITH_UNDO_MS = 6000;
 const PLAIN_MS = 4000;
@@ -20,6 +21,7 @@ const SYNC_TOAST_EXPIRED = syncToastExpired();
 function useExpiry(name, expired) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.status[name]);
+  useAnnouncement(toast && (toast.undo ? `${toast.text}. Undo is offered.` : toast.text), toast);
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => dispatch(expired), toast.undo ? WITH_UNDO_MS : PLAIN_MS);
@@ -27,7 +29,7 @@ function useExpiry(name, expired) {
   }, [dispatch, expired, toast]);
 }
 
-/** Every screen draws the toasts, but they are timed once, here, so that they last across a change of screen. */
+/** Every screen draws the toasts, but they are timed and spoken once, here, so that they last across a change of screen. */
 export function ToastTimers() {
   useExpiry('toast', TOAST_EXPIRED);
   useExpiry('syncToast', SYNC_TOAST_EXPIRED);
@@ -42,7 +44,7 @@ export function Toast({ name }) {
   const toast = useAppSelector((state) => (isFocused ? state.status[name] : null));
   if (!toast) return null;
   return (
-    <View role="status" aria-live="polite" style={styles.bar}>
+    <View role="status" style={styles.bar}>
       <Text color="background" numberOfLines={toast.undo ? 1 : 3} style={styles.text}>
         {toast.text}
       </Text>

@@ -16,14 +16,17 @@ const LABEL_COLORS = /** @type {const} */ ({
 
 /** @typedef {keyof typeof LABEL_COLORS} ButtonKind */
 
-/** @param {{ label: string, onPress: () => void, kind?: ButtonKind, icon?: IconName, isBusy?: boolean }} props */
-export function Button({ label, onPress, kind = 'primary', icon, isBusy }) {
+/**
+ * `name` is spoken in place of the label.
+ * @param {{ label: string, name?: string, onPress: () => void, kind?: ButtonKind, icon?: IconName, isBusy?: boolean }} props
+ */
+export function Button({ label, name = label, onPress, kind = 'primary', icon, isBusy }) {
   const styles = useStyles();
   const colors = useColors();
   const color = LABEL_COLORS[kind];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={name}
       aria-busy={isBusy}
       onPress={() => isBusy || onPress()}
       style={[styles.button, styles[kind]]}

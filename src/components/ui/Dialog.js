@@ -11,7 +11,7 @@ import { SPACE } from './theme';
  * @property {string} title
  * @property {string} message
  * @property {{ label: string, value: Answer, kind?: import('./Button').ButtonKind }[]} answers
- * @property {string} [cancel]
+ * @property {string | null} [cancel]
  */
 /** @typedef {<const Answer>(question: Question<Answer>) => Promise<Answer | undefined>} Ask */
 
@@ -48,22 +48,29 @@ export function DialogProvider({ children }) {
   return (
     <AskContext value={ask}>
       {children}
-      {shown && (
-        <Overlay title={shown.title} onClose={() => answer()}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text color="muted" style={styles.message}>
-              {shown.message}
-            </Text>
-            {shown.answers.map(({ label, value, kind }) => (
-              <Button key={label} label={label} kind={kind} onPress={() => answer(value)} />
-            ))}
-            <Button label={shown.cancel ?? 'Cancel'} kind="link" onPress={() => answer()} />
-          </ScrollView>
-        </Overlay>
-      )}
+      {shown && <Dialog {...shown} onAnswer={answer} />}
     </AskContext>
   );
 }
+
+/**
+ * For a question that must leave with its screen. Any other goes through `useAsk`.
+ * @template Answer
+ * @param {Question<Answer> & { onAnswer: (value?: Answer) => void }} props
+ */
+export const Dialog = ({ title, message, answers, cancel = 'Cancel', onAnswer }) => (
+  <Overlay title={title} onClose={() => onAnswer()}>
+    <ScrollView contentContainerStyle={styles.content}>
+      <Text color="muted" style={styles.message}>
+        {message}
+      </Text>
+      {answers.map(({ label, value, kind }) => (
+        <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
+      ))}
+      {cancel && <Button label={cancel} kind="link" onPress={() => onAnswer()} />}
+    </ScrollView>
+  </Overlay>
+);
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },

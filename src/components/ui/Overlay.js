@@ -1,24 +1,19 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { TapShield, useAcceptTap } from './TapGuard';
+import { Layer } from './Layer';
+import { useAcceptTap } from './TapGuard';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 
 /**
  * A card above the screen. Back, Escape and a tap outside close it.
- * @param {import('react').PropsWithChildren<{ title: string, onClose: () => void }>} props
+ * @param {import('./Layer').LayerProps} props
  */
 export function Overlay({ title, onClose, children }) {
   const styles = useStyles();
   const acceptTap = useAcceptTap();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer title={title} onClose={onClose}>
       <SafeAreaView style={styles.scrim}>
         <View style={styles.card}>
           <Text role="heading" type="cardTitle" style={styles.title}>
@@ -33,8 +28,7 @@ export function Overlay({ title, onClose, children }) {
           style={[StyleSheet.absoluteFill, styles.behind]}
         />
       </SafeAreaView>
-      <TapShield />
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, Keyboard } from 'react-native';
+import { FlatList } from 'react-native';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { Field, PickedValue } from './Field';
@@ -22,10 +22,7 @@ export function Select({ label, options, value, onChange, error, isChip }) {
   const text = chosen?.label ?? 'Choose';
   const name = `${label}: ${text}`;
   const close = () => setOpen(false);
-  function open() {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
+  const open = () => setOpen(true);
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export const TYPE = StyleSheet.create({
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
@@ -18,10 +19,15 @@ export function Text({ type = 'body', color, style, ...props }) {
   return <NativeText style={[TYPE[type], { color: colors[color ?? usual] }, style]} {...props} />;
 }
 
-/** @param {{ children: string | null | undefined }} props */
-export const ErrorText = ({ children }) =>
-  children ? (
-    <Text role="alert" aria-live="polite" type="detail" color="danger">
+/** @param {{ children: string | null | undefined | false, isError?: boolean }} props */
+export function StatusText({ children, isError }) {
+  useAnnouncement(children);
+  return children ? (
+    <Text role={isError ? 'alert' : 'status'} type="detail" color={isError ? 'danger' : 'text'}>
       {children}
     </Text>
   ) : null;
+}
+
+/** @param {{ children: string | null | undefined | false }} props */
+export const ErrorText = (props) => <StatusText isError {...props} />;

@@ -1,6 +1,7 @@
 // Days and numbers as people read them, in the device's locale.
 import memoize from 'lodash/memoize';
 import { addDays, daysBetween } from '../../domain/days';
+import { wallClock } from '../../domain/localTime';
 
 const A_SUNDAY = '2023-01-01';
 
@@ -36,9 +37,9 @@ export const shortDay = yearAware({ day: 'numeric', month: 'short' });
 /** "Sun 18 Apr" */
 export const fullDay = yearAware({ weekday: 'short', day: 'numeric', month: 'short' });
 
-const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
 /** "14:05", in the device's time zone. @param {string} time */
-export const timeOfDay = (time) => CLOCK.format(new Date(time));
+export const timeOfDay = (time) => CLOCK.format(wallClock(time));
 
 /**
  * "Today", "Yesterday", "Fri" in the coming week, and otherwise the date.

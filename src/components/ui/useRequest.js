@@ -1,22 +1,23 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-/** Runs something that waits on the outside world, one at a time, and keeps why it failed. */
+/** Runs something that waits on the outside world, one at a time, and keeps why it failed. Leaving aborts its signal. */
 export function useRequest() {
   const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState(/** @type {Error & { code?: string } | null} */ (null));
-  const isRunning = useRef(false);
+  const running = useRef(/** @type {AbortController | null} */ (null));
+  useEffect(() => () => running.current?.abort(), []);
 
-  const run = useCallback(async (/** @type {() => Promise<unknown>} */ work) => {
-    if (isRunning.current) return;
-    isRunning.current = true;
+  const run = useCallback(async (/** @type {(signal: AbortSignal) => Promise<unknown>} */ work) => {
+    if (running.current) return;
+    running.current = new AbortController();
     setBusy(true);
     setError(null);
     try {
-      await work();
+      await work(running.current.signal);
     } catch (failure) {
       setError(/** @type {Error} */ (failure));
     }
-    isRunning.current = false;
+    running.current = null;
     setBusy(false);
   }, []);
 

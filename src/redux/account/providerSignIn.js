@@ -1,8 +1,9 @@
 // Signing in with Google or GitHub, through the system browser.
-import { challengeFor, randomSecret } from '../services/pkce';
-import { acceptTokens } from './account';
+import { digestOf, randomSecret } from '../../services/pkce';
+import { selectSignInServer } from './server';
+import { acceptTokens } from './signIn';
 
-/** @import { Thunk } from './store' */
+/** @import { Thunk } from '../store' */
 
 /** Kept with the secrets, because the system may end the app while the browser is in front. */
 const ATTEMPT = 'providerAttempt';
@@ -15,14 +16,14 @@ const REFUSALS = {
   email_unverified: (provider) =>
     `${provider} cannot vouch for your email address. Use email and password instead.`,
   account_deleted: (provider) =>
-    `This account was deleted. Its ${provider} sign-in stays closed for 30 days.`,
+    `This account was deleted. Its ${provider} sign-in stays closed for 30 days, unless you create the account again by email.`,
 };
 
 /** @returns {Thunk<Promise<Provider[]>>} */
 export const fetchProviders =
   () =>
-  async (_dispatch, _getState, { auth }) => {
-    const offered = await auth.providers();
+  async (_dispatch, getState, { authAt }) => {
+    const offered = await authAt(selectSignInServer(getState())).providers();
     return /** @type {Provider[]} */ (Object.keys(PROVIDER_NAMES)).filter((provider) => offered[provider]);
   };
 
@@ -32,26 +33,27 @@ export const fetchProviders =
  */
 export const startProviderSignIn =
   (provider) =>
-  async (_dispatch, _getState, { device: { secrets, server, browser } }) => {
+  async (_dispatch, getState, { device: { secrets, browser } }) => {
+    const serverUrl = selectSignInServer(getState());
     const [state, verifier] = [randomSecret(), randomSecret()];
-    await secrets.write(ATTEMPT, JSON.stringify({ provider, state, verifier }));
+    await secrets.write(ATTEMPT, JSON.stringify({ serverUrl, provider, state, verifier }));
     const query = new URLSearchParams({
       state,
-      code_challenge: challengeFor(verifier),
+      code_challenge: digestOf(verifier),
       client: browser.client,
     });
-    await browser.open(`${server.baseURL}/auth/oauth/${provider}?${query}`);
+    await browser.open(`${serverUrl}/auth/oauth/${provider}?${query}`);
   };
 
 /**
  * @param {string} query of the link that came back
- * @param {import('./account').AskAboutData} askAboutData
+ * @param {import('./signIn').AskAboutData} askAboutData
  * @returns {Thunk<Promise<void>>}
  */
 export const finishProviderSignIn =
   (query, askAboutData) =>
-  async (dispatch, _getState, { device: { secrets }, auth }) => {
-    /** @type {{ provider: Provider, state: string, verifier: string } | null} */
+  async (dispatch, _getState, { device: { secrets }, authAt }) => {
+    /** @type {{ serverUrl: string, provider: Provider, state: string, verifier: string } | null} */
     const attempt = JSON.parse((await secrets.read(ATTEMPT)) ?? 'null');
     if (!attempt) return;
     const answer = new URLSearchParams(query);
@@ -60,10 +62,10 @@ export const finishProviderSignIn =
     await secrets.remove(ATTEMPT);
 
     const code = answer.get('code');
-    if (code)
-      return dispatch(
-        acceptTokens(await auth.exchange({ code, codeVerifier: attempt.verifier }), askAboutData),
-      );
+    if (code) {
+      const tokens = await authAt(attempt.serverUrl).exchange({ code, codeVerifier: attempt.verifier });
+      return dispatch(acceptTokens(attempt.serverUrl, tokens, askAboutData));
+    }
     const error = answer.get('error') ?? '';
     if (error === 'access_denied') return;
     const name = PROVIDER_NAMES[attempt.provider];

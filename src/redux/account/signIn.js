@@ -1,40 +1,47 @@
-import { readSignIn, removeSignIn, saveSignIn } from '../services/session';
-import { serverForgot, signedIn, wiped } from './events';
-import { isQueueEmpty } from './sync/queue';
-import { changesToResend } from './sync/resend';
+import { queueRevocation, saveSignIn } from '../../services/savedSignIn';
+import { serverForgot, signedIn } from '../events';
+import { changesToResend } from '../sync/resend';
+import { forgetSignIn, settleAccount, wipeDevice } from './leave';
+import { selectSignInServer } from './server';
 
-/** @import { Tokens, User } from '../domain/types' */
-/** @import { Credentials } from '../services/authApi' */
-/** @import { Thunk } from './store' */
+/** @import { Tokens } from '../../domain/types' */
+/** @import { Credentials } from '../../services/authApi' */
+/** @import { Thunk } from '../store' */
 
 /**
- * Asks what to do with the data that another account left here. No answer cancels the sign-in.
- * @typedef {(owner: User, canUpload: boolean) => Promise<'discard' | 'upload' | undefined>} AskAboutData
+ * Asks what to do with the data that another account or server left here. No answer cancels the sign-in.
+ * @typedef {(arrival: { serverUrl: string, canUpload: boolean }) => Promise<'discard' | 'upload' | undefined>} AskAboutData
  */
 
 /**
+ * @param {string} serverUrl
  * @param {Tokens} tokens
  * @param {AskAboutData} askAboutData
  * @returns {Thunk<Promise<void>>}
  */
 export const acceptTokens =
-  (tokens, askAboutData) =>
-  async (dispatch, getState, { device, auth, sync }) => {
+  (serverUrl, tokens, askAboutData) =>
+  async (dispatch, getState, { device, sync }) => {
     const { user } = tokens;
-    const { owner } = getState().workspace;
-    // The same email under a new id means that the server was rebuilt.
-    const choice =
-      owner && owner.id !== user.id ? await askAboutData(owner, owner.email === user.email) : 'keep';
-    if (!choice) return void auth.logOut(tokens.refreshToken);
-
-    if (choice === 'discard') await dispatch(wipeDevice());
-    await saveSignIn(device.secrets, tokens);
-    if (choice === 'upload') {
-      dispatch(
-        serverForgot({ owner: user, lostAt: 0, changes: changesToResend(getState().workspace, user, 0) }),
-      );
+    const { owner, serverUrl: formerUrl } = getState().workspace;
+    const isStranger = owner && (owner.id !== user.id || formerUrl !== serverUrl);
+    // The same email means that the server was rebuilt, or that the person has moved to another.
+    const choice = isStranger
+      ? await askAboutData({ serverUrl, canUpload: owner.email === user.email })
+      : 'keep';
+    if (!choice) {
+      await queueRevocation(device.secrets, serverUrl, tokens.refreshToken);
+      return void dispatch(settleAccount());
     }
-    dispatch(signedIn(user));
+
+    // Removing the old entry also clears an encryption key that has stopped working.
+    await dispatch(choice === 'discard' ? wipeDevice() : forgetSignIn());
+    await saveSignIn(device.secrets, serverUrl, tokens);
+    if (choice === 'upload' && owner?.id !== user.id) {
+      const changes = changesToResend(getState().workspace, user, 0);
+      dispatch(serverForgot({ owner: user, lostAt: 0, changes }));
+    }
+    dispatch(signedIn({ owner: user, serverUrl }));
     sync.start(tokens.accessToken);
   };
 
@@ -45,66 +52,22 @@ export const acceptTokens =
  */
 export const signIn =
   (credentials, askAboutData) =>
-  async (dispatch, _getState, { auth }) =>
-    dispatch(acceptTokens(await auth.logIn(credentials), askAboutData));
-
-/** @type {(credentials: Credentials) => Thunk<Promise<unknown>>} */
-export const signUp =
-  (credentials) =>
-  (_dispatch, _getState, { auth }) =>
-    auth.signUp(credentials);
-
-/** @type {(email: string) => Thunk<Promise<unknown>>} */
-export const requestReset =
-  (email) =>
-  (_dispatch, _getState, { auth }) =>
-    auth.requestReset(email);
-
-/**
- * Signs out and removes the workspace, the token and any export from this device.
- * @returns {Thunk<Promise<void>>}
- */
-export const wipeDevice =
-  () =>
-  async (dispatch, _getState, { device, auth, sync, save }) => {
-    sync.stop();
-    dispatch(wiped());
-    const forgetToken = async () => {
-      const { refreshToken } = await readSignIn(device.secrets);
-      if (refreshToken) auth.logOut(refreshToken);
-      await removeSignIn(device.secrets);
-    };
-    // One failing must not stop the others. A failed write is shown and retried by itself.
-    await Promise.allSettled([forgetToken(), device.exports.remove(), save()]);
+  async (dispatch, getState, { authAt }) => {
+    const serverUrl = selectSignInServer(getState());
+    return dispatch(acceptTokens(serverUrl, await authAt(serverUrl).logIn(credentials), askAboutData));
   };
 
-/**
- * Syncs first, and asks if anything would still be lost.
- * @param {(atRisk: { changes: number, notices: number }) => Promise<unknown>} confirmLoss
- * @returns {Thunk<Promise<void>>}
- */
-export const signOut =
-  (confirmLoss) =>
-  async (dispatch, getState, { sync }) => {
-    if (!isQueueEmpty(getState().workspace)) await sync.now();
-    const { queue, drafts, notices } = getState().workspace.tables;
-    const edited = new Set([
-      ...queue.flat().map(({ entityId }) => entityId),
-      ...drafts.flat().map(({ id }) => id),
-    ]);
-    const atRisk = {
-      changes: edited.size,
-      notices: notices.flat().filter((notice) => 'lost' in notice).length,
-    };
-    if (atRisk.changes + atRisk.notices === 0 || (await confirmLoss(atRisk))) await dispatch(wipeDevice());
-  };
+/** @type {(call: (auth: ReturnType<import('../../services/authApi').AuthAt>) => Promise<unknown>) => Thunk<Promise<unknown>>} */
+const askServer =
+  (call) =>
+  (_dispatch, getState, { authAt }) =>
+    call(authAt(selectSignInServer(getState())));
 
-/** @returns {Thunk<Promise<void>>} */
-export const deleteAccount =
-  () =>
-  async (dispatch, _getState, { sync }) => {
-    const session = sync.session();
-    if (!session) return;
-    await session.deleteAccount();
-    await dispatch(wipeDevice());
-  };
+/** @param {Credentials} credentials */
+export const signUp = (credentials) => askServer((auth) => auth.signUp(credentials));
+
+/** @param {string} email */
+export const requestVerification = (email) => askServer((auth) => auth.requestVerification(email));
+
+/** @param {string} email */
+export const requestReset = (email) => askServer((auth) => auth.requestReset(email));

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { addDays, daysBetween, localDay } from '../../domain/days';
+import { addDays, daysBetween } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
 import { NONE } from './groups';

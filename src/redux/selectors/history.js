@@ -1,7 +1,8 @@
 // History is grouped by month, so that showing or changing its newest page never reads older years.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import { addDays, localDay } from '../../domain/days';
+import { addDays } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { checkInTime, completionTime, newestFirst } from '../../domain/ordering';
 import { groupsOf, sorter } from './groups';
 
@@ -31,7 +32,7 @@ const isUnderGoal = (step, goalId) => !goalId || step.goalId === goalId;
  * @param {(state: State) => Map<string, T[]>} selectMonths
  * @param {(group: T[]) => T[]} sort
  * @param {(record: T, goalId: GoalFilter) => boolean} matches
- * @param {(record: T) => Entry} toEntry
+ * @param {(record: T, zone: string) => Entry} toEntry
  */
 function newestEntries(selectMonths, sort, matches, toEntry) {
   const entryOf = weakMapMemoize(toEntry);
@@ -43,15 +44,16 @@ function newestEntries(selectMonths, sort, matches, toEntry) {
       selectMonths,
       (_state, /** @type {GoalFilter} */ goalId) => goalId,
       (_state, _goalId, /** @type {number} */ count) => count,
+      (/** @type {State} */ state) => state.status.zone,
     ],
-    (months, goalId, count) => {
+    (months, goalId, count, zone) => {
       /** @type {T[]} */
       const records = [];
       for (const month of [...months.keys()].sort().reverse()) {
         if (records.length > count) break;
         records.push(...matching(months.get(month) ?? [], goalId));
       }
-      return records.slice(0, count + 1).map((record) => entryOf(record));
+      return records.slice(0, count + 1).map((record) => entryOf(record, zone));
     },
   );
 }

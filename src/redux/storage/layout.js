@@ -1,7 +1,8 @@
 // Which page holds which rows. A bucket is `<table>/<bucket>`, and the rows of it that the Dashboard
 // opens without are apart, in `<table>/<bucket>/past`.
 import partition from 'lodash/partition';
-import { addDays, localDay } from '../../domain/days';
+import { addDays } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
 
 /** @import { Values } from '../../domain/types' */

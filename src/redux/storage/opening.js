@@ -1,7 +1,7 @@
 // From the disk to a store that is ready: first what the Dashboard needs, then the past, then sync.
 import { persistStore } from 'redux-persist';
-import { removeSignIn } from '../../services/session';
-import { damageAccepted, loaded, serverForgot, wiped } from '../events';
+import { forgetSignIn, settleAccount } from '../account/leave';
+import { damageAccepted, loaded, serverAssumed, serverForgot, wiped } from '../events';
 import { storageChanged } from '../statusSlice';
 import { changesToResend } from '../sync/resend';
 import { NewerFormatError } from './migrations';
@@ -25,9 +25,12 @@ export function createOpening(store, engine, services) {
 
   function start() {
     store.dispatch(storageChanged('ready'));
-    if (store.getState().workspace.isSignedIn) services.sync.start();
-    // The iOS keychain outlives an uninstall. If this fails, the token is still never used.
-    else removeSignIn(device.secrets).catch(() => {});
+    const { owner, serverUrl, isSignedIn } = store.getState().workspace;
+    if (owner && serverUrl === null) store.dispatch(serverAssumed(device.server.baseURL));
+    if (isSignedIn) services.sync.start();
+    // The iOS keychain outlives an uninstall.
+    else store.dispatch(forgetSignIn());
+    store.dispatch(settleAccount());
   }
 
   /** @param {boolean} isUrgent whether to parse all that is left at once */

@@ -11,7 +11,7 @@ import { createRound } from './round';
 const AFTER_EDIT_MS = 300;
 
 /** @type {Partial<Record<string, 'offline' | 'outdated'>>} By error code. Any other is `failing`. */
-const STATES = { offline: 'offline', timeout: 'offline', server_outdated: 'outdated' };
+const STATES = { offline: 'offline', timeout: 'offline', foreign: 'offline', server_outdated: 'outdated' };
 
 /**
  * @typedef {object} Link What the loop keeps for one sign-in.
@@ -82,10 +82,11 @@ export function createSyncLoop(store, { device, save }) {
   /** @param {string} [accessToken] */
   function start(accessToken) {
     stop();
+    const { owner, serverUrl } = store.getState().workspace;
     const session = openSession({
-      server: device.server,
+      server: { ...device.server, baseURL: serverUrl ?? '' },
       secrets: device.secrets,
-      userId: store.getState().workspace.owner?.id ?? '',
+      userId: owner?.id ?? '',
       accessToken,
       onEnded() {
         stop();

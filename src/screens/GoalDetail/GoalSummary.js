@@ -5,7 +5,8 @@ import { Detail } from '../../components/ui/Detail';
 import { counted, dotted, shortDay } from '../../components/ui/format';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
-import { daysBetween, localDay } from '../../domain/days';
+import { daysBetween } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { useToday } from '../../redux/hooks';
 
 /** @import { Goal } from '../../domain/types' */

@@ -13,7 +13,7 @@ import { CardSlice, Row } from '../../components/ui/Row';
 import { useSettling } from '../../components/ui/settling';
 import { Text } from '../../components/ui/Text';
 import { TOUCH_SIZE } from '../../components/ui/theme';
-import { localDay } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
 import { useAppNavigation } from '../../navigation/routes';
 import { finishMilestone, moveMilestone } from '../../redux/edits/milestones';

@@ -7,7 +7,7 @@ import { dotted, relativeDay } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
 import { firstLine, noteTitle } from '../../domain/content';
-import { localDay } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoalCheckIns, selectGoalNotes } from '../../redux/selectors/goals';

@@ -10,7 +10,7 @@ import { INERT } from '../../components/ui/settling';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
 import { useRequest } from '../../components/ui/useRequest';
-import { localDay } from '../../domain/days';
+import { localDay } from '../../domain/localTime';
 import { dismissNotices, restoreVersion } from '../../redux/edits/notices';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { copyText } from '../../services/clipboard';

@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../redux/hooks';
 
 const BEFORE_SAVING =
   'Nothing has been changed. First save what can still be read, and then fetch the rest from your server.';
-const AFTER_SAVING = 'Keep that file. The damaged part can now be replaced with your server’s copy.';
+const AFTER_SAVING = 'Once that file is somewhere safe, replace the damaged part with your server’s copy.';
 
 /** @param {{ onReplace: () => void }} props */
 export function Damaged({ onReplace }) {

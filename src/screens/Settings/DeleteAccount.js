@@ -1,11 +1,21 @@
 import { useState } from 'react';
+import { DeletionOutcome } from '../../components/shell/DeletionOutcome';
 import { Button } from '../../components/ui/Button';
+import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/Field';
-import { ErrorText, Text } from '../../components/ui/Text';
+import { Text } from '../../components/ui/Text';
 import { useRequest } from '../../components/ui/useRequest';
-import { deleteAccount } from '../../redux/account';
+import { deleteAccount } from '../../redux/account/leave';
 import { useAppDispatch } from '../../redux/hooks';
 import { Section } from './Section';
+
+// A request that has left cannot be called back, so this offers no Cancel.
+const WAITING = {
+  title: 'Deleting your account…',
+  message: 'Waiting for your server.',
+  answers: [],
+  cancel: null,
+};
 
 export function DeleteAccount() {
   const dispatch = useAppDispatch();
@@ -22,7 +32,8 @@ export function DeleteAccount() {
   return (
     <Section title="Delete account">
       <Text type="detail">
-        This erases your account and everything in it, on the server and on this device, for good.
+        This erases your account and everything in it, on the server and on this device, for good. A Google or
+        GitHub sign-in stays closed to it for 30 days.
       </Text>
       <TextField
         label="Type DELETE to confirm"
@@ -32,8 +43,9 @@ export function DeleteAccount() {
         onChange={setTyped}
         error={wasTried && !isConfirmed ? 'Type DELETE in capital letters.' : null}
       />
-      <ErrorText>{error?.message}</ErrorText>
-      <Button label="Delete account" kind="danger" isBusy={isBusy} onPress={submit} />
+      <DeletionOutcome cause={error?.message} />
+      <Button label="Delete account" kind="danger" onPress={submit} />
+      {isBusy && <Dialog {...WAITING} onAnswer={() => {}} />}
     </Section>
   );
 }

@@ -1,18 +1,19 @@
 import app from '../../../app.json';
+import { ServerLine } from '../../components/forms/ServerLine';
 import { ExportButton } from '../../components/shell/ExportButton';
 import { Form, Screen } from '../../components/shell/Screen';
-import { Button } from '../../components/ui/Button';
 import { useConfirm } from '../../components/ui/Dialog';
-import { counted, weekdayName, weekdaysFrom } from '../../components/ui/format';
+import { weekdayName, weekdaysFrom } from '../../components/ui/format';
 import { Select } from '../../components/ui/Select';
 import { Text } from '../../components/ui/Text';
-import { useRequest } from '../../components/ui/useRequest';
-import { signOut } from '../../redux/account';
+import { serverName } from '../../domain/addresses';
+import { leaveServer } from '../../redux/account/leave';
 import { setWeekStart } from '../../redux/edits/preferences';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
 import { DeleteAccount } from './DeleteAccount';
 import { Section } from './Section';
+import { SignOut } from './SignOut';
 
 const WEEKDAY_OPTIONS = weekdaysFrom(1).map((value) => ({ value, label: weekdayName(value, 'long') }));
 
@@ -22,32 +23,21 @@ export function Settings() {
   const email = useAppSelector((state) => state.workspace.owner?.email);
   const weekStart = useAppSelector(selectWeekStart);
   const hasSynced = useAppSelector((state) => state.workspace.hasSynced);
-  const signingOut = useRequest();
+  const serverUrl = useAppSelector((state) => state.workspace.serverUrl ?? '');
 
-  /** @param {{ changes: number, notices: number }} atRisk */
-  const confirmLoss = ({ changes, notices }) => {
-    const losses = [
-      changes > 0 && counted(changes, 'unsynced change'),
-      notices > 0 && counted(notices, 'notice'),
-    ];
-    return confirm({
-      title: 'Sign out and lose changes?',
-      message: `Only this device has ${losses.filter(Boolean).join(' and ')}. Export first to keep a copy.`,
-      action: 'Sign out anyway',
-    });
-  };
+  async function changeServer() {
+    const message = `You will be signed out of ${serverName(serverUrl)}. Your workspace stays on this device, and goes to another server only if you say so.`;
+    if (await confirm({ title: 'Change server?', message, action: 'Sign out and change' }))
+      dispatch(leaveServer());
+  }
 
   return (
     <Screen title="Settings">
       <Form>
         <Section title="Account">
           <Text selectable>{email}</Text>
-          <Button
-            label="Sign out"
-            kind="secondary"
-            isBusy={signingOut.isBusy}
-            onPress={() => signingOut.run(() => dispatch(signOut(confirmLoss)))}
-          />
+          <ServerLine url={serverUrl} onChange={changeServer} />
+          <SignOut />
         </Section>
         <Section title="Workspace">
           <Select
@@ -58,8 +48,8 @@ export function Settings() {
           />
           <ExportButton />
           <Text type="detail">
-            One JSON file with {hasSynced ? 'everything in it' : 'what has reached this device'}. It works
-            offline.
+            One JSON file with {hasSynced ? 'everything on this device' : 'what has reached this device'}. It
+            works offline.
           </Text>
         </Section>
         <Section title="Open source">

@@ -8,7 +8,7 @@ import {
   finishProviderSignIn,
   PROVIDER_NAMES,
   startProviderSignIn,
-} from '../../redux/providerSignIn';
+} from '../../redux/account/providerSignIn';
 import { watchReturns } from '../../services/systemBrowser';
 import { useAskAboutData } from './useAskAboutData';
 
@@ -19,7 +19,7 @@ export function ProviderButtons() {
   const askAboutData = useAskAboutData();
   const { run, error } = useRequest();
   const [providers, setProviders] = useState(
-    /** @type {import('../../redux/providerSignIn').Provider[] | null} */ (null),
+    /** @type {import('../../redux/account/providerSignIn').Provider[] | null} */ (null),
   );
 
   useEffect(() => {

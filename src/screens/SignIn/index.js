@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import app from '../../../app.json';
-import { EmailField, PasswordField } from '../../components/forms/AccountFields';
+import { EmailField, PasswordField, useTypedEmail } from '../../components/forms/AccountFields';
 import { MailSent } from '../../components/forms/MailSent';
+import { ServerLine } from '../../components/forms/ServerLine';
+import { DeletionOutcome } from '../../components/shell/DeletionOutcome';
 import { Form, Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
@@ -11,20 +13,29 @@ import { RADIUS, SPACE, themed } from '../../components/ui/theme';
 import { useRequest } from '../../components/ui/useRequest';
 import { signInSchema } from '../../domain/credentials';
 import { fieldErrors } from '../../domain/schemas';
-import { signIn, signUp } from '../../redux/account';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectSignInServer } from '../../redux/account/server';
+import { requestVerification, signIn } from '../../redux/account/signIn';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { KeptData } from './KeptData';
 import { ProviderButtons } from './ProviderButtons';
 import { useAskAboutData } from './useAskAboutData';
 
-/** @param {import('../../navigation/routes').ScreenProps<'SignIn'>} props */
-export function SignIn({ navigation }) {
+/** Another server starts the form afresh: its providers differ, and a typed password was not meant for it. */
+export function SignIn() {
+  const serverUrl = useAppSelector(selectSignInServer);
+  return <SignInForm key={serverUrl} serverUrl={serverUrl} />;
+}
+
+/** @param {{ serverUrl: string }} props */
+function SignInForm({ serverUrl }) {
+  const navigation = useAppNavigation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const askAboutData = useAskAboutData();
   const { run, isBusy, error } = useRequest();
   const passwordInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
-  const [email, setEmail] = useState(useAppSelector((state) => state.workspace.owner?.email ?? ''));
+  const [email, setEmail] = useTypedEmail();
   const [password, setPassword] = useState('');
   const [wasSubmitted, setSubmitted] = useState(false);
   const [wasLinkSent, setLinkSent] = useState(false);
@@ -37,12 +48,12 @@ export function SignIn({ navigation }) {
     if (!problems) run(() => dispatch(signIn(credentials, askAboutData)));
   }
 
-  const sendLink = () => dispatch(signUp(credentials));
+  const sendLink = () => dispatch(requestVerification(email));
   if (wasLinkSent) {
     const back = () => setLinkSent(false);
     return (
       <MailSent
-        text={`We sent a new link to ${email.trim()}.`}
+        text={`A new link to verify ${email.trim()} should arrive in a few minutes.`}
         onResend={sendLink}
         onBack={back}
         onDone={back}
@@ -62,7 +73,9 @@ export function SignIn({ navigation }) {
           </Text>
           <Text color="muted">Turn long-term goals into today’s next step.</Text>
         </View>
+        <DeletionOutcome />
         <KeptData />
+        <ServerLine url={serverUrl} onChange={() => navigation.navigate('Server')} />
         <EmailField
           value={email}
           onChange={setEmail}

@@ -1,0 +1,15 @@
+import { selectAtRisk } from '../../redux/account/leave';
+import { counted } from '../ui/format';
+
+/**
+ * Names what would be lost with this device's data, or is empty.
+ * @param {import('../../redux/store').State} state
+ */
+export function describeAtRisk(state) {
+  const { changes, drafts, notices } = selectAtRisk(state);
+  const losses = Object.entries({ 'unsynced change': changes, 'note draft': drafts, notice: notices })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => counted(count, noun));
+  const list = losses.join(', ').replace(/, (?!.*, )/, ' and ');
+  return list && `Only this device has ${list}. Export first to keep a copy.`;
+}

@@ -1,0 +1,62 @@
+// The device's clock. On a phone, Date keeps the time zone that the app started in, while a new
+// Intl.DateTimeFormat follows the system. So after a move, offsets come from Intl.
+import memoize from 'lodash/memoize.js';
+
+const MINUTE_MS = 60_000;
+/** Eleven days, which no zone fits two changes of the clock into. */
+const STEADY_MS = 2 ** 14 * MINUTE_MS;
+
+const systemZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** @param {number} time */
+const offsetByDate = (time) => -new Date(time).getTimezoneOffset() * MINUTE_MS;
+
+/** Intl is slow, so it is asked only about the ends of a span, which is halved while they differ. */
+function offsetsByIntl() {
+  const [year, month, day, hour, minute] = Array(5).fill('numeric');
+  const format = new Intl.DateTimeFormat('en-US', { year, month, day, hour, minute, hourCycle: 'h23' });
+  const measure = memoize((/** @type {number} */ time) => {
+    const [m, d, y, hours, minutes] = (format.format(time).match(/\d+/g) ?? []).map(Number);
+    return Date.UTC(y, m - 1, d, hours % 24, minutes) - time;
+  });
+  /** @type {(time: number, span?: number) => number} */
+  const offsetIn = (time, span = STEADY_MS) => {
+    const start = Math.floor(time / span) * span;
+    const isSteady = span === MINUTE_MS || measure(start) === measure(start + span);
+    return isSteady ? measure(start) : offsetIn(time, span / 2);
+  };
+  return offsetIn;
+}
+
+const FIRST_ZONE = systemZone();
+let zone = FIRST_ZONE;
+let offsetAt = offsetByDate;
+
+/** Takes up the zone that the system is in now, and returns its name. */
+export function followSystemZone() {
+  const current = systemZone();
+  if (current !== zone) offsetAt = current === FIRST_ZONE ? offsetByDate : offsetsByIntl();
+  return (zone = current);
+}
+
+/**
+ * A Date that reads in UTC what the device's clock shows at that moment.
+ * @param {Date | string | number} moment
+ */
+export function wallClock(moment) {
+  const time = new Date(moment).getTime();
+  return new Date(time + offsetAt(time));
+}
+
+/** @param {Date | string | number} moment */
+export const localDay = (moment) => wallClock(moment).toISOString().slice(0, 10);
+
+/**
+ * When the device's clock shows this time of that day. Noon suits a picker that wants a Date.
+ * @param {string} day
+ * @param {string} [time]
+ */
+export function momentOn(day, time = '12:00') {
+  const shown = Date.parse(`${day}T${time}Z`);
+  return new Date(shown - offsetAt(shown - offsetAt(shown)));
+}
