@@ -20,7 +20,7 @@ jest.mock('@react-native-community/datetimepicker', () => (props) => {
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: function Modal({ children }) {
-    require('react').useLayoutEffect(() => mockPhone.present(), []);
+    require('react').useLayoutEffect(() => mockPhone.present(true), []);
     return children;
   },
 }));
@@ -28,7 +28,7 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 jest.mock('@swan-io/react-native-browser', () => ({
   async openBrowser(url) {
     if (mockPhone.leaveBrowser) throw new Error('An instance of the swan browser is already visible');
-    mockPhone.leaveBrowser = mockPhone.present();
+    mockPhone.leaveBrowser = mockPhone.present(false);
     mockPhone.openedUrls.push(url);
   },
   closeBrowser() {

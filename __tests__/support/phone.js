@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { createDisk } from './disk';
 import { createNetwork } from './network';
 
-const LEAVING_MS = 5;
+const LEAVING_MS = 300;
 
 /** The state of the phone that the screens run on. */
 export const phone = {
@@ -27,9 +27,10 @@ export const phone = {
     phone.spoken = [];
   },
   /** Shows a Modal or the browser. Returns the function that makes it leave, which takes a moment. */
-  present() {
+  present(isModal) {
     const [{ above }, shown] = [phone, {}];
-    phone.isFrozen ||= [...above].some(({ leftAt = Infinity }) => performance.now() < leftAt + LEAVING_MS);
+    phone.isFrozen ||=
+      isModal && [...above].some(({ leftAt = Infinity }) => performance.now() < leftAt + LEAVING_MS);
     above.add(shown);
     return () => void (shown.leftAt = performance.now());
   },

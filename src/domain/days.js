@@ -52,3 +52,10 @@ export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
  * @param {string} day
  */
 export const weekdayOf = (day) => new Date(day).getUTCDay();
+
+/**
+ * The first day of the week that holds this day.
+ * @param {string} day
+ * @param {number} weekStart
+ */
+export const startOfWeek = (day, weekStart) => addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));

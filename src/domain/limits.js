@@ -7,6 +7,8 @@ export const LIMITS = {
   milestonesPerGoal: 100,
   goalsPerCheckIn: 1000,
   intervalDays: 3650,
+  weeksOrMonthsBetween: 120,
+  tasksPerPaste: 100,
   passwordMin: 10,
   passwordMax: 256,
   email: 254,

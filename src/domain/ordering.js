@@ -11,6 +11,9 @@ const NO_DATE = '~';
  */
 export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
+/** As people read them: "apple" before "Zebra", and "Chapter 2" before "Chapter 10". */
+const compareTitles = new Intl.Collator('en', { numeric: true }).compare;
+
 /** @type {(a: Goal, b: Goal) => number} */
 export const compareGoals = (a, b) =>
   RANK[a.priority] - RANK[b.priority] ||
@@ -25,7 +28,8 @@ export const compareMilestones = (a, b) => a.order - b.order || compareText(a.id
 export const compareTasks = (a, b) =>
   compareText(a.dueDate ?? NO_DATE, b.dueDate ?? NO_DATE) ||
   RANK[a.priority] - RANK[b.priority] ||
-  compareText(a.title, b.title) ||
+  compareText(a.createdAt ?? '', b.createdAt ?? '') ||
+  compareTitles(a.title, b.title) ||
   compareText(a.id, b.id);
 
 /**

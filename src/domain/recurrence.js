@@ -1,36 +1,71 @@
 // When a repeating task is next due.
 import isEqual from 'lodash/isEqual.js';
-import { addDays, dayFrom, daysInMonth, isDay, partsOf, weekdayOf } from './days.js';
+import {
+  addDays,
+  dayFrom,
+  daysBetween,
+  daysInMonth,
+  isDay,
+  partsOf,
+  startOfWeek,
+  weekdayOf,
+} from './days.js';
 import { fieldErrors, recurrence } from './schemas.js';
 
 /** @import { Recurrence, Task } from './types.js' */
 
+/** Fixed, so that every device counts "every other week" alike, whatever day its weeks start on. */
+const MONDAY = 1;
+
 /**
- * The first day after `day` that fits the rule.
+ * The days that a rule names in the week or month of `day`, or in the one that many `later`. In order.
+ * @param {Extract<Recurrence, { kind: 'weekly' | 'monthly' }>} rule
+ * @param {string} day
+ * @param {number} later
+ */
+function daysInPeriod(rule, day, later) {
+  if (rule.kind === 'weekly') {
+    const monday = addDays(startOfWeek(day, MONDAY), 7 * later);
+    return rule.weekdays.map((weekday) => addDays(monday, (weekday + 6) % 7)).sort();
+  }
+  const [year, month] = partsOf(day);
+  const months = year * 12 + month - 1 + later;
+  const [y, m] = [Math.floor(months / 12), (months % 12) + 1];
+  return [dayFrom(y, m, Math.min(rule.dayOfMonth, daysInMonth(y, m)))];
+}
+
+/**
+ * The day after `day` on which the rule is next due. Where it leaves weeks or months out, a task that was
+ * moved stands for the nearest day that the rule names, and so keeps its rhythm.
  * @param {Recurrence} rule
  * @param {string} day
  */
 export function nextDueDate(rule, day) {
-  switch (rule.kind) {
-    case 'daily':
-      return addDays(day, 1);
-    case 'interval':
-      return addDays(day, rule.intervalDays);
-    case 'weekly':
-      return addDays(
-        day,
-        Math.min(...rule.weekdays.map((weekday) => ((weekday - weekdayOf(day) + 6) % 7) + 1)),
-      );
-    case 'monthly': {
-      const [year, month, date] = partsOf(day);
-      const dateIn = (/** @type {number} */ y, /** @type {number} */ m) =>
-        Math.min(rule.dayOfMonth, daysInMonth(y, m));
-      if (date < dateIn(year, month)) return dayFrom(year, month, dateIn(year, month));
-      const [nextYear, nextMonth] = month === 12 ? [year + 1, 1] : [year, month + 1];
-      return dayFrom(nextYear, nextMonth, dateIn(nextYear, nextMonth));
-    }
-  }
+  if (rule.kind === 'daily') return addDays(day, 1);
+  if (rule.kind === 'interval') return addDays(day, rule.intervalDays);
+  const { every = 1 } = rule;
+  const distance = (/** @type {string} */ other) => Math.abs(daysBetween(day, other));
+  const from =
+    every === 1
+      ? day
+      : [-1, 0, 1]
+          .flatMap((later) => daysInPeriod(rule, day, later))
+          .reduce((nearest, other) => (distance(other) < distance(nearest) ? other : nearest));
+  return daysInPeriod(rule, from, 0).find((other) => other > from) ?? daysInPeriod(rule, from, every)[0];
 }
+
+/**
+ * Where a new repeat begins: the first day from this one on that its rule names.
+ * @param {Recurrence} rule
+ * @param {string} day
+ */
+export function firstFittingDay(rule, day) {
+  if (rule.kind === 'daily' || rule.kind === 'interval') return day;
+  return daysInPeriod(rule, day, 0).find((other) => other >= day) ?? daysInPeriod(rule, day, 1)[0];
+}
+
+/** @param {Task['recurrence']} rule */
+export const isFromCompletion = (rule) => rule?.kind === 'interval' && rule.fromCompletion === true;
 
 /**
  * Like `nextDueDate`, for values that may be missing or unfinished.
@@ -60,5 +95,7 @@ export function ruleFitting(kind, day) {
  * @param {string} from
  * @param {string} to
  */
-export const ruleFollowing = (rule, from, to) =>
-  isEqual(rule, ruleFitting(rule.kind, from)) ? ruleFitting(rule.kind, to) : rule;
+export function ruleFollowing(rule, from, to) {
+  const fitting = (/** @type {string} */ day) => ({ ...rule, ...ruleFitting(rule.kind, day) });
+  return isEqual(rule, fitting(from)) ? fitting(to) : rule;
+}

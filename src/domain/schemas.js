@@ -2,7 +2,7 @@
 // Messages are written to stand beside a form field.
 import * as v from 'valibot';
 import { isDay } from './days.js';
-import { fitsIn, LIMITS } from './limits.js';
+import { countCharacters, fitsIn, LIMITS } from './limits.js';
 
 export const REQUIRED = 'This is required.';
 
@@ -10,7 +10,11 @@ export const REQUIRED = 'This is required.';
 export const textUpTo = (max) =>
   v.pipe(
     v.string('Expected text.'),
-    v.check((value) => fitsIn(value, max), `Use at most ${max.toLocaleString('en')} characters.`),
+    v.check(
+      (value) => fitsIn(value, max),
+      ({ input }) =>
+        `Use at most ${max.toLocaleString('en')} characters. That is ${(countCharacters(input) - max).toLocaleString('en')} too many.`,
+    ),
   );
 
 /**
@@ -38,6 +42,8 @@ export const day = v.pipe(v.string(A_DAY), v.check(isDay, A_DAY));
 /** What tells one copy of a record from another. */
 export const stampEntries = { version: wholeNumber(1, LIMITS.version), updatedAt: time };
 
+const every = v.optional(wholeNumber(1, LIMITS.weeksOrMonthsBetween));
+
 export const recurrence = v.variant(
   'kind',
   [
@@ -50,11 +56,19 @@ export const recurrence = v.variant(
           v.nonEmpty('Choose at least one weekday.'),
           v.maxLength(7, 'Choose at most seven weekdays.'),
         ),
+        every,
       },
       REQUIRED,
     ),
-    v.object({ kind: v.literal('monthly'), dayOfMonth: wholeNumber(1, 31) }, REQUIRED),
-    v.object({ kind: v.literal('interval'), intervalDays: wholeNumber(1, LIMITS.intervalDays) }, REQUIRED),
+    v.object({ kind: v.literal('monthly'), dayOfMonth: wholeNumber(1, 31), every }, REQUIRED),
+    v.object(
+      {
+        kind: v.literal('interval'),
+        intervalDays: wholeNumber(1, LIMITS.intervalDays),
+        fromCompletion: v.optional(v.boolean('Expected true or false.')),
+      },
+      REQUIRED,
+    ),
   ],
   'Expected a kind of daily, weekly, monthly or interval.',
 );

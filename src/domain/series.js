@@ -4,8 +4,9 @@ import { v5 as uuidFromName } from 'uuid';
 import { differingFields } from './content.js';
 import { isWithdrawn, live } from './copies.js';
 import { DESCRIPTORS } from './entities/index.js';
+import { localDay } from './localTime.js';
 import { merge } from './merge.js';
-import { nextDateIfAny } from './recurrence.js';
+import { isFromCompletion, nextDateIfAny } from './recurrence.js';
 
 /** @import { Deletion, Task, Tombstone, Values } from './types.js' */
 /** @typedef {(id: string) => Task | Tombstone | undefined} FindTask */
@@ -60,7 +61,11 @@ export function keepUnedited(merged, sources) {
  * @returns {Task | null}
  */
 export function nextOccurrence(task) {
-  const dueDate = nextDateIfAny(task.recurrence, task.dueDate);
+  const { recurrence, completedAt } = task;
+  const dueDate = nextDateIfAny(
+    recurrence,
+    completedAt && isFromCompletion(recurrence) ? localDay(completedAt) : task.dueDate,
+  );
   if (!dueDate) return null;
   const id = idAfter(task.id);
   return asGenerated({
@@ -71,6 +76,27 @@ export function nextOccurrence(task) {
     completedAt: null,
     seriesId: seriesOf(task),
   });
+}
+
+/**
+ * The day that a repeat moves to when this occurrence is skipped. That is the same record, so nothing is completed.
+ * @param {Task} task
+ * @param {string} today
+ */
+export const dayAfterSkip = ({ recurrence, dueDate }, today) =>
+  nextDateIfAny(recurrence, isFromCompletion(recurrence) && dueDate && dueDate < today ? today : dueDate);
+
+/**
+ * A repeat's first scheduled day from `day` on, and how many it passes over. One that counts from
+ * completion has no schedule, so any day will do.
+ * @param {Task} task
+ * @param {string} day
+ */
+export function catchUp({ recurrence, dueDate }, day) {
+  if (!recurrence || isFromCompletion(recurrence)) return { dueDate: day, skipped: 0 };
+  let skipped = 0;
+  for (; dueDate && dueDate < day; skipped++) dueDate = nextDateIfAny(recurrence, dueDate);
+  return { dueDate: dueDate ?? day, skipped };
 }
 
 /**
@@ -134,7 +160,12 @@ export function carryForward(ticked, edited, find) {
     const generated = nextOccurrence(before);
     // A repeat that was removed leaves the next occurrence as the last.
     const last = generated && { ...after, ...placeIn(generated), recurrence: null };
-    const wanted = nextOccurrence(after) ?? (last && asGenerated(last));
+    const following = nextOccurrence(after) ?? (last && asGenerated(last));
+    // A skip that meets a tick means the same occurrence, so the day that it went to is still to do.
+    const { dueDate } = after;
+    const isSkipped =
+      dueDate !== before.dueDate && dueDate && generated?.dueDate && dueDate >= generated.dueDate;
+    const wanted = following && isSkipped ? asGenerated({ ...following, dueDate }) : following;
     const base = generated ?? wanted;
     const existing = wanted ? find(wanted.id) : undefined;
     if (!wanted || !base || (existing && !live(existing))) break;

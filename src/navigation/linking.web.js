@@ -11,9 +11,11 @@ export const linking = {
       GoalDetail: 'goals/:id',
       GoalEditor: 'goal',
       MilestoneEditor: 'milestone',
-      TaskEditor: 'task',
+      // What was typed in quick add stays out of the address, and so out of the browser's history.
+      TaskEditor: { path: 'task', stringify: { typed: () => '' }, parse: { typed: () => undefined } },
       CheckInEditor: 'check-in',
       NoteEditor: 'note',
+      Search: 'search',
       Notices: 'notices',
       Settings: 'settings',
       SignIn: 'sign-in',

@@ -13,9 +13,10 @@ import { useNavigation } from '@react-navigation/native';
  * @property {{ id: string }} GoalDetail
  * @property {EditorParams | undefined} GoalEditor
  * @property {EditorParams | undefined} MilestoneEditor
- * @property {EditorParams & { milestoneId?: string, dueDate?: string } | undefined} TaskEditor
+ * @property {EditorParams & { typed?: Partial<import('../domain/types').Task> } | undefined} TaskEditor
  * @property {EditorParams | undefined} CheckInEditor
  * @property {EditorParams | undefined} NoteEditor
+ * @property {undefined} Search
  * @property {undefined} Notices
  * @property {undefined} Settings
  */

@@ -52,7 +52,8 @@ export const loaded = createAction('storage/loaded');
 /** Part of what was stored could not be read, so the server's copy is to be fetched from the start. */
 export const damageAccepted = createAction('workspace/damageAccepted');
 
-export const focusToggled = createAction('workspace/focusToggled');
+/** @type {Event<Partial<Pick<import('./workspace').Workspace, 'focusOnly' | 'folded' | 'reminders'>>>} For this device alone. */
+export const preferencesChanged = createAction('workspace/preferencesChanged');
 
 /** @type {Event<string>} */
 export const serverChosen = createAction('workspace/serverChosen');

@@ -3,7 +3,11 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { followSystemZone, localDay } from '../domain/localTime';
 import { deletionAnswered, deletionAsked, signedIn, signInEnded, wiped } from './events';
 
-/** @typedef {{ text: string, undo?: import('./edits/undo').Undo }} Toast */
+/** @typedef {{ text: string, undo?: import('./edits/undo').Undo, catchUpId?: string }} Toast */
+/**
+ * @typedef {{ quickAdd: Partial<import('../domain/types').Task> } | { reschedule: string } | { overdue: string[] }} Sheet
+ *   What a new task starts with, the id of one task, or those of the overdue ones.
+ */
 
 /**
  * @typedef {object} Status
@@ -19,14 +23,16 @@ import { deletionAnswered, deletionAsked, signedIn, signInEnded, wiped } from '.
  * @property {string | null} openNoteId
  * @property {'fine' | 'offline' | 'failing' | 'outdated'} sync
  * @property {number} fetched Records received so far by a pull of several pages.
+ * @property {Sheet | null} sheet
  * @property {Toast | null} toast What a person just did.
  * @property {Toast | null} syncToast Kept apart, so that it never takes the place of an Undo.
  * @property {{ id: string, status: 'completed' | 'active' } | null} goalQuestion A status to offer for a goal.
  */
 
-/** @type {Pick<Status, 'typedEmail' | 'sync' | 'fetched' | 'toast' | 'syncToast' | 'goalQuestion'>} */
+/** @type {Pick<Status, 'typedEmail' | 'sheet' | 'sync' | 'fetched' | 'toast' | 'syncToast' | 'goalQuestion'>} */
 const PER_SIGN_IN = {
   typedEmail: null,
+  sheet: null,
   sync: 'fine',
   fetched: 0,
   toast: null,
@@ -68,6 +74,7 @@ const { actions, reducer } = createSlice({
     syncChanged: sets('sync'),
     pageFetched: sets('fetched'),
     noteOpened: sets('openNoteId'),
+    sheetChanged: sets('sheet'),
     toastChanged: sets('toast'),
     editsMerged: (status) => void (status.syncToast = { text: 'Updated on another device' }),
     syncToastExpired: (status) => void (status.syncToast = null),
@@ -94,6 +101,7 @@ export const {
   syncChanged,
   pageFetched,
   noteOpened,
+  sheetChanged,
   toastChanged,
   editsMerged,
   syncToastExpired,

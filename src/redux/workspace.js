@@ -28,6 +28,8 @@ import { editTable, EMPTY_TABLE } from './table';
  * @property {boolean} isDeletionUnanswered The server was asked to delete the account, and may have.
  * @property {boolean} hasSynced Whether a pull has ever reached the end.
  * @property {boolean} focusOnly
+ * @property {string[]} folded The keys of the Dashboard's folded sections.
+ * @property {Record<'morning' | 'evening', string | null>} reminders Each one's time, as `08:00`, or null while it is off.
  * @property {string | null} cursor
  * @property {string | null} mark
  * @property {number} lastPosition Of the newest change in the queue.
@@ -45,6 +47,8 @@ export const EMPTY_WORKSPACE = {
   isDeletionUnanswered: false,
   hasSynced: false,
   focusOnly: false,
+  folded: [],
+  reminders: { morning: null, evening: null },
   cursor: null,
   mark: null,
   lastPosition: 0,

@@ -88,7 +88,7 @@ export function workspaceReducer(workspace = EMPTY_WORKSPACE, event) {
       for (const change of workspace.tables.queue.flat()) table(change.entity).put(copyIn(change));
     });
   }
-  if (events.focusToggled.match(event)) return { ...workspace, focusOnly: !workspace.focusOnly };
+  if (events.preferencesChanged.match(event)) return { ...workspace, ...event.payload };
   if (events.serverChosen.match(event)) return { ...workspace, chosenServerUrl: event.payload };
   if (events.serverAssumed.match(event)) return { ...workspace, serverUrl: event.payload };
   if (events.deletionAsked.match(event)) return { ...workspace, isDeletionUnanswered: true };

@@ -12,7 +12,7 @@ import { Row } from '../components/ui/Row';
 import { Text } from '../components/ui/Text';
 import { RADIUS, SPACE, themed } from '../components/ui/theme';
 import { useAppNavigation } from '../navigation/routes';
-import { focusToggled } from '../redux/events';
+import { preferencesChanged } from '../redux/events';
 import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
 import { selectDashboardTasks, selectIsCheckInDue, selectQuietGoals } from '../redux/selectors/dashboard';
 import { selectGoalsByStatus } from '../redux/selectors/goals';
@@ -52,7 +52,7 @@ export function Dashboard() {
           label="Focus"
           icon="star"
           isOn={focusOnly}
-          onPress={() => dispatch(focusToggled())}
+          onPress={() => dispatch(preferencesChanged({ focusOnly: !focusOnly }))}
         />
       }
       add={{ label: 'New task', onPress: () => navigation.navigate('TaskEditor', { dueDate: today }) }}
@@ -84,7 +84,7 @@ export function Dashboard() {
 const DatedTask = ({ item }) => <TaskRow task={item} />;
 
 /** @param {{ item: Task }} props */
-const TodaysTask = ({ item }) => <TaskRow task={item} omit="date" />;
+const TodaysTask = ({ item }) => <TaskRow task={item} />;
 
 /** @param {{ item: ReturnType<typeof selectQuietGoals>[number] }} props */
 function QuietGoal({ item: { goal, quietDays } }) {

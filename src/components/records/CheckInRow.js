@@ -1,8 +1,8 @@
 import { firstLine } from '../../domain/content';
 import { useAppNavigation } from '../../navigation/routes';
 import { Detail } from '../ui/Detail';
+import { Face } from '../ui/Face';
 import { dotted } from '../ui/format';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
 /** @param {{ checkIn: import('../../domain/types').CheckIn, day?: string }} props */
@@ -12,7 +12,7 @@ export function CheckInRow({ checkIn: { id, mood, energy, progress, accomplishme
     <Row
       title={firstLine(accomplishments) || firstLine(challenges) || 'Check-in'}
       lines={2}
-      leading={<Icon name="checkIn" color="accent" size={22} />}
+      leading={<Face rating={mood} />}
       detail={
         <Detail
           text={dotted(day, `Mood ${mood}`, `Energy ${energy}`, !!progress && `Progress ${progress}`)}

@@ -58,6 +58,7 @@ export function TabScreen({ title, eyebrow, action, ...props }) {
       </View>
       <View style={styles.tabActions}>
         {action}
+        <IconButton label="Search" icon="search" onPress={() => navigation.navigate('Search')} />
         <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
       </View>
     </View>

@@ -5,18 +5,20 @@ import { RADIUS, themed } from './theme';
 
 /**
  * The small line under a title. The priority dot differs in shape as well as in colour.
- * @param {{ text: string, priority?: import('../../domain/types').Priority, repeats?: boolean }} props
+ * @param {{ text?: import('react').ReactNode, lines?: number, priority?: import('../../domain/types').Priority, repeats?: boolean }} props
  */
-export function Detail({ text, priority, repeats }) {
+export function Detail({ text, lines, priority, repeats }) {
   const styles = useStyles();
   return (
     <View style={styles.line}>
       {priority && (
         <View role="img" aria-label={`${priority} priority`} style={[styles.dot, styles[priority]]} />
       )}
-      <Text type="detail" numberOfLines={2} style={styles.text}>
-        {text}
-      </Text>
+      {!!text && (
+        <Text type="detail" numberOfLines={lines} style={styles.text}>
+          {text}
+        </Text>
+      )}
       {repeats && (
         <View role="img" aria-label="repeats">
           <Icon name="repeat" size={13} />

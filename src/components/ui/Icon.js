@@ -2,9 +2,11 @@
 import alert from 'lucide-react-native/icons/triangle-alert';
 import back from 'lucide-react-native/icons/chevron-left';
 import calendar from 'lucide-react-native/icons/calendar';
+import catchUp from 'lucide-react-native/icons/fast-forward';
 import chart from 'lucide-react-native/icons/chart-line';
 import check from 'lucide-react-native/icons/check';
 import checkIn from 'lucide-react-native/icons/smile';
+import close from 'lucide-react-native/icons/x';
 import done from 'lucide-react-native/icons/circle-check';
 import down from 'lucide-react-native/icons/chevron-down';
 import forward from 'lucide-react-native/icons/chevron-right';
@@ -14,14 +16,20 @@ import home from 'lucide-react-native/icons/house';
 import logo from 'lucide-react-native/icons/circle-check-big';
 import mail from 'lucide-react-native/icons/mail';
 import milestone from 'lucide-react-native/icons/flag';
+import nextWeek from 'lucide-react-native/icons/calendar-arrow-up';
+import noDate from 'lucide-react-native/icons/calendar-off';
 import note from 'lucide-react-native/icons/file-text';
 import offline from 'lucide-react-native/icons/cloud-off';
 import plus from 'lucide-react-native/icons/plus';
 import repeat from 'lucide-react-native/icons/repeat';
+import search from 'lucide-react-native/icons/search';
 import settings from 'lucide-react-native/icons/settings';
+import skip from 'lucide-react-native/icons/skip-forward';
 import star from 'lucide-react-native/icons/star';
 import sync from 'lucide-react-native/icons/refresh-cw';
 import tasks from 'lucide-react-native/icons/list-checks';
+import today from 'lucide-react-native/icons/sun';
+import tomorrow from 'lucide-react-native/icons/sunrise';
 import trash from 'lucide-react-native/icons/trash';
 import { useColors } from './theme';
 
@@ -29,9 +37,11 @@ const ICONS = {
   alert,
   back,
   calendar,
+  catchUp,
   chart,
   check,
   checkIn,
+  close,
   done,
   down,
   forward,
@@ -41,14 +51,20 @@ const ICONS = {
   logo,
   mail,
   milestone,
+  nextWeek,
+  noDate,
   note,
   offline,
   plus,
   repeat,
+  search,
   settings,
+  skip,
   star,
   sync,
   tasks,
+  today,
+  tomorrow,
   trash,
 };
 

@@ -21,9 +21,10 @@ export function CardSlice({ isFirst, isLast, isInert, children }) {
 
 /**
  * @typedef {object} RowProps
- * @property {string} title
+ * @property {ReactNode} title
  * @property {ReactNode} leading
  * @property {ReactNode} [detail]
+ * @property {ReactNode} [marks] small signs after the title
  * @property {ReactNode} [aside]
  * @property {ReactNode} [trailing] a control of its own
  * @property {boolean} [isDone]
@@ -33,7 +34,18 @@ export function CardSlice({ isFirst, isLast, isInert, children }) {
  */
 
 /** @param {RowProps} props */
-export function Row({ title, leading, detail, aside, trailing, isDone, lines, onPress, actions = {} }) {
+export function Row({
+  title,
+  leading,
+  detail,
+  marks,
+  aside,
+  trailing,
+  isDone,
+  lines,
+  onPress,
+  actions = {},
+}) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -45,9 +57,12 @@ export function Row({ title, leading, detail, aside, trailing, isDone, lines, on
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
       >
         <View style={styles.texts}>
-          <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines} style={styles.title}>
+              {title}
+            </Text>
+            {marks}
+          </View>
           {detail}
         </View>
         {aside}
@@ -71,7 +86,7 @@ const useStyles = themed((colors) => ({
   leading: { width: 52, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 10 },
   toEdge: { paddingRight: SPACE.lg },
-  // A right-to-left title stays beside its checkbox.
-  title: { alignSelf: 'flex-start', maxWidth: '100%' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flexShrink: 1 },
   texts: { flex: 1, gap: 1 },
 }));

@@ -37,6 +37,10 @@ const DARK = {
 
 /** @typedef {keyof typeof LIGHT} Color */
 
+/** Ratings 1 to 5, in both themes, under dark ink. */
+export const RATING_COLORS = ['#E8907E', '#F0B879', '#E6D68A', '#A5D3A0', '#5FC29A'];
+export const RATING_INK = LIGHT.text;
+
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 10, card: 14, pill: 999 };
 export const TOUCH_SIZE = 44;

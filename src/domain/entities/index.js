@@ -66,6 +66,7 @@ const task = describeEntity({
     completedAt: field.completedAt,
     recurrence: { label: 'Repeat', kind: 'rule', blank: null, schema: v.nullish(recurrence) },
     seriesId: { blank: null, schema: v.nullish(uuid) },
+    createdAt: { schema: v.nullish(field.createdAt.schema) },
     generatedAs: { schema: v.nullish(wholeNumber(0, 2 ** 32 - 1)) },
   },
   together: [

@@ -51,5 +51,5 @@ const GroupItem = ({ item }) =>
       onPress={item.onPress}
     />
   ) : (
-    <TaskRow task={item} omit="goal" />
+    <TaskRow task={item} isUnderGoal />
   );

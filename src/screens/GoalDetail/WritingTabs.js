@@ -36,7 +36,7 @@ function NoteRow({ item: note }) {
       title={noteTitle(note)}
       lines={2}
       leading={<Icon name={isDraft ? 'alert' : 'note'} color={isDraft ? 'warning' : 'muted'} />}
-      detail={<Detail text={dotted(when, !!note.title && firstLine(note.body))} />}
+      detail={<Detail lines={2} text={dotted(when, !!note.title && firstLine(note.body))} />}
       onPress={() => navigation.navigate('NoteEditor', { id: note.id, goalId: note.goalId })}
     />
   );
