@@ -1,0 +1,5 @@
+import { Screen } from '../../components/shell/Screen';
+
+export function Search() {
+  return <Screen title="Search" />;
+}
