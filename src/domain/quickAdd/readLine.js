@@ -1,0 +1,85 @@
+// Quick add's line, as a title and the parts that were read out of it.
+import { findGoal } from './findGoal.js';
+import { findWhen } from './findWhen.js';
+import { plain, withoutClosingMark } from './words.js';
+
+export { splitLines } from './splitLines.js';
+
+/** @import { Priority, Task } from '../types.js' */
+/** @import { NamedGoal } from './findGoal.js' */
+/** @import { Calendar } from './readDate.js' */
+/** @typedef {'when' | 'goal' | 'priority'} PartKind */
+/** @typedef {Partial<Pick<Task, 'dueDate' | 'recurrence' | 'goalId' | 'priority'>>} PartFields */
+/** @typedef {{ kind: PartKind, words: string, fields: PartFields }} Part */
+/** @typedef {{ kind: PartKind, from: number, to: number, fields: PartFields }} Span */
+/** @typedef {{ plain: string, from: number, to: number }} Word */
+
+/** Far more than a title and its parts can hold, so a longer paste is not worth the time. */
+const LONGEST_LINE = 1000;
+
+/** @type {Priority[]} */
+const PRIORITIES = ['high', 'medium', 'low'];
+
+/**
+ * The first goal and the first priority.
+ * @param {Word[]} words
+ * @param {NamedGoal[]} goals
+ */
+function tagSpans(words, goals) {
+  /** @type {Span[]} */
+  const spans = [];
+  const lacks = (/** @type {PartKind} */ kind) => !spans.some((span) => span.kind === kind);
+  for (const { from, to, ...word } of words) {
+    const tag = withoutClosingMark(word.plain);
+    const goal = tag.startsWith('#') && lacks('goal') && findGoal(tag.slice(1), goals);
+    if (goal) spans.push({ kind: 'goal', from, to, fields: { goalId: goal.id } });
+    const priority = PRIORITIES.find((name) => tag === `!${name}`);
+    if (priority && lacks('priority')) spans.push({ kind: 'priority', from, to, fields: { priority } });
+  }
+  return spans;
+}
+
+/**
+ * @param {Word[]} words
+ * @param {Calendar} calendar
+ * @returns {Span[]}
+ */
+function whenSpans(words, calendar) {
+  const when = findWhen(
+    words.map((word) => word.plain),
+    calendar,
+  );
+  if (!when) return [];
+  // The dash of "Taxes - 15 April" goes with the date.
+  const start = /^[-–—]$/.test(words[when.start - 1]?.plain) ? when.start - 1 : when.start;
+  return [{ kind: 'when', from: words[start].from, to: words[when.end - 1].to, fields: when.fields }];
+}
+
+/**
+ * @param {string} text
+ * @param {Span[]} spans In order.
+ */
+const textWithout = (text, spans) =>
+  spans.reduceRight((rest, { from, to }) => rest.slice(0, from).trimEnd() + rest.slice(to), text).trim();
+
+/**
+ * Parts come in the order they were typed. An `ignored` kind keeps its words in the title, and changes nothing
+ * about how the others are read.
+ * @param {string} text
+ * @param {Calendar & { goals: NamedGoal[], ignored?: PartKind[] }} context
+ * @returns {{ title: string, parts: Part[] }}
+ */
+export function readLine(text, { goals, ignored = [], ...calendar }) {
+  const whole = { title: text.trim(), parts: [] };
+  if (text.length > LONGEST_LINE) return whole;
+  const words = [...text.matchAll(/\S+/g)]
+    .map(({ 0: word, index }) => ({ plain: plain(word), from: index, to: index + word.length }))
+    .filter((word) => word.plain);
+  const found = [...tagSpans(words, goals), ...whenSpans(words, calendar)].sort((a, b) => a.from - b.from);
+  if (!plain(textWithout(text, found))) return whole;
+  const spans = found.filter(({ kind }) => !ignored.includes(kind));
+  return {
+    title: textWithout(text, spans),
+    parts: spans.map(({ kind, from, to, fields }) => ({ kind, words: text.slice(from, to), fields })),
+  };
+}

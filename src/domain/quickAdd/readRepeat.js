@@ -1,0 +1,77 @@
+// A repeat and its first day, from a plain phrase.
+import { partsOf, weekdayOf } from '../days.js';
+import { firstFittingDay } from '../recurrence.js';
+import { fieldErrors, recurrence } from '../schemas.js';
+import { readCalendarDate } from './readDate.js';
+import { countOf, weekdayNamed } from './words.js';
+
+/** @import { Recurrence } from '../types.js' */
+/** @import { Calendar } from './readDate.js' */
+/** @typedef {{ rule: Recurrence, from?: string }} Repeat `from` places a yearly rule in its month. */
+
+const REPEAT = /^every(!)? (.+?)( (?:after|from) completion)?$/;
+const PERIOD = /^(?:(\w+) )?(day|week|month|year)s?(?: on (.+))?$/;
+
+/** @param {number} count */
+const every = (count) => (count === 1 ? {} : { every: count });
+
+/** @param {string} list */
+function weekdaysIn(list) {
+  if (/^(week|work ?)days?$/.test(list)) return [1, 2, 3, 4, 5];
+  if (/^weekends?$/.test(list)) return [0, 6];
+  const names = list.replace(/days\b/g, 'day').split(/ and | ?[&/] ?| /);
+  return [...new Set(names.map(weekdayNamed))].sort();
+}
+
+/** @param {string} words */
+const dayOfMonthIn = (words) =>
+  /^(the )?last day$/.test(words) ? 31 : Number(words.match(/^(?:the )?(\d\d?)(?:st|nd|rd|th)$/)?.[1]);
+
+/**
+ * The words after "every" as a count of units, and the days that they name in the unit.
+ * @param {string} words
+ */
+function periodOf(words) {
+  const [, count = '1', unit, on] = words.match(PERIOD) ?? [];
+  if (unit && count !== 'last') return { count: count === 'other' ? 2 : countOf(count), unit, on };
+  if (/^other (?!week ?day|work)/.test(words)) return { count: 2, unit: 'week', on: words.slice(6) };
+  if (dayOfMonthIn(words)) return { count: 1, unit: 'month', on: words };
+  return { count: 1, unit: /\d/.test(words) ? 'year' : 'week', on: words };
+}
+
+/**
+ * The rule may hold NaN or pass a limit.
+ * @param {{ count: number, unit: string, on?: string }} period
+ * @param {boolean} fromCompletion
+ * @param {Calendar} calendar
+ * @returns {Repeat | null}
+ */
+function repeatOf({ count, unit, on }, fromCompletion, calendar) {
+  if (fromCompletion) {
+    if (on || (unit !== 'day' && unit !== 'week')) return null;
+    return { rule: { kind: 'interval', intervalDays: unit === 'week' ? 7 * count : count, fromCompletion } };
+  }
+  if (unit === 'day')
+    return on ? null : { rule: count === 1 ? { kind: 'daily' } : { kind: 'interval', intervalDays: count } };
+  if (unit === 'week') {
+    const weekdays = on ? weekdaysIn(on) : [weekdayOf(calendar.today)];
+    return { rule: { kind: 'weekly', weekdays, ...every(count) } };
+  }
+  if (unit === 'month') {
+    const dayOfMonth = on ? dayOfMonthIn(on) : partsOf(calendar.today)[2];
+    return { rule: { kind: 'monthly', dayOfMonth, ...every(count) } };
+  }
+  const from = on ? !dayOfMonthIn(on) && readCalendarDate(on, calendar) : calendar.today;
+  return from ? { rule: { kind: 'monthly', dayOfMonth: partsOf(from)[2], every: 12 * count }, from } : null;
+}
+
+/**
+ * @param {string} phrase
+ * @param {Calendar} calendar
+ */
+export function readRepeat(phrase, calendar) {
+  const [, mark, words, afterCompletion] = phrase.match(REPEAT) ?? [];
+  const repeat = words && repeatOf(periodOf(words), Boolean(mark ?? afterCompletion), calendar);
+  if (!repeat || fieldErrors(recurrence, repeat.rule)) return null;
+  return { dueDate: firstFittingDay(repeat.rule, repeat.from ?? calendar.today), recurrence: repeat.rule };
+}
