@@ -11,7 +11,7 @@ import { ToastTimers } from './components/shell/Toast';
 import { DialogProvider } from './components/ui/Dialog';
 import { LayerHost } from './components/ui/Layer';
 import { TapGuard } from './components/ui/TapGuard';
-import { COLUMN_WIDTH, themed } from './components/ui/theme';
+import { COLUMN_WIDTH, RAIL_WIDTH, themed } from './components/ui/theme';
 import { Navigator } from './navigation/Navigator';
 import { useAppDispatch, useAppSelector } from './redux/hooks';
 import { connectivityChanged, keepUpToDate } from './redux/lifecycle';
@@ -76,5 +76,5 @@ function Workspace({ onRetry, onReplaceDamaged }) {
 
 const useStyles = themed((colors) => ({
   window: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + RAIL_WIDTH, alignSelf: 'center' },
 }));

@@ -33,6 +33,22 @@ export const compareTasks = (a, b) =>
   compareText(a.id, b.id);
 
 /**
+ * A goal's first open task: that of its first open milestone to have one, or else of the rest.
+ * @param {Milestone[] | undefined} milestones
+ * @param {Task[] | undefined} openTasks
+ * @returns {Task | undefined}
+ */
+export function nextStep(milestones = [], openTasks = []) {
+  const open = milestones.filter(({ status }) => status === 'open').sort(compareMilestones);
+  const places = new Map(open.map(({ id }, place) => [id, place]));
+  const placeOf = (/** @type {Task} */ task) => places.get(task.milestoneId ?? '') ?? open.length;
+  return openTasks.reduce(
+    (first, task) => ((placeOf(task) - placeOf(first) || compareTasks(task, first)) < 0 ? task : first),
+    openTasks[0],
+  );
+}
+
+/**
  * @template {{ id: string }} T
  * @param {(record: T) => string} timeOf
  * @returns {(a: T, b: T) => number}

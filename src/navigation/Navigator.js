@@ -12,11 +12,14 @@ import { GoalEditor } from '../screens/GoalEditor';
 import { MilestoneEditor } from '../screens/MilestoneEditor';
 import { NoteEditor } from '../screens/NoteEditor';
 import { Notices } from '../screens/Notices';
+import { Search } from '../screens/Search';
 import { Server } from '../screens/Server';
 import { Settings } from '../screens/Settings';
 import { SignIn } from '../screens/SignIn';
 import { TaskEditor } from '../screens/TaskEditor';
 import { linking } from './linking';
+import { Reminders } from './Reminders';
+import { Sheets } from './Sheets';
 import { DETACHES_COVERED_SCREENS, Tabs } from './Tabs';
 import { WhenLoaded } from './WhenLoaded';
 
@@ -39,6 +42,8 @@ export function Navigator() {
   );
   // When a sign-in ends, an editor with unsaved text stays until the person has finished with it.
   const isInside = useAppSelector(({ workspace, status }) => workspace.isSignedIn || status.isEditing);
+  // Text left in quick add goes with its owner's workspace.
+  const ownerId = useAppSelector((state) => state.workspace.owner?.id);
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
@@ -56,6 +61,7 @@ export function Navigator() {
             <Stack.Screen name="TaskEditor" component={TaskEditor} />
             <Stack.Screen name="CheckInEditor" component={CheckInEditor} />
             <Stack.Screen name="NoteEditor" component={NoteEditor} />
+            <Stack.Screen name="Search" component={Search} />
             <Stack.Screen name="Notices" component={Notices} />
             <Stack.Screen name="Settings" component={Settings} />
           </>
@@ -68,6 +74,8 @@ export function Navigator() {
           </>
         )}
       </Stack.Navigator>
+      <Sheets key={ownerId} />
+      <Reminders />
     </NavigationContainer>
   );
 }

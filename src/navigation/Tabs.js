@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
-import { useColors } from '../components/ui/theme';
+import { RAIL_WIDTH, useColors, useIsWide } from '../components/ui/theme';
 import { Dashboard } from '../screens/Dashboard';
 import { Goals } from '../screens/Goals';
 import { History } from '../screens/History';
@@ -12,6 +12,13 @@ import { WhenLoaded } from './WhenLoaded';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
+
+const RAIL = /** @type {const} */ ({
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarStyle: { minWidth: RAIL_WIDTH },
+  tabBarActiveBackgroundColor: 'transparent',
+});
 
 /** A browser measures a detached list's rows as nothing, and the list comes back with holes. */
 export const DETACHES_COVERED_SCREENS = Platform.OS !== 'web';
@@ -40,6 +47,7 @@ const layOutTab = (screen) => (
 
 export function Tabs() {
   const colors = useColors();
+  const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -52,6 +60,7 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+        ...(isWide && RAIL),
       }}
     >
       <Tab.Screen name="Dashboard" component={Dashboard} options={withIcon('home')} />

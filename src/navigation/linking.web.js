@@ -1,4 +1,10 @@
 /**
+ * Keeps a person's words and ratings out of the address, and so out of the browser's history.
+ * @param {string} param
+ */
+const unlisted = (param) => ({ stringify: { [param]: () => '' }, parse: { [param]: () => undefined } });
+
+/**
  * Addresses for the screens, so that the browser's Back and Reload do what people expect.
  * @type {typeof import('./linking').linking}
  */
@@ -11,9 +17,8 @@ export const linking = {
       GoalDetail: 'goals/:id',
       GoalEditor: 'goal',
       MilestoneEditor: 'milestone',
-      // What was typed in quick add stays out of the address, and so out of the browser's history.
-      TaskEditor: { path: 'task', stringify: { typed: () => '' }, parse: { typed: () => undefined } },
-      CheckInEditor: 'check-in',
+      TaskEditor: { path: 'task', ...unlisted('typed') },
+      CheckInEditor: { path: 'check-in', ...unlisted('mood') },
       NoteEditor: 'note',
       Search: 'search',
       Notices: 'notices',

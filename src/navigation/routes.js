@@ -14,7 +14,7 @@ import { useNavigation } from '@react-navigation/native';
  * @property {EditorParams | undefined} GoalEditor
  * @property {EditorParams | undefined} MilestoneEditor
  * @property {EditorParams & { typed?: Partial<import('../domain/types').Task> } | undefined} TaskEditor
- * @property {EditorParams | undefined} CheckInEditor
+ * @property {EditorParams & { mood?: number } | undefined} CheckInEditor
  * @property {EditorParams | undefined} NoteEditor
  * @property {undefined} Search
  * @property {undefined} Notices

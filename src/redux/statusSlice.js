@@ -76,6 +76,8 @@ const { actions, reducer } = createSlice({
     noteOpened: sets('openNoteId'),
     sheetChanged: sets('sheet'),
     toastChanged: sets('toast'),
+    catchUpOffered: (status, /** @type {{ payload: string }} */ { payload }) =>
+      void (status.toast &&= { ...status.toast, catchUpId: payload }),
     editsMerged: (status) => void (status.syncToast = { text: 'Updated on another device' }),
     syncToastExpired: (status) => void (status.syncToast = null),
     goalQuestionChanged: sets('goalQuestion'),
@@ -103,6 +105,7 @@ export const {
   noteOpened,
   sheetChanged,
   toastChanged,
+  catchUpOffered,
   editsMerged,
   syncToastExpired,
   goalQuestionChanged,

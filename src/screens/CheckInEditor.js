@@ -13,7 +13,7 @@ import { selectAllGoals } from '../redux/selectors/goals';
 /** @param {import('../navigation/routes').ScreenProps<'CheckInEditor'>} props */
 export function CheckInEditor({ navigation, route }) {
   const today = useToday();
-  const editor = useEditor('checkIn', route.params?.id, { date: today });
+  const editor = useEditor('checkIn', route.params?.id, { date: today, mood: route.params?.mood ?? 0 });
   const { bind, change, stored, values } = editor;
   const goals = useAppSelector(selectAllGoals).filter(
     ({ id, status }) => status === 'active' || values.goalIds.includes(id) || stored?.goalIds.includes(id),

@@ -6,6 +6,10 @@ import { Chip, ChipGroup } from '../components/ui/Chip';
 import { Field, TextField, TitleField } from '../components/ui/Field';
 import { SegmentedField } from '../components/ui/Segmented';
 
+const NEW_STATUS_OPTIONS = GOAL_STATUS_OPTIONS.filter(
+  ({ value }) => value === 'active' || value === 'paused',
+);
+
 /** @param {import('../navigation/routes').ScreenProps<'GoalEditor'>} props */
 export function GoalEditor({ navigation, route }) {
   const editor = useEditor('goal', route.params?.id);
@@ -25,7 +29,11 @@ export function GoalEditor({ navigation, route }) {
       <TextField label="Why it matters" multiline {...bind('why')} />
       <SegmentedField label="Priority" options={PRIORITY_OPTIONS} {...bind('priority')} />
       <DateField label="Target date" shortcuts={['No date']} {...bind('targetDate')} />
-      <SegmentedField label="Status" options={GOAL_STATUS_OPTIONS} {...bind('status')} />
+      <SegmentedField
+        label="Status"
+        options={editor.isNew ? NEW_STATUS_OPTIONS : GOAL_STATUS_OPTIONS}
+        {...bind('status')}
+      />
       <Field label="Focus">
         <ChipGroup>
           <Chip

@@ -23,7 +23,7 @@ import { selectGoals } from '../redux/selectors/goals';
 
 const CARDS_ON_SCREEN = 6;
 const WHEN_EMPTY = {
-  active: 'Tap New goal to name something that matters to you.',
+  active: 'Tap + to name something that matters to you.',
   paused: 'Pause a goal in its editor to keep it off the Dashboard for a while.',
   completed: 'Finish every step of a goal and it will be kept here.',
   archived: 'Archive a goal in its editor to put it away without deleting it.',
@@ -64,7 +64,7 @@ function GoalCardView({ goal: { id, title, priority, targetDate, focused }, isIn
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useToday();
-  const target = targetDate ? relativeDay(targetDate, today) : 'No target date';
+  const target = targetDate && relativeDay(targetDate, today);
   return (
     <View style={[styles.holder, isInert && INERT]}>
       <Touchable onPress={() => navigation.navigate('GoalDetail', { id })} style={styles.card}>

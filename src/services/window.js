@@ -7,3 +7,6 @@ export const claimWorkspace = async () => {};
 export const askBeforeClosing = () => () => {};
 
 export const forgetAddress = () => {};
+
+/** @type {(listener: (key: string) => (() => void) | undefined) => () => void} */
+export const watchShortcuts = () => () => {};

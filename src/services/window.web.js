@@ -22,3 +22,22 @@ export function askBeforeClosing() {
 
 /** Makes the next start begin at the Dashboard, and not at the screen in the address bar. */
 export const forgetAddress = () => history.replaceState(null, '', '/');
+
+/**
+ * Runs the action that the listener has for a key, unless the key is meant for a field or a dialog.
+ * @type {typeof import('./window').watchShortcuts}
+ */
+export function watchShortcuts(listener) {
+  /** @param {KeyboardEvent} event */
+  function onKey(event) {
+    const isTaken = event.ctrlKey || event.metaKey || event.altKey || document.querySelector('[aria-modal]');
+    const isTyping = event.key !== 'Escape' && document.activeElement?.matches('input, textarea');
+    const action = !isTaken && !isTyping && !event.isComposing && listener(event.key);
+    if (!action) return;
+    event.preventDefault();
+    action();
+  }
+  // Text fields stop their keys from bubbling.
+  addEventListener('keydown', onKey, true);
+  return () => removeEventListener('keydown', onKey, true);
+}

@@ -34,12 +34,23 @@ export function DateInput({ label, text, value, onChange, children }) {
       >
         {children}
       </Touchable>
-      {isOpen && <Calendar value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <Calendar value={value} onChange={onChange} onDone={onChange} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }
 
-/** @param {Pick<DateInputProps, 'value' | 'onChange'> & { onClose: () => void }} props */
+/**
+ * A calendar that reports one day, once the person has settled on it.
+ * @param {{ onPick: (day: string) => void, onClose: () => void }} props
+ */
+export function DayPicker({ onPick, onClose }) {
+  const [day, setDay] = useState(/** @type {string | null} */ (null));
+  return <Calendar value={day} onChange={setDay} onDone={onPick} onClose={onClose} />;
+}
+
+/** @param {Pick<DateInputProps, 'value' | 'onChange'> & { onDone: (day: string) => void, onClose: () => void }} props */
 function Calendar(props) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
@@ -51,8 +62,9 @@ function Calendar(props) {
   useLayoutEffect(() => void (latest.current = props));
   const close = useCallback(() => latest.current.onClose(), []);
   const pick = useCallback((/** @type {unknown} */ _event, /** @type {Date} */ date) => {
-    latest.current.onChange(localDay(date));
-    if (Platform.OS !== 'ios') latest.current.onClose();
+    if (Platform.OS === 'ios') return latest.current.onChange(localDay(date));
+    latest.current.onDone(localDay(date));
+    latest.current.onClose();
   }, []);
 
   const shared = { mode: /** @type {const} */ ('date'), value: momentOn(shown), onValueChange: pick };
@@ -61,7 +73,7 @@ function Calendar(props) {
 
   // iOS reports each turn of its wheels, so it stays open, and nothing for a tap on the day that it shows.
   function keepShown() {
-    if (!props.value) props.onChange(shown);
+    props.onDone(shown);
     close();
   }
   return (

@@ -1,5 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isDay } from '../../domain/days';
+import { useToday } from '../../redux/hooks';
+import { Button } from '../ui/Button';
+import { PickedValue } from '../ui/Field';
+import { fullDay } from '../ui/format';
 import { RADIUS, SPACE, useColors } from '../ui/theme';
 
 /** @type {import('react').CSSProperties} */
@@ -14,6 +19,8 @@ const COVERING = {
   font: '16px system-ui, sans-serif',
   cursor: 'pointer',
 };
+
+const PICKER = { gap: SPACE.sm, paddingHorizontal: SPACE.lg };
 
 /**
  * The browser's date input lies over the field, and shows itself while it has the focus.
@@ -37,6 +44,25 @@ export function DateInput({ label, value, onChange, children }) {
         onBlur={() => setFocused(false)}
         style={{ ...COVERING, ...look }}
       />
+    </View>
+  );
+}
+
+/**
+ * A date being typed passes through other real dates, so it waits for its button.
+ * @type {typeof import('./DateInput').DayPicker}
+ */
+export function DayPicker({ onPick }) {
+  const today = useToday();
+  const [day, setDay] = useState(/** @type {string | null} */ (today));
+  const isReal = day !== null && isDay(day);
+  const text = isReal ? fullDay(day, today) : 'Choose a date';
+  return (
+    <View style={PICKER}>
+      <DateInput label="Date" text={text} value={day} onChange={setDay}>
+        <PickedValue text={text} isEmpty={!isReal} icon="calendar" />
+      </DateInput>
+      {isReal && <Button label="Use this date" kind="secondary" onPress={() => onPick(day)} />}
     </View>
   );
 }

@@ -15,10 +15,11 @@ import { SPACE } from '../ui/theme';
  * @param {Pick<ReturnType<typeof import('./useEditor').useEditor>, 'entity' | 'isMissing' | 'isNew' | 'isDeleted' | 'errors' | 'remove'>} props.editor
  * @param {() => void} props.onSave
  * @param {string} [props.deleteWarning] Without one, deleting does not ask first.
+ * @param {() => Promise<unknown>} [props.askToDelete] A question of its own, in place of that.
  * @param {() => void} [props.afterDelete] Leaves the editor, where going back would not do.
  * @param {import('react').ReactNode} props.children
  */
-export function EditorScreen({ editor, onSave, deleteWarning, afterDelete, children }) {
+export function EditorScreen({ editor, onSave, deleteWarning, askToDelete, afterDelete, children }) {
   const { noun } = DESCRIPTORS[editor.entity];
   const ask = useAsk();
   const confirm = useConfirm();
@@ -35,7 +36,7 @@ export function EditorScreen({ editor, onSave, deleteWarning, afterDelete, child
         cancel: 'OK',
       });
     const question = { title: `Delete this ${noun}?`, message: deleteWarning ?? '', action: 'Delete' };
-    if (!deleteWarning || (await confirm(question))) editor.remove(afterDelete);
+    if (await (askToDelete?.() ?? (!deleteWarning || confirm(question)))) editor.remove(afterDelete);
   }
 
   // The field at fault may be scrolled out of sight, or have no control here.

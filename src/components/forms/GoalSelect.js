@@ -7,11 +7,12 @@ import { Select } from '../ui/Select';
  * @param {string | null | undefined} props.value
  * @param {(goalId: string | null) => void} props.onChange
  * @param {string} [props.none] the label for choosing no goal, where that is allowed
+ * @param {{ value: string, label: string }} [props.extra] an option to follow that one
  * @param {string} [props.label]
  * @param {string} [props.error]
  * @param {boolean} [props.isChip]
  */
-export function GoalSelect({ none, value = null, ...props }) {
+export function GoalSelect({ none, extra, value = null, ...props }) {
   const goals = useAppSelector(selectAllGoals).map(({ id, title, status }) => ({
     value: id,
     label: status === 'active' ? title : `${title} (${status})`,
@@ -20,7 +21,7 @@ export function GoalSelect({ none, value = null, ...props }) {
     <Select
       label="Goal"
       value={value}
-      options={none ? [{ value: null, label: none }, ...goals] : goals}
+      options={[none && { value: null, label: none }, extra, ...goals].flatMap((option) => option || [])}
       {...props}
     />
   );

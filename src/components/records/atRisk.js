@@ -1,5 +1,5 @@
 import { selectAtRisk } from '../../redux/account/leave';
-import { counted } from '../ui/format';
+import { counted, listed } from '../ui/format';
 
 /**
  * Names what would be lost with this device's data, or is empty.
@@ -10,6 +10,6 @@ export function describeAtRisk(state) {
   const losses = Object.entries({ 'unsynced change': changes, 'note draft': drafts, notice: notices })
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => counted(count, noun));
-  const list = losses.join(', ').replace(/, (?!.*, )/, ' and ');
+  const list = listed(losses);
   return list && `Only this device has ${list}. Export first to keep a copy.`;
 }

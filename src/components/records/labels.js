@@ -1,6 +1,6 @@
 // The words for the values of records.
 import { GOAL_STATUSES, PRIORITIES, STEP_STATUSES } from '../../domain/entities/fields';
-import { counted } from '../ui/format';
+import { counted, listed, weekdayName } from '../ui/format';
 
 /** @param {string} word */
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
@@ -18,6 +18,24 @@ export const NOTICE_HEADINGS = {
   refused: 'Not accepted by the server',
   restored: 'The server was restored from a backup',
 };
+
+/** @param {import('../../domain/types').Recurrence} rule */
+export function describeRule(rule) {
+  if (rule.kind === 'daily') return 'Daily';
+  if (rule.kind === 'interval') {
+    const days = counted(rule.intervalDays, 'day');
+    return rule.fromCompletion ? `${days} after completion` : `Every ${days}`;
+  }
+  const { every = 1 } = rule;
+  if (rule.kind === 'monthly') {
+    if (every === 12) return 'Yearly';
+    return `${every === 1 ? 'Monthly' : `Every ${every} months`} on day ${rule.dayOfMonth}`;
+  }
+  const weekdays = [1, 2, 3, 4, 5, 6, 0].filter((weekday) => rule.weekdays.includes(weekday));
+  if (every === 1 && weekdays.join('') === '12345') return 'Every weekday';
+  const names = listed(weekdays.map((weekday) => weekdayName(weekday, 'short')));
+  return every === 1 ? `Every ${names}` : `Every ${every} weeks on ${names}`;
+}
 
 /** @param {import('../../domain/progress').Progress} progress */
 export const describeProgress = ({ done, total, unit }) =>

@@ -1,12 +1,15 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, IconButton } from '../ui/Button';
+import { useAppDispatch } from '../../redux/hooks';
+import { sheetChanged } from '../../redux/statusSlice';
+import { AddButton, IconButton } from '../ui/Button';
 import { INERT, useSettling } from '../ui/settling';
 import { Text } from '../ui/Text';
 import { SPACE } from '../ui/theme';
 import { NoticeBanner, PartialBanner, StatusBanner } from './Banners';
 import { Toast } from './Toast';
+import { useShortcuts } from './useShortcuts';
 
 /** @import { PropsWithChildren, ReactNode } from 'react' */
 /** @typedef {PropsWithChildren<{ title?: string, action?: ReactNode, add?: { label: string, onPress: () => void } | false }>} Props */
@@ -34,7 +37,7 @@ function Frame({ header, hasTabBar, add, children }) {
         <View style={styles.floating}>
           <Toast name="syncToast" />
           <Toast name="toast" />
-          {add && <Button kind="floating" icon="plus" {...add} />}
+          {add && <AddButton {...add} />}
         </View>
         <View style={[styles.fill, firstMoved === 0 && INERT]}>{children}</View>
       </View>
@@ -47,7 +50,14 @@ function Frame({ header, hasTabBar, add, children }) {
  * @param {Props & { eyebrow?: string }} props
  */
 export function TabScreen({ title, eyebrow, action, ...props }) {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const search = () => navigation.navigate('Search');
+  const addTask =
+    props.add && props.add.label === 'New task'
+      ? props.add.onPress
+      : () => dispatch(sheetChanged({ quickAdd: {} }));
+  useShortcuts({ n: addTask, '/': search });
   const header = (
     <View style={styles.tabHeader}>
       <View>
@@ -58,7 +68,7 @@ export function TabScreen({ title, eyebrow, action, ...props }) {
       </View>
       <View style={styles.tabActions}>
         {action}
-        <IconButton label="Search" icon="search" onPress={() => navigation.navigate('Search')} />
+        <IconButton label="Search" icon="search" onPress={search} />
         <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
       </View>
     </View>
@@ -67,19 +77,22 @@ export function TabScreen({ title, eyebrow, action, ...props }) {
 }
 
 /**
- * A screen above the tabs, or one of signing in.
- * @param {Props & { onBack?: (() => void) | null }} props
+ * A screen above the tabs, or one of signing in. A `field` takes the title's place.
+ * @param {Props & { onBack?: (() => void) | null, field?: ReactNode }} props
  */
-export function Screen({ title, action, onBack, ...props }) {
+export function Screen({ title, field, action, onBack, ...props }) {
   const navigation = useAppNavigation();
+  useShortcuts(onBack === null ? {} : { Escape: onBack ?? navigation.goBack });
   const header = (
     <View style={styles.header}>
       {onBack !== null && (
         <IconButton label="Back" icon="back" color="text" onPress={onBack ?? navigation.goBack} />
       )}
-      <Text role={title ? 'heading' : undefined} type="cardTitle" style={styles.fill}>
-        {title}
-      </Text>
+      {field ?? (
+        <Text role={title ? 'heading' : undefined} type="cardTitle" style={styles.fill}>
+          {title}
+        </Text>
+      )}
       {action}
     </View>
   );
@@ -110,7 +123,7 @@ const styles = StyleSheet.create({
   },
   tabActions: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexBasis: 180,
     flexDirection: 'row',
     justifyContent: 'flex-end',
     paddingLeft: SPACE.sm,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { undo } from '../../redux/edits/undo';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncToastExpired, toastChanged } from '../../redux/statusSlice';
+import { catchUpOne } from '../records/moves';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -21,7 +22,13 @@ const SYNC_TOAST_EXPIRED = syncToastExpired();
 function useExpiry(name, expired) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.status[name]);
-  useAnnouncement(toast && (toast.undo ? `${toast.text}. Undo is offered.` : toast.text), toast);
+  useAnnouncement(
+    toast &&
+      (toast.undo
+        ? `${toast.text}. ${toast.catchUpId ? 'Catch up and Undo are' : 'Undo is'} offered.`
+        : toast.text),
+    toast,
+  );
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => dispatch(expired), toast.undo ? WITH_UNDO_MS : PLAIN_MS);
@@ -43,21 +50,26 @@ export function Toast({ name }) {
   const isFocused = useIsFocused();
   const toast = useAppSelector((state) => (isFocused ? state.status[name] : null));
   if (!toast) return null;
+  const { catchUpId } = toast;
   return (
     <View role="status" style={styles.bar}>
-      <Text color="background" numberOfLines={toast.undo ? 1 : 3} style={styles.text}>
+      <Text color="background" numberOfLines={toast.undo ? 2 : 3} style={styles.text}>
         {toast.text}
       </Text>
-      {toast.undo && (
-        <Touchable onPress={() => dispatch(undo())} style={styles.undo}>
-          <Text type="strong" color="accentSoft">
-            Undo
-          </Text>
-        </Touchable>
-      )}
+      {catchUpId && <Action label="Catch up" onPress={() => dispatch(catchUpOne(catchUpId))} />}
+      {toast.undo && <Action label="Undo" onPress={() => dispatch(undo())} />}
     </View>
   );
 }
+
+/** @param {{ label: string, onPress: () => void }} props */
+const Action = ({ label, onPress }) => (
+  <Touchable onPress={onPress} style={useStyles().action}>
+    <Text type="strong" color="accentSoft">
+      {label}
+    </Text>
+  </Touchable>
+);
 
 const useStyles = themed((colors) => ({
   bar: {
@@ -68,5 +80,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.text,
   },
   text: { flex: 1, marginHorizontal: SPACE.lg, marginVertical: SPACE.md },
-  undo: { minHeight: 48, justifyContent: 'center', marginLeft: -SPACE.lg, paddingHorizontal: SPACE.lg },
+  action: { minHeight: 48, justifyContent: 'center', marginLeft: -SPACE.lg, paddingHorizontal: SPACE.lg },
 }));

@@ -8,7 +8,6 @@ import { Touchable } from './Touchable';
 
 const LABEL_COLORS = /** @type {const} */ ({
   primary: 'onAccent',
-  floating: 'onAccent',
   secondary: 'text',
   danger: 'danger',
   link: 'accent',
@@ -52,6 +51,13 @@ export function IconButton({ label, icon, onPress, color }) {
   );
 }
 
+/** @param {{ label: string, onPress: () => void }} props */
+export const AddButton = ({ label, onPress }) => (
+  <Touchable aria-label={label} onPress={onPress} style={useStyles().add}>
+    <Icon name="plus" color="onAccent" size={26} />
+  </Touchable>
+);
+
 const useStyles = themed((colors) => {
   const outlined = { borderWidth: 1, borderColor: colors.control, backgroundColor: colors.surface };
   return {
@@ -66,16 +72,15 @@ const useStyles = themed((colors) => {
       borderRadius: RADIUS.control,
     },
     primary: { backgroundColor: colors.accent },
-    floating: {
-      minHeight: 52,
-      paddingRight: 20,
+    secondary: outlined,
+    danger: { ...outlined, borderColor: colors.line },
+    link: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md },
+    add: {
+      padding: 15,
       borderRadius: RADIUS.pill,
       backgroundColor: colors.accent,
       boxShadow: '0 4px 12px #00000033',
     },
-    secondary: outlined,
-    danger: { ...outlined, borderColor: colors.line },
-    link: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md },
     label: { flexShrink: 1, textAlign: 'center' },
     icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   };

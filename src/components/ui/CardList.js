@@ -1,10 +1,13 @@
 import { memo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { HoldContext, useHeld } from './holding';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Folding, HoldContext, useHeld } from './holding';
+import { Icon } from './Icon';
 import { CardSlice } from './Row';
 import { INERT, useSettling } from './settling';
 import { Text } from './Text';
-import { FLOATING_CLEARANCE, SPACE } from './theme';
+import { FLOATING_CLEARANCE, SPACE, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
 
 /** @import { ReactElement } from 'react' */
 
@@ -15,7 +18,9 @@ import { FLOATING_CLEARANCE, SPACE } from './theme';
  * @property {string} [title] A section with a title shows even when it is empty.
  * @property {number} [count]
  * @property {import('./theme').Color} [color]
- * @property {ReactElement} [action]
+ * @property {ReactElement | false} [action]
+ * @property {{ isFolded: boolean, toggle: () => void }} [fold]
+ * @property {{ label: string, onPress: () => void } | false} [more] A last row, which shows the items that were left out.
  * @property {Item[]} items
  * @property {import('react').ComponentType<{ item: Item }>} Item
  */
@@ -27,28 +32,34 @@ export const LIST_PROPS = {
   contentContainerStyle: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: FLOATING_CLEARANCE },
 };
 
-/** @typedef {{ section: Section<any>, index: number }} Line A heading has the index -1. */
+/** @typedef {{ section: Section<any>, index: number }} Line A heading has the index -1, and `more` the one after the last item's. */
 
 /**
  * Sections of rows, each drawn as one card.
  * @param {{ sections: Section<any>[], header?: ReactElement | null, empty: ReactElement | null, onEndReached?: () => void }} props
  */
 export function CardList({ sections, header, empty, onEndReached }) {
-  const [shown, hold] = useHeld(sections);
-  /** @type {Line[]} */
-  const lines = [];
-  for (const section of shown) {
-    for (let index = section.title ? -1 : 0; index < section.items.length; index++)
-      lines.push({ section, index });
+  const { shown, hold, isFolding } = useHeld(sections);
+  const lines = linesOf(shown);
+  const keys = lines.map(keyOf);
+  const { firstMoved, onLayoutAbove } = useSettling(keys);
+  const staying = isFolding ? new Set(linesOf(sections).map(keyOf)) : null;
+  const firstLeaving = staying ? keys.findIndex((key) => !staying.has(key)) : -1;
+
+  /** @param {{ item: Line, index: number }} line */
+  function renderItem({ item, index }) {
+    const line = renderLine(item, index >= firstMoved || (firstLeaving >= 0 && index >= firstLeaving));
+    return staying?.has(keys[index]) === false ? <Folding>{line}</Folding> : line;
   }
-  const { firstMoved, onLayoutAbove } = useSettling(lines.map(keyOf));
   return (
     <HoldContext value={hold}>
       <FlatList
         {...LIST_PROPS}
         data={lines}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderLine(item, index >= firstMoved)}
+        renderItem={renderItem}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         ListHeaderComponent={<View onLayout={onLayoutAbove}>{header}</View>}
         ListEmptyComponent={empty}
         onEndReached={onEndReached}
@@ -57,8 +68,20 @@ export function CardList({ sections, header, empty, onEndReached }) {
   );
 }
 
+/** @param {Section<any>[]} sections */
+function linesOf(sections) {
+  /** @type {Line[]} */
+  const lines = [];
+  for (const section of sections) {
+    const end = section.fold?.isFolded ? 0 : section.items.length + (section.more ? 1 : 0);
+    for (let index = section.title ? -1 : 0; index < end; index++) lines.push({ section, index });
+  }
+  return lines;
+}
+
 /** @param {Line} line */
-const keyOf = ({ section, index }) => (index < 0 ? `heading ${section.key}` : section.items[index].id);
+const keyOf = ({ section, index }) =>
+  section.items[index]?.id ?? `${index < 0 ? 'heading' : 'more'} ${section.key}`;
 
 const Slice = memo(
   /** @param {{ Item: Section<any>['Item'], item: unknown, isFirst: boolean, isLast: boolean, isInert: boolean }} props */
@@ -74,37 +97,55 @@ const Slice = memo(
  * @param {boolean} isInert
  */
 function renderLine({ section, index }, isInert) {
-  const { title, count, color, action, items, Item } = section;
-  if (index >= 0)
+  const { items, Item, more } = section;
+  if (index < 0) return <Heading section={section} isInert={isInert} />;
+  if (more && index === items.length) {
     return (
-      <Slice
-        Item={Item}
-        item={items[index]}
-        isFirst={index === 0}
-        isLast={index === items.length - 1}
-        isInert={isInert}
-      />
+      <CardSlice isFirst={index === 0} isLast isInert={isInert}>
+        <Button kind="link" {...more} />
+      </CardSlice>
     );
-  return (
-    <View style={[styles.heading, action && styles.withAction, isInert && INERT]}>
-      <Text role="heading" aria-level={2} type="strong" color={color} style={styles.title}>
+  }
+  const isLast = !more && index === items.length - 1;
+  return <Slice Item={Item} item={items[index]} isFirst={index === 0} isLast={isLast} isInert={isInert} />;
+}
+
+/** @param {{ section: Section<any>, isInert: boolean }} props */
+function Heading({ section: { title, count, color, action, fold }, isInert }) {
+  const words = (
+    <>
+      <Text
+        role={fold ? undefined : 'heading'}
+        aria-level={fold ? undefined : 2}
+        type="strong"
+        color={color}
+        style={styles.title}
+      >
         {title}
       </Text>
       {count !== undefined && <Text color="muted">{count.toLocaleString()}</Text>}
-      {action && <View style={styles.action}>{action}</View>}
+    </>
+  );
+  return (
+    <View style={[styles.line, styles.heading, isInert && INERT]}>
+      {fold ? (
+        <View role="heading" aria-level={2} style={styles.fill}>
+          <Touchable aria-expanded={!fold.isFolded} onPress={fold.toggle} style={styles.line}>
+            {words}
+            <Icon name={fold.isFolded ? 'forward' : 'down'} size={16} />
+          </Touchable>
+        </View>
+      ) : (
+        <View style={[styles.line, styles.fill]}>{words}</View>
+      )}
+      {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingTop: 20,
-    paddingBottom: SPACE.sm,
-  },
-  withAction: { paddingTop: SPACE.sm, paddingBottom: 0 },
+  line: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  heading: { paddingTop: SPACE.sm },
+  fill: { flex: 1 },
   title: { flexShrink: 1 },
-  action: { marginLeft: 'auto' },
 });

@@ -12,20 +12,20 @@ import { Touchable } from './Touchable';
  * @param {boolean} props.isOn
  * @param {() => void} props.onPress
  * @param {import('./Icon').IconName} [props.icon]
- * @param {boolean} [props.opensList]
+ * @param {import('./Icon').IconName} [props.endIcon] says what a tap does
  */
-export function Chip({ label, name = label, role, isOn, onPress, icon, opensList }) {
+export function Chip({ label, name = label, role, isOn, onPress, icon, endIcon }) {
   const styles = useStyles();
   const color = isOn ? 'accent' : 'text';
   const checked = role === 'button' ? undefined : isOn;
   return (
     <Touchable role={role} aria-label={name} aria-checked={checked} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isOn && styles.on]}>
-        {icon && <Icon name={icon} size={16} color={color} isFilled={isOn} />}
-        <Text type="control" color={color} numberOfLines={1} style={[styles.label, !isOn && styles.quiet]}>
+        {icon && <Icon name={icon} size={16} color={color} isFilled={isOn && icon === 'star'} />}
+        <Text type="control" color={color} style={[styles.label, !isOn && styles.quiet]}>
           {label}
         </Text>
-        {opensList && <Icon name="down" size={16} color={color} />}
+        {endIcon && <Icon name={endIcon} size={16} color={color} />}
       </View>
     </Touchable>
   );
@@ -55,7 +55,7 @@ export function ChipBar({ children }) {
 const useStyles = themed((colors) => ({
   target: {
     minHeight: TOUCH_SIZE,
-    maxWidth: 240,
+    maxWidth: '100%',
     flexShrink: 1,
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
@@ -66,7 +66,8 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.pill,
+    paddingVertical: SPACE.xs,
+    borderRadius: 18,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

@@ -1,56 +1,102 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Layer } from './Layer';
 import { useAcceptTap } from './TapGuard';
 import { Text } from './Text';
-import { RADIUS, SPACE, themed } from './theme';
+import { COLUMN_WIDTH, MOTION_MS, RADIUS, SPACE, themed } from './theme';
+
+/** @import { LayerProps } from './Layer' */
+
+const SLIDE_DISTANCE = 64;
 
 /**
- * A card above the screen. Back, Escape and a tap outside close it.
- * @param {import('./Layer').LayerProps} props
+ * Back, Escape and a tap outside close what it holds.
+ * @param {LayerProps & { style: import('react-native').ViewStyle }} props
  */
-export function Overlay({ title, onClose, children }) {
+function Scrim({ title, onClose, style, children }) {
   const styles = useStyles();
   const acceptTap = useAcceptTap();
+  const { top } = useSafeAreaInsets();
   return (
     <Layer title={title} onClose={onClose}>
-      <SafeAreaView style={styles.scrim}>
-        <View style={styles.card}>
-          <Text role="heading" type="cardTitle" style={styles.title}>
-            {title}
-          </Text>
-          {children}
-        </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.room, { marginTop: top }, style]}>{children}</View>
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={(event) => acceptTap(event) && onClose()}
           style={[StyleSheet.absoluteFill, styles.behind]}
         />
-      </SafeAreaView>
+      </KeyboardAvoidingView>
     </Layer>
   );
 }
 
+/**
+ * A card in the middle of the screen.
+ * @param {LayerProps} props
+ */
+export function Overlay({ children, ...props }) {
+  const styles = useStyles();
+  return (
+    <Scrim {...props} style={styles.centred}>
+      <View style={[styles.surface, styles.card]}>
+        <Text role="heading" type="cardTitle" style={styles.title}>
+          {props.title}
+        </Text>
+        {children}
+      </View>
+    </Scrim>
+  );
+}
+
+/**
+ * A panel that slides up from the bottom, or from the keyboard. Its title is only spoken.
+ * @param {LayerProps} props
+ */
+export function Sheet({ children, ...props }) {
+  const styles = useStyles();
+  return (
+    <Scrim {...props} style={styles.atBottom}>
+      <Panel>{children}</Panel>
+    </Scrim>
+  );
+}
+
+/** @param {import('react').PropsWithChildren} props */
+function Panel({ children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isStill ? 0 : SLIDE_DISTANCE));
+  useEffect(() => {
+    const slide = Animated.timing(translateY, {
+      toValue: 0,
+      duration: MOTION_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start();
+    return slide.stop;
+  }, [translateY]);
+  return (
+    <Animated.View
+      style={[styles.surface, styles.panel, { paddingBottom: bottom, transform: [{ translateY }] }]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
 const useStyles = themed((colors) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACE.xl,
-    backgroundColor: colors.scrim,
-  },
-  card: {
-    zIndex: 1,
-    width: '100%',
-    maxWidth: 420,
-    maxHeight: '85%',
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-  },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  room: { flex: 1, zIndex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', padding: SPACE.xl },
+  atBottom: { justifyContent: 'flex-end' },
+  surface: { width: '100%', maxHeight: '90%', overflow: 'hidden', backgroundColor: colors.surface },
+  card: { maxWidth: 420, borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.line },
+  panel: { maxWidth: COLUMN_WIDTH, borderTopLeftRadius: SPACE.xl, borderTopRightRadius: SPACE.xl },
   title: { padding: SPACE.lg, paddingBottom: SPACE.sm },
   behind: { cursor: 'auto' },
 }));

@@ -27,7 +27,14 @@ export function Select({ label, options, value, onChange, error, isChip }) {
   return (
     <>
       {isChip ? (
-        <Chip role="button" label={text} name={name} isOn={chosen !== options[0]} opensList onPress={open} />
+        <Chip
+          role="button"
+          label={text}
+          name={name}
+          isOn={chosen !== options[0]}
+          endIcon="down"
+          onPress={open}
+        />
       ) : (
         <Field label={label} error={error}>
           <Touchable aria-label={name} onPress={open} style={styles.field}>

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
  * A row of equal buttons for a rating or for weekdays.
  * @param {object} props
  * @param {string} props.label
- * @param {'radio' | 'checkbox'} props.role
+ * @param {'radio' | 'checkbox' | 'button'} props.role
  * @param {{ value: number, label: string, name: string }[]} props.options
  * @param {unknown[]} props.chosen
  * @param {(value: number) => void} props.onPress
@@ -23,7 +23,7 @@ export function Tiles({ label, role, options, chosen, onPress }) {
             key={value}
             role={role}
             aria-label={name}
-            aria-checked={isOn}
+            aria-checked={role === 'button' ? undefined : isOn}
             hitSlop={SPACE.xs}
             onPress={() => onPress(value)}
             style={[styles.tile, isOn && styles.on]}

@@ -67,5 +67,20 @@ export const weekdaysFrom = (weekStart) => Array.from({ length: 7 }, (_, index) 
  */
 export const counted = (count, noun) => `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 
+/** "a, b and c" @param {string[]} words */
+export const listed = (words) => words.join(', ').replace(/, (?!.*, )/, ' and ');
+
+/** Whether the device writes 25/9 and not 9/25. */
+export const isDayFirst = () =>
+  /25.*9/.test(
+    new Intl.DateTimeFormat(undefined, {
+      day: 'numeric',
+      month: 'numeric',
+      numberingSystem: 'latn',
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    }).format(new Date('2023-09-25')),
+  );
+
 /** @param {...(string | false | null | undefined)} parts */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,8 +1,12 @@
-// A ticked row shows its check before it leaves, and stays while the next ones are ticked.
-import { createContext, useCallback, useLayoutEffect, useRef } from 'react';
-import { useFleeting } from './useFleeting';
+// A ticked row shows its check, stays while the next ones are ticked, and then folds away.
+import { createContext, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { MOTION_MS } from './theme';
 
-const HOLD_MS = 700;
+const HOLD_MS = 600;
+/** A taller row loses the rest at once. */
+const FOLDS_FROM_HEIGHT = 84;
 
 /** A function that keeps the surrounding list as it is for a moment. */
 export const HoldContext = createContext(() => {});
@@ -10,12 +14,33 @@ export const HoldContext = createContext(() => {});
 /**
  * @template Rows
  * @param {Rows} rows
- * @returns {[shown: Rows, hold: () => void]}
  */
 export function useHeld(rows) {
-  const [held, setHeld] = /** @type {typeof useFleeting<{ rows: Rows }>} */ (useFleeting)(HOLD_MS);
+  const [held, setHeld] = useState(/** @type {{ rows: Rows, isFolding?: boolean } | null} */ (null));
+  const isStill = useReducedMotion();
+  useEffect(() => {
+    if (!held) return;
+    const next = held.isFolding || isStill ? null : { ...held, isFolding: true };
+    const timer = setTimeout(() => setHeld(next), held.isFolding ? MOTION_MS : HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [held, isStill]);
+
   const shown = held?.rows ?? rows;
   const lastShown = useRef(shown);
-  useLayoutEffect(() => void (lastShown.current = shown));
-  return [shown, useCallback(() => setHeld({ rows: lastShown.current }), [setHeld])];
+  useLayoutEffect(() => void (lastShown.current = held?.isFolding ? rows : shown));
+  const hold = useCallback(() => setHeld({ rows: lastShown.current }), []);
+  return { shown, hold, isFolding: Boolean(held?.isFolding) };
 }
+
+/** @param {import('react').PropsWithChildren} props */
+export function Folding({ children }) {
+  const [maxHeight] = useState(() => new Animated.Value(FOLDS_FROM_HEIGHT));
+  useEffect(() => {
+    const fold = Animated.timing(maxHeight, { toValue: 0, duration: MOTION_MS, useNativeDriver: false });
+    fold.start();
+    return fold.stop;
+  }, [maxHeight]);
+  return <Animated.View style={[styles.clipped, { maxHeight }]}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT = {
   background: '#F6F5F1',
@@ -45,8 +45,13 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 10, card: 14, pill: 999 };
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 640;
+export const RAIL_WIDTH = 96;
+export const MOTION_MS = 160;
 /** Room at the end of a list for the floating button and the Undo bar. */
 export const FLOATING_CLEARANCE = 152;
+
+/** Whether there is room for the tabs at the side. */
+export const useIsWide = () => useWindowDimensions().width >= COLUMN_WIDTH + RAIL_WIDTH;
 
 export const useColors = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
 

@@ -5,7 +5,7 @@ import { lossTo } from '../../domain/notices';
 import { draftDropped } from '../events';
 import { finderOf, selectCopy, selectDrafts, selectRecord } from '../selectors/records';
 import { saveEditor } from './saveEditor';
-import { write } from './write';
+import { remove, write } from './write';
 
 /** @import { FieldErrors, Note } from '../../domain/types' */
 /** @import { Thunk } from '../store' */
@@ -13,14 +13,23 @@ import { write } from './write';
 /** @type {(draft: import('../workspace').Draft) => Note} */
 export const noteIn = (draft) => omit(draft, 'opened');
 
+const isBlank = (/** @type {Note} */ { title, body }) => !/\S/.test(title + body);
+
+/** @type {(id: string) => Thunk} */
+export const removeIfCleared = (id) => (dispatch, getState) => {
+  const note = selectRecord(getState(), 'note', id);
+  const hasDraft = selectDrafts(getState()).some((draft) => draft.id === id);
+  if (note && isBlank(note) && !hasDraft) dispatch(remove('note', id));
+};
+
 /**
  * @param {Note} opened
  * @param {Note} values
  * @returns {Thunk<FieldErrors | null>}
  */
 export const saveNote = (opened, values) => (dispatch, getState) => {
-  const isBlank = !/\S/.test(values.title + values.body) && !selectRecord(getState(), 'note', values.id);
-  const errors = isBlank ? null : dispatch(saveEditor('note', opened, values));
+  const isUnwritten = isBlank(values) && !selectRecord(getState(), 'note', values.id);
+  const errors = isUnwritten ? null : dispatch(saveEditor('note', opened, values));
   if (!errors) dispatch(draftDropped(values.id));
   return errors;
 };

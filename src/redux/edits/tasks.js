@@ -1,10 +1,18 @@
+import { v4 as uuid } from 'uuid';
+import { blankOf } from '../../domain/entities';
+import { seriesOf } from '../../domain/series';
 import { selectRecord } from '../selectors/records';
-import { update } from './write';
+import { selectOpenBySeries } from '../selectors/series';
+import { catchUpOffered } from '../statusSlice';
+import { update, write } from './write';
+
+/** @import { FieldErrors, Task } from '../../domain/types' */
+/** @import { Thunk } from '../store' */
 
 /**
  * @param {string} id
  * @param {boolean} isDone
- * @returns {import('../store').Thunk}
+ * @returns {Thunk}
  */
 export const setTaskDone = (id, isDone) => (dispatch, getState) => {
   const task = selectRecord(getState(), 'task', id);
@@ -13,4 +21,25 @@ export const setTaskDone = (id, isDone) => (dispatch, getState) => {
   dispatch(
     update('task', id, { status }, { undoable: `${isDone ? 'Completed' : 'Reopened'}: ${task.title}` }),
   );
+  const [next] = (isDone && selectOpenBySeries(getState()).get(seriesOf(task) ?? '')) || [];
+  if (next?.recurrence && next.dueDate && next.dueDate < getState().status.today)
+    dispatch(catchUpOffered(next.id));
 };
+
+/**
+ * Adds all of them or none. Each is a millisecond younger than the one before, so that they keep their order.
+ * @param {Partial<Task>[]} tasks
+ * @param {string} [undoable]
+ * @returns {Thunk<FieldErrors | null>}
+ */
+export function addTasks(tasks, undoable) {
+  const first = Date.now();
+  const records = tasks.map((fields, index) => ({
+    ...blankOf('task', { id: uuid(), now: new Date(first + index).toISOString() }),
+    ...fields,
+  }));
+  return write(
+    records.map((record) => ({ entity: 'task', record })),
+    { undoable },
+  );
+}

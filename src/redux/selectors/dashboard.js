@@ -1,13 +1,15 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import partition from 'lodash/partition';
 import { addDays, daysBetween } from '../../domain/days';
-import { localDay } from '../../domain/localTime';
+import { localDay, momentOn } from '../../domain/localTime';
+import { compareMilestones, completionTime, nextStep } from '../../domain/ordering';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
-import { NONE } from './groups';
-import { selectCheckInsByMonth } from './history';
+import { groupsOf, NONE, sorter } from './groups';
+import { selectCheckInsByMonth, selectDoneTasksByMonth } from './history';
 import { selectOpenTasksByDay, UNDATED } from './tasks';
 
-/** @import { Goal, Task } from '../../domain/types' */
+/** @import { Goal, Milestone, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
 
 const DUE_SOON_DAYS = 7;
@@ -20,23 +22,86 @@ const selectGoalsById = createSelector(
   (all) => new Map(all.map((goal) => [goal.id, goal])),
 );
 
-export const selectDashboardTasks = createSelector(
-  [selectOpenTasksByDay, selectGoalsById, selectToday, selectFocusOnly],
-  (days, goalsById, today, focusOnly) => {
-    const lastSoonDay = addDays(today, DUE_SOON_DAYS);
-    /** @type {Record<'overdue' | 'today' | 'soon' | 'important', Task[]>} */
-    const sections = { overdue: [], today: [], soon: [], important: [] };
-    const shown = (/** @type {Task[]} */ tasks) =>
-      tasks.filter((task) => isOnDashboard(goalsById.get(task.goalId ?? ''), focusOnly));
+const selectDatedMilestones = groupsOf('milestone', ({ status, dueDate }) => status === 'open' && dueDate);
+const selectOpenTasksByGoal = groupsOf('task', ({ status, goalId }) => status === 'open' && goalId);
+const sortMilestones = sorter(compareMilestones);
 
-    for (const { day, tasks } of days) {
-      if (day < today) sections.overdue.push(...shown(tasks));
-      else if (day === today) sections.today = shown(tasks);
-      else if (day <= lastSoonDay) sections.soon.push(...shown(tasks));
-      else if (day === UNDATED)
-        sections.important = shown(tasks.filter(({ priority }) => priority === 'high'));
+/** Open tasks and milestones by when they are due. Overdue has the newest first. */
+export const selectDashboardSteps = createSelector(
+  [selectOpenTasksByDay, selectDatedMilestones, selectGoalsById, selectToday, selectFocusOnly],
+  (taskDays, milestones, goalsById, today, focusOnly) => {
+    const lastSoonDay = addDays(today, DUE_SOON_DAYS);
+    /** @type {Record<'overdue' | 'today' | 'soon' | 'important', (Task | Milestone)[]>} */
+    const sections = { overdue: [], today: [], soon: [], important: [] };
+    /** @type {Set<string | null | undefined>} */
+    const listedGoals = new Set();
+    /** @type {(section: (Task | Milestone)[], steps: (Task | Milestone)[]) => void} */
+    const list = (section, steps) => {
+      for (const step of steps) {
+        if (!isOnDashboard(goalsById.get(step.goalId ?? ''), focusOnly)) continue;
+        section.push(step);
+        listedGoals.add(step.goalId);
+      }
+    };
+
+    const tasks = new Map(
+      taskDays.filter(({ day }) => day <= lastSoonDay).map((group) => [group.day, group.tasks]),
+    );
+    const days = [...new Set([...tasks.keys(), ...milestones.keys()])]
+      .filter((day) => day <= lastSoonDay)
+      .sort();
+    const [past, coming] = partition(days, (day) => day < today);
+    for (const day of [...past.reverse(), ...coming]) {
+      const section = day < today ? sections.overdue : day === today ? sections.today : sections.soon;
+      list(section, sortMilestones(milestones.get(day)));
+      list(section, tasks.get(day) ?? NONE);
     }
-    return sections;
+    const last = taskDays.at(-1);
+    if (last?.day === UNDATED)
+      list(
+        sections.important,
+        last.tasks.filter(({ priority }) => priority === 'high'),
+      );
+    return { ...sections, listedGoals };
+  },
+);
+
+const rememberedNextStep = weakMapMemoize(nextStep);
+
+/** One task for each active goal that has nothing in the other sections. */
+export const selectNextSteps = createSelector(
+  [
+    (/** @type {State} */ state) => goals.selectGoals(state, 'active'),
+    selectDashboardSteps,
+    goals.selectMilestonesByGoal,
+    selectOpenTasksByGoal,
+    selectFocusOnly,
+  ],
+  (active, { listedGoals }, milestones, tasks, focusOnly) =>
+    active
+      .filter((goal) => !listedGoals.has(goal.id) && isOnDashboard(goal, focusOnly))
+      .flatMap(({ id }) => rememberedNextStep(milestones.get(id), tasks.get(id)) ?? []),
+);
+
+export const selectDoneToday = createSelector(
+  [
+    selectDoneTasksByMonth,
+    selectGoalsById,
+    selectToday,
+    selectFocusOnly,
+    (/** @type {State} */ state) => state.status.zone,
+  ],
+  (months, goalsById, today, focusOnly) => {
+    const [start, end] = [today, addDays(today, 1)].map((day) => momentOn(day, '00:00').toISOString());
+    let count = 0;
+    for (const month of new Set([start.slice(0, 7), end.slice(0, 7)])) {
+      for (const task of months.get(month) ?? NONE) {
+        const time = completionTime(task);
+        if (time >= start && time < end && isOnDashboard(goalsById.get(task.goalId ?? ''), focusOnly))
+          count++;
+      }
+    }
+    return count;
   },
 );
 

@@ -17,6 +17,7 @@ import { groupsOf, sorter } from './groups';
 const monthDone = (step) => step.status === 'done' && completionTime(step).slice(0, 7);
 
 export const selectCheckInsByMonth = groupsOf('checkIn', (checkIn) => checkIn.date.slice(0, 7));
+export const selectDoneTasksByMonth = groupsOf('task', monthDone);
 const sortSteps = sorter(newestFirst(completionTime));
 const sortCheckIns = sorter(newestFirst(checkInTime));
 
@@ -58,9 +59,12 @@ function newestEntries(selectMonths, sort, matches, toEntry) {
   );
 }
 
-/** @param {'task' | 'milestone'} entity */
-const newestSteps = (entity) =>
-  newestEntries(groupsOf(entity, monthDone), sortSteps, isUnderGoal, (record) => {
+/**
+ * @param {'task' | 'milestone'} entity
+ * @param {(state: State) => Map<string, (Task | Milestone)[]>} selectMonths
+ */
+const newestSteps = (entity, selectMonths) =>
+  newestEntries(selectMonths, sortSteps, isUnderGoal, (record) => {
     const day = localDay(completionTime(record));
     return { id: record.id, entity, record, day, order: `${day} ${completionTime(record)}` };
   });
@@ -78,8 +82,8 @@ const newestCheckIns = newestEntries(selectCheckInsByMonth, sortCheckIns, namesG
 export const selectTimeline = createSelector(
   [
     newestCheckIns,
-    newestSteps('task'),
-    newestSteps('milestone'),
+    newestSteps('task', selectDoneTasksByMonth),
+    newestSteps('milestone', groupsOf('milestone', monthDone)),
     (_state, _goalId, /** @type {number} */ count) => count,
   ],
   (checkIns, tasks, milestones, count) => {

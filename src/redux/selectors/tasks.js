@@ -16,20 +16,33 @@ export const selectOpenTasksByDay = createSelector(
   (groups) => [...groups.keys()].sort().map((day) => ({ day, tasks: sortTasks(groups.get(day)) })),
 );
 
+/** As a filter. */
+export const NO_GOAL = 'none';
+export const OVERDUE = 'overdue';
+
 /** @typedef {{ sort: 'dueDate' | 'priority', goalId: string | null, priority: Priority | null, overdue: boolean }} TaskView */
 
+/** The open tasks that pass the filters, under a priority, or else under a day, `OVERDUE` or `UNDATED`. */
 export const selectTaskList = createSelector(
   selectOpenTasksByDay,
   (/** @type {State} */ state) => state.status.today,
   (/** @type {State} */ _state, /** @type {TaskView} */ view) => view,
+  /** @returns {{ key: string, tasks: Task[] }[]} */
   (days, today, { sort, goalId, priority, overdue }) => {
-    /** @type {Task[]} */
-    let list = [];
-    for (const { day, tasks } of days) if (!overdue || day < today) list.push(...tasks);
-    if (goalId) list = list.filter((task) => task.goalId === goalId);
-    if (priority) return list.filter((task) => task.priority === priority);
-    if (sort === 'dueDate') return list;
-    const having = (/** @type {Priority} */ wanted) => list.filter((task) => task.priority === wanted);
-    return having('high').concat(having('medium'), having('low'));
+    const passes = (/** @type {Task} */ task) =>
+      (!goalId || (task.goalId ?? NO_GOAL) === goalId) && (!priority || task.priority === priority);
+    const groups = [{ key: OVERDUE, tasks: /** @type {Task[]} */ ([]) }];
+    for (const { day, tasks } of days) {
+      const shown = goalId || priority ? tasks.filter(passes) : tasks;
+      if (day < today) groups[0].tasks = groups[0].tasks.concat(shown);
+      else if (!overdue) groups.push({ key: day, tasks: shown });
+    }
+    return (sort === 'dueDate' ? groups : byPriority(groups.flatMap(({ tasks }) => tasks))).filter(
+      ({ tasks }) => tasks.length > 0,
+    );
   },
 );
+
+/** @param {Task[]} all */
+const byPriority = (all) =>
+  ['high', 'medium', 'low'].map((key) => ({ key, tasks: all.filter(({ priority }) => priority === key) }));

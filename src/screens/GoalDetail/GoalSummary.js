@@ -18,7 +18,7 @@ import { useToday } from '../../redux/hooks';
 function standing({ status, targetDate, completedAt }, today) {
   if (status === 'completed' && completedAt) return `Completed ${shortDay(localDay(completedAt), today)}`;
   if (status !== 'active') return capitalised(status);
-  if (!targetDate) return 'No target date';
+  if (!targetDate) return null;
   const left = daysBetween(today, targetDate);
   if (left === 0) return 'Due today';
   return `${counted(Math.abs(left), 'day')} ${left > 0 ? 'left' : 'late'}`;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/records/EmptyState';
 import { TaskRow } from '../../components/records/TaskRow';
-import { Button, IconButton } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
-import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectTaskGroups } from '../../redux/selectors/goals';
+import { sheetChanged } from '../../redux/statusSlice';
 
 /** @import { Task } from '../../domain/types' */
 
@@ -14,7 +14,7 @@ const DONE_SHOWN = 5;
 
 /** @param {import('.').TabProps} props */
 export function TasksTab({ goalId, header }) {
-  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const groups = useAppSelector((state) => selectTaskGroups(state, goalId));
   const [unfolded, setUnfolded] = useState(/** @type {string[]} */ ([]));
 
@@ -25,13 +25,17 @@ export function TasksTab({ goalId, header }) {
       const title = milestone?.title ?? 'Unassigned';
       const shown = unfolded.includes(key) ? done : done.slice(0, DONE_SHOWN);
       const hidden = done.length - shown.length;
-      const more = { id: `more ${key}`, hidden, onPress: () => setUnfolded([...unfolded, key]) };
-      const add = () => navigation.navigate('TaskEditor', { goalId, milestoneId: milestone?.id });
+      const more = hidden > 0 && {
+        label: `Show ${hidden.toLocaleString()} more completed`,
+        onPress: () => setUnfolded([...unfolded, key]),
+      };
+      const add = () => dispatch(sheetChanged({ quickAdd: { goalId, milestoneId: milestone?.id } }));
       return {
         key,
         title,
         action: <IconButton label={`Add task to ${title}`} icon="plus" color="accent" onPress={add} />,
-        items: [...open, ...shown, ...(hidden > 0 ? [more] : [])],
+        items: [...open, ...shown],
+        more,
         Item: GroupItem,
       };
     });
@@ -42,14 +46,5 @@ export function TasksTab({ goalId, header }) {
   return <CardList header={header} sections={sections} empty={empty} />;
 }
 
-/** @param {{ item: Task | { hidden: number, onPress: () => void } }} props */
-const GroupItem = ({ item }) =>
-  'hidden' in item ? (
-    <Button
-      label={`Show ${item.hidden.toLocaleString()} more completed`}
-      kind="link"
-      onPress={item.onPress}
-    />
-  ) : (
-    <TaskRow task={item} isUnderGoal />
-  );
+/** @param {{ item: Task }} props */
+const GroupItem = ({ item }) => <TaskRow task={item} isUnderGoal />;

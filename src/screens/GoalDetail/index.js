@@ -5,9 +5,10 @@ import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/Segmented';
 import { SPACE } from '../../components/ui/theme';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectGoalTasks, selectMilestones } from '../../redux/selectors/goals';
 import { selectGoal } from '../../redux/selectors/records';
+import { sheetChanged } from '../../redux/statusSlice';
 import { GoalSummary } from './GoalSummary';
 import { MilestonesTab } from './MilestonesTab';
 import { TasksTab } from './TasksTab';
@@ -17,7 +18,7 @@ import { CheckInsTab, NotesTab } from './WritingTabs';
 
 const TABS = /** @type {const} */ ([
   { label: 'Milestones', List: MilestonesTab, adds: { label: 'Add milestone', screen: 'MilestoneEditor' } },
-  { label: 'Tasks', List: TasksTab, adds: { label: 'Add task', screen: 'TaskEditor' } },
+  { label: 'Tasks', List: TasksTab, adds: { label: 'Add task', screen: null } },
   { label: 'Notes', List: NotesTab, adds: { label: 'Add note', screen: 'NoteEditor' } },
   { label: 'Check-ins', List: CheckInsTab, adds: null },
 ]);
@@ -26,12 +27,18 @@ const TAB_OPTIONS = TABS.map(({ label }, value) => ({ label, value }));
 /** @param {import('../../navigation/routes').ScreenProps<'GoalDetail'>} props */
 export function GoalDetail({ navigation, route }) {
   const { id } = route.params;
+  const dispatch = useAppDispatch();
   const goal = useAppSelector((state) => selectGoal(state, id));
   const hasOnlyTasks = useAppSelector(
     (state) => selectMilestones(state, id).length === 0 && selectGoalTasks(state, id).length > 0,
   );
   const [tab, setTab] = useState(hasOnlyTasks ? 1 : 0);
   const { List, adds } = TABS[tab];
+
+  const add = () =>
+    adds?.screen
+      ? navigation.navigate(adds.screen, { goalId: id })
+      : dispatch(sheetChanged({ quickAdd: { goalId: id } }));
 
   if (!goal) return <Absent noun="goal" />;
   const header = (
@@ -43,7 +50,7 @@ export function GoalDetail({ navigation, route }) {
   return (
     <Screen
       action={<Button label="Edit" kind="link" onPress={() => navigation.navigate('GoalEditor', { id })} />}
-      add={!!adds && { label: adds.label, onPress: () => navigation.navigate(adds.screen, { goalId: id }) }}
+      add={!!adds && { label: adds.label, onPress: add }}
     >
       <List goalId={id} header={header} />
     </Screen>

@@ -73,7 +73,7 @@ function FinishedStep({ step: { id, title, goalId }, isMilestone }) {
       leading={
         <Icon name={isMilestone ? 'milestone' : 'done'} color={isMilestone ? 'warning' : 'muted'} size={22} />
       }
-      detail={<Detail text={dotted(isMilestone && 'Milestone', goal?.title ?? 'No goal')} />}
+      detail={<Detail text={dotted(isMilestone && 'Milestone', goal?.title)} />}
       onPress={() =>
         navigation.navigate(isMilestone ? 'MilestoneEditor' : 'TaskEditor', { id, goalId: goal?.id })
       }

@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useEditing } from '../../components/forms/useEditing';
 import { sayWhereItWent } from '../../components/records/whereabouts';
 import { useAppNavigation } from '../../navigation/routes';
-import { noteIn, saveNote, settleDrafts } from '../../redux/edits/drafts';
+import { noteIn, removeIfCleared, saveNote, settleDrafts } from '../../redux/edits/drafts';
 import { draftDropped, draftKept } from '../../redux/events';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectCopy, selectDrafts } from '../../redux/selectors/records';
@@ -64,11 +64,13 @@ export function useAutosave({ id, goalId = '' }) {
   useEffect(() => () => save.flush(), [appState, save]);
 
   const hasMoved = useRef(false);
+  const wasTypedIn = useRef(false);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
         save.flush();
         if (hasMoved.current) dispatch(sayWhereItWent('note', noteId));
+        if (wasTypedIn.current) dispatch(removeIfCleared(noteId));
       }),
     [dispatch, navigation, noteId, save],
   );
@@ -87,6 +89,7 @@ export function useAutosave({ id, goalId = '' }) {
     /** @param {Partial<Note>} fields */
     change(fields) {
       editing.change(fields);
+      wasTypedIn.current = true;
       hasMoved.current ||= 'goalId' in fields;
       const now = editing.snapshot();
       dispatch(draftKept({ ...now.values, opened: now.opened }));
@@ -98,7 +101,7 @@ export function useAutosave({ id, goalId = '' }) {
     remove() {
       // What was typed last is saved first, so that Undo brings it back too.
       save.flush();
-      hasMoved.current = false;
+      hasMoved.current = wasTypedIn.current = false;
       navigation.goBack();
       dispatch(draftDropped(noteId));
       editing.remove();

@@ -1,5 +1,5 @@
 // A notice in words.
-import { capitalised } from '../../components/records/labels';
+import { capitalised, describeRule } from '../../components/records/labels';
 import { shortDay, weekdayName } from '../../components/ui/format';
 import { looksSame, nameOf } from '../../domain/content';
 import { DESCRIPTORS } from '../../domain/entities';
@@ -8,16 +8,8 @@ import { finderOf, selectGoalTitle, selectRecord } from '../../redux/selectors/r
 
 /** @import { Field } from '../../domain/entities/describe' */
 /** @import { LossNotice } from '../../domain/notices' */
-/** @import { Recurrence, Values } from '../../domain/types' */
+/** @import { Values } from '../../domain/types' */
 /** @import { State } from '../../redux/store' */
-
-/** @param {Recurrence} rule */
-function describeRule(rule) {
-  if (rule.kind === 'weekly')
-    return `Weekly on ${rule.weekdays.map((day) => weekdayName(day, 'short')).join(', ')}`;
-  if (rule.kind === 'monthly') return `Monthly on day ${rule.dayOfMonth}`;
-  return rule.kind === 'interval' ? `Every ${rule.intervalDays} days` : 'Daily';
-}
 
 /** @type {Partial<Record<string, (value: any, today: string) => string>>} By kind of field. */
 const IN_WORDS = {

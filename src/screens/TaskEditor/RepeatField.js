@@ -1,42 +1,63 @@
+import omit from 'lodash/omit';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { TextField } from '../../components/ui/Field';
 import { fullDay, weekdayName, weekdaysFrom } from '../../components/ui/format';
 import { Select } from '../../components/ui/Select';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
 import { Tiles } from '../../components/ui/Tiles';
-import { nextDateIfAny } from '../../domain/recurrence';
+import { isFromCompletion, nextDateIfAny, ruleFitting } from '../../domain/recurrence';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
 
 /** @import { Recurrence } from '../../domain/types' */
 
-/** @type {{ value: Recurrence['kind'] | null, label: string }[]} */
+/** @type {{ value: Recurrence['kind'] | 'yearly' | null, label: string }[]} */
 const KINDS = [
   { value: null, label: 'Does not repeat' },
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Weekly' },
   { value: 'monthly', label: 'Monthly' },
+  { value: 'yearly', label: 'Yearly' },
   { value: 'interval', label: 'Every N days' },
 ];
+
+const YEAR = 12;
+
+/** @type {(rule: Recurrence, every: number) => Recurrence} The usual 1 is left out, so that equal rules look the same. */
+const withEvery = (rule, every) =>
+  /** @type {Recurrence} */ (every === 1 ? omit(rule, 'every') : { ...rule, every });
 
 /**
  * @param {object} props
  * @param {Recurrence | null | undefined} props.value
  * @param {string | null | undefined} props.nextAfter the due date, unless the task is finished and so makes no next one
  * @param {string} [props.error]
- * @param {(kind: Recurrence['kind'] | null) => void} props.onChooseKind
- * @param {(rule: Recurrence) => void} props.onChange
+ * @param {string} props.day that a newly chosen rule is made to fit
+ * @param {(rule: Recurrence | null, isByHand?: boolean) => void} props.onChange
  */
-export function RepeatField({ value: rule, nextAfter, error, onChooseKind, onChange }) {
+export function RepeatField({ value: rule, nextAfter, error, day, onChange }) {
   const today = useToday();
   const weekStart = useAppSelector(selectWeekStart);
-  const next = nextDateIfAny(rule, nextAfter);
+  const next = nextDateIfAny(rule, nextAfter && isFromCompletion(rule) ? today : nextAfter);
+  const isYearly = rule?.kind === 'monthly' && rule.every === YEAR;
+  /** @param {(typeof KINDS)[number]['value']} kind */
+  const choose = (kind) =>
+    onChange(
+      kind === 'yearly' ? withEvery(ruleFitting('monthly', day), YEAR) : kind && ruleFitting(kind, day),
+      false,
+    );
   return (
     <View style={styles.field}>
-      <Select label="Repeat" options={KINDS} value={rule?.kind ?? null} onChange={onChooseKind} />
+      <Select
+        label="Repeat"
+        options={KINDS}
+        value={isYearly ? 'yearly' : (rule?.kind ?? null)}
+        onChange={choose}
+      />
       {rule?.kind === 'weekly' && (
         <Tiles
           label="Weekdays"
@@ -47,25 +68,51 @@ export function RepeatField({ value: rule, nextAfter, error, onChooseKind, onCha
             name: weekdayName(value, 'long'),
           }))}
           chosen={rule.weekdays}
-          onPress={(weekday) => onChange({ ...rule, weekdays: xor(rule.weekdays, [weekday]).sort() })}
+          onPress={(weekday) => onChange({ ...rule, weekdays: xor(rule.weekdays, [weekday]).sort() }, true)}
         />
       )}
       {rule?.kind === 'monthly' && (
         <NumberField
           label="Day of the month"
           value={rule.dayOfMonth}
-          onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth })}
+          onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth }, true)}
         />
       )}
       {rule?.kind === 'interval' && (
         <NumberField
           label="Days between"
           value={rule.intervalDays}
-          onChange={(intervalDays) => onChange({ ...rule, intervalDays })}
+          onChange={(intervalDays) => onChange({ ...rule, intervalDays }, true)}
+        />
+      )}
+      {rule?.kind === 'interval' && (
+        <ChipGroup>
+          <Chip
+            role="switch"
+            label="Count from completion"
+            isOn={isFromCompletion(rule)}
+            onPress={() =>
+              onChange(
+                rule.fromCompletion ? omit(rule, 'fromCompletion') : { ...rule, fromCompletion: true },
+                true,
+              )
+            }
+          />
+        </ChipGroup>
+      )}
+      {(rule?.kind === 'weekly' || rule?.kind === 'monthly') && (
+        <NumberField
+          label={rule.kind === 'weekly' ? 'Weeks between' : 'Months between'}
+          value={rule.every ?? 1}
+          onChange={(every) => onChange(withEvery(rule, every))}
         />
       )}
       <ErrorText>{error}</ErrorText>
-      {!!next && <Text type="detail">Next: {fullDay(next, today)}</Text>}
+      {!!next && (
+        <Text type="detail">
+          Next{isFromCompletion(rule) && ', if completed today'}: {fullDay(next, today)}
+        </Text>
+      )}
     </View>
   );
 }

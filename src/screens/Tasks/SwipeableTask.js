@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { skipOne } from '../../components/records/moves';
 import { TaskRow } from '../../components/records/TaskRow';
+import { useEndOrSkip } from '../../components/records/useEndOrSkip';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { SPACE, themed } from '../../components/ui/theme';
@@ -19,12 +21,22 @@ export function SwipeableTask({ item: task }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [isSwiping, setSwiping] = useState(false);
+  const askEndOrSkip = useEndOrSkip();
+  const row = useRef(
+    /** @type {import('react-native-gesture-handler/ReanimatedSwipeable').SwipeableMethods | null} */ (null),
+  );
   const actions = {
     Complete: () => dispatch(setTaskDone(task.id, true)),
-    Delete: () => dispatch(remove('task', task.id)),
+    async Delete() {
+      const answer = await askEndOrSkip(task);
+      if (answer === 'delete') return void dispatch(remove('task', task.id));
+      row.current?.close();
+      if (answer) dispatch(skipOne(task.id));
+    },
   };
   return (
     <Swipeable
+      ref={row}
       overshootLeft={false}
       overshootRight={false}
       leftThreshold={SWIPE_DISTANCE}

@@ -2,23 +2,27 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GoalSelect } from '../../components/forms/GoalSelect';
 import { EmptyState } from '../../components/records/EmptyState';
-import { PRIORITY_OPTIONS } from '../../components/records/labels';
+import { capitalised, PRIORITY_OPTIONS } from '../../components/records/labels';
+import { RescheduleAll } from '../../components/records/RescheduleAll';
 import { TabScreen } from '../../components/shell/Screen';
-import { Button } from '../../components/ui/Button';
+import { Button, IconButton } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { Chip, ChipBar } from '../../components/ui/Chip';
+import { fullDay, relativeDay } from '../../components/ui/format';
 import { Segmented } from '../../components/ui/Segmented';
 import { Select } from '../../components/ui/Select';
 import { SPACE } from '../../components/ui/theme';
-import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../redux/hooks';
+import { addDays, isDay } from '../../domain/days';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
-import { selectTaskList } from '../../redux/selectors/tasks';
+import { NO_GOAL, OVERDUE, selectTaskList, UNDATED } from '../../redux/selectors/tasks';
+import { sheetChanged } from '../../redux/statusSlice';
 import { SwipeableTask } from './SwipeableTask';
 
 /** @import { TaskView } from '../../redux/selectors/tasks' */
 
 const NO_FILTERS = { goalId: null, priority: null, overdue: false };
+const WITHOUT_GOAL = { value: NO_GOAL, label: 'No goal' };
 const PRIORITY_FILTERS = [{ value: null, label: 'Any priority' }, ...PRIORITY_OPTIONS];
 /** @type {{ value: TaskView['sort'], label: string }[]} */
 const SORTS = [
@@ -27,32 +31,55 @@ const SORTS = [
 ];
 
 export function Tasks() {
-  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const today = useToday();
   const [view, setView] = useState(/** @type {TaskView} */ ({ sort: 'dueDate', ...NO_FILTERS }));
   const change = (/** @type {Partial<TaskView>} */ fields) => setView({ ...view, ...fields });
   const goalId = useAppSelector((state) => selectGoal(state, view.goalId)?.id);
-  if (view.goalId && !goalId) change({ goalId: null });
-  const tasks = useAppSelector((state) => selectTaskList(state, view));
+  if (view.goalId && view.goalId !== NO_GOAL && !goalId) change({ goalId: null });
+  const groups = useAppSelector((state) => selectTaskList(state, view));
+  const add = (/** @type {string | undefined} */ dueDate = undefined) =>
+    dispatch(sheetChanged({ quickAdd: { goalId, priority: view.priority ?? undefined, dueDate } }));
+
+  /** @type {import('../../components/ui/CardList').Section<any>[]} */
+  const sections = groups.map(({ key, tasks }) => {
+    const section = { key, count: tasks.length, items: tasks, Item: SwipeableTask };
+    if (key === OVERDUE)
+      return { ...section, title: 'Overdue', color: 'danger', action: <RescheduleAll tasks={tasks} /> };
+    if (!isDay(key))
+      return { ...section, title: key === UNDATED ? 'No date' : `${capitalised(key)} priority` };
+    const title = key <= addDays(today, 1) ? relativeDay(key, today) : fullDay(key, today);
+    return {
+      ...section,
+      title,
+      action: (
+        <IconButton label={`Add task for ${title}`} icon="plus" color="accent" onPress={() => add(key)} />
+      ),
+    };
+  });
 
   const empty =
-    goalId || view.priority || view.overdue ? (
+    view.goalId || view.priority || view.overdue ? (
       <EmptyState icon="tasks" title="No tasks match" text="No open task passes these filters.">
         <Button label="Clear filters" kind="secondary" onPress={() => change(NO_FILTERS)} />
       </EmptyState>
     ) : (
-      <EmptyState icon="tasks" title="No open tasks" text="Tap New task to write down your next step." />
+      <EmptyState icon="tasks" title="No open tasks" text="Tap + to write down your next step." />
     );
 
   return (
-    <TabScreen
-      title="Tasks"
-      add={{ label: 'New task', onPress: () => navigation.navigate('TaskEditor', { goalId }) }}
-    >
+    <TabScreen title="Tasks" add={{ label: 'New task', onPress: () => add() }}>
       <View style={styles.sort}>
         <Segmented label="Sort" options={SORTS} value={view.sort} onChange={(sort) => change({ sort })} />
       </View>
       <ChipBar>
-        <GoalSelect isChip none="All goals" value={goalId} onChange={(id) => change({ goalId: id })} />
+        <GoalSelect
+          isChip
+          none="All goals"
+          extra={WITHOUT_GOAL}
+          value={view.goalId}
+          onChange={(id) => change({ goalId: id })}
+        />
         <Select
           isChip
           label="Priority"
@@ -67,11 +94,7 @@ export function Tasks() {
           onPress={() => change({ overdue: !view.overdue })}
         />
       </ChipBar>
-      <CardList
-        key={JSON.stringify(view)}
-        sections={[{ key: 'open', items: tasks, Item: SwipeableTask }]}
-        empty={empty}
-      />
+      <CardList key={JSON.stringify(view)} sections={sections} empty={empty} />
     </TabScreen>
   );
 }

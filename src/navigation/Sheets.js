@@ -1,0 +1,33 @@
+import { useEffect, useRef } from 'react';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
+import { sheetChanged } from '../redux/statusSlice';
+import { QuickAdd } from '../screens/QuickAdd';
+import { Reschedule } from '../screens/Reschedule';
+import { useAppNavigation } from './routes';
+
+/** The sheet that is open, above whichever screen opened it. */
+export function Sheets() {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const sheet = useAppSelector((state) => state.status.sheet);
+  const unsent = useRef('');
+  // The browser's Back, or a reminder, takes the screen from under it.
+  useEffect(
+    () => (sheet ? navigation.addListener('state', () => dispatch(sheetChanged(null))) : undefined),
+    [dispatch, navigation, sheet],
+  );
+  const close = () => void dispatch(sheetChanged(null));
+
+  if (!sheet) return null;
+  if ('overdue' in sheet) return <Reschedule ids={sheet.overdue} isAllOverdue onClose={close} />;
+  if ('reschedule' in sheet)
+    return <Reschedule ids={[sheet.reschedule]} isAllOverdue={false} onClose={close} />;
+  return (
+    <QuickAdd
+      start={sheet.quickAdd}
+      unsent={unsent}
+      onClose={close}
+      onMoreOptions={(typed) => navigation.navigate('TaskEditor', { typed })}
+    />
+  );
+}

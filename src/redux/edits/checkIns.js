@@ -1,0 +1,10 @@
+import { v4 as uuid } from 'uuid';
+import { blankOf } from '../../domain/entities';
+import { write } from './write';
+
+/** @type {(ratings: { mood: number, energy: number }) => import('../store').Thunk} */
+export const checkInNow = (ratings) => (dispatch, getState) => {
+  const blank = blankOf('checkIn', { id: uuid(), now: new Date().toISOString() });
+  const record = { ...blank, ...ratings, date: getState().status.today };
+  dispatch(write([{ entity: 'checkIn', record }], { undoable: 'Checked in' }));
+};

@@ -1,0 +1,132 @@
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import { EmptyState } from '../../components/records/EmptyState';
+import { RescheduleAll } from '../../components/records/RescheduleAll';
+import { TabScreen } from '../../components/shell/Screen';
+import { Button } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
+import { Chip } from '../../components/ui/Chip';
+import { counted, longDay } from '../../components/ui/format';
+import { Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../navigation/routes';
+import { preferencesChanged } from '../../redux/events';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
+import {
+  selectDashboardSteps,
+  selectDoneToday,
+  selectNextSteps,
+  selectQuietGoals,
+} from '../../redux/selectors/dashboard';
+import { selectGoalsByStatus } from '../../redux/selectors/goals';
+import { sheetChanged } from '../../redux/statusSlice';
+import { CheckInDue } from './CheckInDue';
+import { isMilestone, QuietGoal, Step } from './rows';
+
+/** @typedef {import('../../components/ui/CardList').Section<any>} Section */
+
+/** After a bad fortnight, Overdue must not push today off the screen. */
+const OVERDUE_SHOWN = 3;
+
+/** @param {number} doneToday */
+function useSections(doneToday) {
+  const dispatch = useAppDispatch();
+  const folded = useAppSelector((state) => state.workspace.folded);
+  const { overdue, today, soon, important } = useAppSelector(selectDashboardSteps);
+  const nextSteps = useAppSelector(selectNextSteps);
+  const quietGoals = useAppSelector(selectQuietGoals);
+  const [showsAllOverdue, setShowsAllOverdue] = useState(false);
+  const isShortened = !showsAllOverdue && overdue.length > OVERDUE_SHOWN + 2;
+  const overdueTasks = overdue.filter((step) => !isMilestone(step));
+
+  /** @type {Section[]} */
+  const sections = [
+    {
+      key: 'overdue',
+      title: 'Overdue',
+      color: 'danger',
+      count: overdue.length,
+      action: overdueTasks.length > 0 && <RescheduleAll tasks={overdueTasks} />,
+      items: isShortened ? overdue.slice(0, OVERDUE_SHOWN) : overdue,
+      more: isShortened && {
+        label: `Show ${(overdue.length - OVERDUE_SHOWN).toLocaleString()} more`,
+        onPress: () => setShowsAllOverdue(true),
+      },
+      Item: Step,
+    },
+    {
+      key: 'today',
+      title: 'Due today',
+      action: doneToday > 0 && <Text type="detail">{doneToday.toLocaleString()} done</Text>,
+      items: today,
+      Item: Step,
+    },
+    { key: 'soon', title: 'Due in the next 7 days', items: soon, Item: Step },
+    { key: 'important', title: 'High-priority tasks with no date', items: important, Item: Step },
+    { key: 'next', title: 'Next steps', items: nextSteps, Item: Step },
+    { key: 'quiet', title: 'Goals with no activity in 14 days', items: quietGoals, Item: QuietGoal },
+  ];
+  return sections
+    .filter(({ items }) => items.length > 0)
+    .map((section) => ({
+      count: section.items.length,
+      ...section,
+      fold: {
+        isFolded: folded.includes(section.key),
+        toggle: () => dispatch(preferencesChanged({ folded: xor(folded, [section.key]) })),
+      },
+    }));
+}
+
+export function Dashboard() {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const focusOnly = useAppSelector((state) => state.workspace.focusOnly);
+  const hasGoals = useAppSelector((state) => selectGoalsByStatus(state).size > 0);
+  // Goals with no activity are not known until the past has been read.
+  const isLoaded = useAppSelector((state) => state.status.storage === 'ready');
+  const doneToday = useAppSelector(selectDoneToday);
+  const sections = useSections(doneToday);
+  const nothingDue = focusOnly
+    ? 'Focus shows only the goals that you have starred.'
+    : 'Add a task, or look ahead in Tasks.';
+
+  return (
+    <TabScreen
+      title="Dashboard"
+      eyebrow={longDay(today)}
+      action={
+        <Chip
+          role="switch"
+          label="Focus"
+          icon="star"
+          isOn={focusOnly}
+          onPress={() => dispatch(preferencesChanged({ focusOnly: !focusOnly }))}
+        />
+      }
+      add={{ label: 'New task', onPress: () => dispatch(sheetChanged({ quickAdd: { dueDate: today } })) }}
+    >
+      <CardList
+        header={<CheckInDue />}
+        sections={sections}
+        empty={
+          !isLoaded ? null : hasGoals ? (
+            <EmptyState
+              icon="done"
+              title="Nothing needs attention"
+              text={doneToday > 0 ? `${counted(doneToday, 'task')} done today. ${nothingDue}` : nothingDue}
+            />
+          ) : (
+            <EmptyState
+              icon="goal"
+              title="What do you want to achieve?"
+              text="Name a goal, then break it into steps."
+            >
+              <Button label="Add your first goal" onPress={() => navigation.navigate('GoalEditor')} />
+            </EmptyState>
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { DayPicker } from '../../components/forms/DateInput';
+import { describeRule } from '../../components/records/labels';
+import { catchUpOne, moveOverdue, moveTo, skipOne } from '../../components/records/moves';
+import { counted, dotted, fullDay, relativeDay, weekdayName } from '../../components/ui/format';
+import { Sheet } from '../../components/ui/Overlay';
+import { Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
+import { addDays, startOfWeek, weekdayOf } from '../../domain/days';
+import { catchUp, dayAfterSkip } from '../../domain/series';
+import { selectStillOpen } from '../../redux/edits/reschedule';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
+import { selectWeekStart } from '../../redux/selectors/records';
+import { Option } from './Option';
+
+/** @import { Task } from '../../domain/types' */
+/** @import { Thunk } from '../../redux/store' */
+
+/**
+ * @param {Task[]} tasks
+ * @param {boolean} isAllOverdue
+ * @param {string} today
+ */
+function describe(tasks, isAllOverdue, today) {
+  if (tasks.length === 0)
+    return ['Nothing to reschedule', 'It was completed, moved or deleted on another device.'];
+  if (isAllOverdue) {
+    const hasRepeats = tasks.some(({ recurrence }) => recurrence);
+    return [
+      `Move ${counted(tasks.length, 'overdue task')}`,
+      hasRepeats ? 'Repeats go to their first scheduled day from then.' : '',
+    ];
+  }
+  const [{ title, recurrence, dueDate }] = tasks;
+  return [title, dotted(recurrence && describeRule(recurrence), dueDate && `Due ${fullDay(dueDate, today)}`)];
+}
+
+/** @param {{ ids: string[], isAllOverdue: boolean, onClose: () => void }} props */
+export function Reschedule({ ids, isAllOverdue, onClose }) {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const nextWeek = addDays(startOfWeek(today, useAppSelector(selectWeekStart)), 7);
+  const [isPicking, setPicking] = useState(false);
+  // A sync can complete or move any of them while this is open.
+  const tasks = useAppSelector(
+    (state) =>
+      selectStillOpen(state, ids).filter(({ dueDate }) => !isAllOverdue || (dueDate && dueDate < today)),
+    shallowEqual,
+  );
+  const [title, detail] = describe(tasks, isAllOverdue, today);
+  const repeat = !isAllOverdue && tasks[0]?.recurrence ? tasks[0] : null;
+
+  /** @param {Thunk} move */
+  function choose(move) {
+    onClose();
+    dispatch(move);
+  }
+  /** @param {string | null} day */
+  function chooseDay(day) {
+    const chosen = tasks.map(({ id }) => id);
+    choose(isAllOverdue && day ? moveOverdue(chosen, day) : moveTo(chosen, day));
+  }
+  const dayOption = (/** @type {string} */ day) => ({
+    hint: day === nextWeek ? fullDay(day, today) : weekdayName(weekdayOf(day), 'short'),
+    onPress: () => chooseDay(day),
+  });
+
+  return (
+    <Sheet title="Reschedule" onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <Text role="heading" type="cardTitle">
+            {title}
+          </Text>
+          {!!detail && <Text type="detail">{detail}</Text>}
+        </View>
+        {tasks.length > 0 && (
+          <>
+            {repeat && <RepeatOptions task={repeat} today={today} onChoose={choose} />}
+            <Option icon="today" label="Today" {...dayOption(today)} />
+            <Option icon="tomorrow" label="Tomorrow" {...dayOption(addDays(today, 1))} />
+            <Option icon="nextWeek" label="Next week" {...dayOption(nextWeek)} />
+            <Option icon="calendar" label="Pick a date" onPress={() => setPicking(!isPicking)} />
+            {isPicking && <DayPicker onPick={chooseDay} onClose={() => setPicking(false)} />}
+            {tasks.every(({ recurrence }) => !recurrence) && (
+              <Option icon="noDate" label="No date" onPress={() => chooseDay(null)} />
+            )}
+          </>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+/** @param {{ task: Task, today: string, onChoose: (move: Thunk) => void }} props */
+function RepeatOptions({ task, today, onChoose }) {
+  const { dueDate, skipped } = catchUp(task, today);
+  const afterSkip = dayAfterSkip(task, today);
+  const next = (/** @type {string} */ day) => `Next is ${relativeDay(day, today)}`;
+  return (
+    <>
+      {!!task.dueDate && task.dueDate < today && (
+        <Option
+          icon="catchUp"
+          label="Catch up"
+          hint={dotted(skipped > 0 && `Skips ${skipped.toLocaleString()}`, next(dueDate))}
+          onPress={() => onChoose(catchUpOne(task.id))}
+        />
+      )}
+      {afterSkip && (
+        <Option
+          icon="skip"
+          label="Skip this one"
+          hint={next(afterSkip)}
+          onPress={() => onChoose(skipOne(task.id))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACE.md },
+  heading: { gap: SPACE.xs, padding: SPACE.lg, paddingBottom: SPACE.sm },
+});
