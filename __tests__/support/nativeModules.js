@@ -79,6 +79,59 @@ jest.mock('@react-native-clipboard/clipboard', () => ({ setString: (text) => (mo
 
 jest.mock('react-native-share', () => ({ open: (options) => mockPhone.share(options) }));
 
+// The library's own JavaScript runs, with its checks, above a stand-in for its native half.
+jest.mock('react-native-notify-kit/dist/utils', () =>
+  Object.defineProperties(
+    { __esModule: true, ...jest.requireActual('react-native-notify-kit/dist/utils') },
+    {
+      isIOS: { get: () => mockPhone.notifications.system === 'ios' },
+      isAndroid: { get: () => mockPhone.notifications.system === 'android' },
+    },
+  ),
+);
+jest.mock('react-native-notify-kit/dist/NotifeeNativeModule', () => {
+  const MOST_PENDING_ON_IOS = 64;
+  const settings = ({ permission }) => ({
+    authorizationStatus: { unasked: -1, refused: 0, allowed: 1 }[permission],
+  });
+  const methods = {
+    getNotificationSettings: settings,
+    requestPermission(state) {
+      if (state.permission === 'unasked') state.permission = state.answer;
+      return settings(state);
+    },
+    createChannel: ({ channels }, channel) =>
+      void (channels.has(channel.id) || channels.set(channel.id, channel)),
+    isChannelBlocked: ({ channels }, id) => Boolean(channels.get(id)?.isBlocked),
+    createTriggerNotification({ system, pending }, notification, trigger) {
+      pending.set(notification.id, { ...notification, trigger });
+      if (system === 'ios' && pending.size > MOST_PENDING_ON_IOS) pending.delete(notification.id);
+    },
+    getTriggerNotificationIds: ({ pending }) => [...pending.keys()],
+    cancelTriggerNotificationsWithIds: ({ pending }, ids) => ids.forEach((id) => pending.delete(id)),
+    cancelAllNotificationsWithIds: ({ pending }, ids) => ids.forEach((id) => pending.delete(id)),
+    cancelAllNotifications: ({ pending, shown }) => [pending, shown].forEach((held) => held.clear()),
+    getInitialNotification(state) {
+      const { lastTap, launchedBy } = state;
+      state.lastTap = null;
+      return lastTap ?? (launchedBy && { notification: launchedBy });
+    },
+  };
+  const native = { getConstants: () => ({ ANDROID_API_LEVEL: 36 }) };
+  for (const [name, method] of Object.entries(methods)) {
+    native[name] = async (...args) => {
+      const state = mockPhone.notifications;
+      state.calls.push(name);
+      await state.beforeCall(name);
+      return method(state, ...args);
+    };
+  }
+  return class {
+    native = native;
+    emitter = { addListener: mockPhone.listen };
+  };
+});
+
 // Deprecations inside the navigation and drag libraries, which would bury any warning of our own.
 const LIBRARY_WARNINGS =
   /InteractionManager has been deprecated|outdated JSX transform|Dependencies should only be used/;

@@ -25,6 +25,22 @@ export const phone = {
     phone.above = new Set();
     phone.isFrozen = false;
     phone.spoken = [];
+    phone.notifications = {
+      system: 'ios',
+      /** 'unasked', 'allowed' or 'refused'; `answer` is what the person says when asked. */
+      permission: 'unasked',
+      answer: 'allowed',
+      channels: new Map(),
+      pending: new Map(),
+      shown: new Map(),
+      /** Kept until the app collects it. */
+      lastTap: null,
+      /** What started Android's activity, which it reports for as long as it lives. */
+      launchedBy: null,
+      calls: [],
+      /** Awaited with the name of each native call, to hold it up or make it fail. */
+      beforeCall: () => {},
+    };
   },
   /** Shows a Modal or the browser. Returns the function that makes it leave, which takes a moment. */
   present(isModal) {

@@ -11,7 +11,9 @@ import { leaveServer } from '../../redux/account/leave';
 import { setWeekStart } from '../../redux/edits/preferences';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
+import { notifications } from '../../services/notifications';
 import { DeleteAccount } from './DeleteAccount';
+import { Reminders } from './Reminders';
 import { Section } from './Section';
 import { SignOut } from './SignOut';
 
@@ -39,6 +41,7 @@ export function Settings() {
           <ServerLine url={serverUrl} onChange={changeServer} />
           <SignOut />
         </Section>
+        {notifications && <Reminders notifications={notifications} />}
         <Section title="Workspace">
           <Select
             label="Week starts on"

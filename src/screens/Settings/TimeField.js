@@ -1,0 +1,48 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { PickedValue } from '../../components/ui/Field';
+import { Touchable } from '../../components/ui/Touchable';
+
+// A time of day has no zone, so it is shown and picked in one whose clock never changes.
+const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+
+/**
+ * The system's time picker: a dialog on Android, and wheels under the field on iOS.
+ * @param {{ label: string, value: string, onChange: (time: string) => void }} props
+ */
+export function TimeField({ label, value, onChange }) {
+  const [isOpen, setOpen] = useState(false);
+  const isIos = Platform.OS === 'ios';
+  const moment = new Date(`2020-01-01T${value}Z`);
+  const text = CLOCK.format(moment);
+
+  // Android's dialog goes back to `value` whenever it is given a new handler.
+  const latest = useRef(onChange);
+  useLayoutEffect(() => void (latest.current = onChange));
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback((/** @type {unknown} */ _event, /** @type {Date} */ date) => {
+    if (Platform.OS !== 'ios') setOpen(false);
+    latest.current(date.toISOString().slice(11, 16));
+  }, []);
+
+  return (
+    <>
+      <Touchable aria-label={`${label}: ${text}`} onPress={() => setOpen(!isOpen)}>
+        <PickedValue text={text} isEmpty={false} icon="down" />
+      </Touchable>
+      {isOpen && (
+        <DateTimePicker
+          mode="time"
+          display={isIos ? 'spinner' : 'default'}
+          timeZoneName="UTC"
+          value={moment}
+          onValueChange={pick}
+          onDismiss={close}
+        />
+      )}
+      {isOpen && isIos && <Button label="Done" kind="secondary" onPress={close} />}
+    </>
+  );
+}
