@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { Text as NativeText } from 'react-native';
+import { capitalised } from '../../components/records/labels';
+import { TaskRow } from '../../components/records/TaskRow';
+import { Detail } from '../../components/ui/Detail';
+import { Face } from '../../components/ui/Face';
+import { dotted, relativeDay } from '../../components/ui/format';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { themed } from '../../components/ui/theme';
+import { localDay } from '../../domain/localTime';
+import { marked, snippetOf } from '../../domain/search';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectGoal } from '../../redux/selectors/records';
+
+/** @import { Entry, Piece } from '../../domain/search' */
+/** @typedef {{ id: string, kind: import('../../redux/selectors/search').Kind, entry: Entry, words: string[] }} Result */
+
+const ROUTES = /** @type {const} */ ({
+  goal: 'GoalDetail',
+  milestone: 'MilestoneEditor',
+  note: 'NoteEditor',
+  checkIn: 'CheckInEditor',
+});
+
+/** @param {{ pieces: Piece[] }} props */
+function Marked({ pieces }) {
+  const { match } = useStyles();
+  return pieces.map(({ text, isMatch }, at) =>
+    isMatch ? (
+      <NativeText key={at} style={match}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+}
+
+/**
+ * Where a record belongs and how it stands, less whatever is only a default.
+ * @param {Entry['record']} record
+ */
+function useSummary({ goalId, status, completedAt, mood, energy, opened }) {
+  const today = useToday();
+  const goal = useAppSelector((state) => selectGoal(state, goalId)?.title);
+  if (mood) return dotted(`Mood ${mood}`, `Energy ${energy}`);
+  if (opened) return dotted(goal, 'Draft on this device');
+  if (!status || status === 'open' || status === 'active') return goal;
+  const when = completedAt && status !== 'archived' ? ` ${relativeDay(localDay(completedAt), today)}` : '';
+  return dotted(goal, capitalised(status) + when);
+}
+
+/** @param {Result} props */
+function ResultRowView({ id, kind, entry, words }) {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { record } = entry;
+  const summary = useSummary(record);
+  const pieces = snippetOf(kind, entry, words);
+  const snippet = pieces && <Marked pieces={pieces} />;
+  const hasTitle = /\S/.test(entry.title);
+  const title = hasTitle ? <Marked pieces={marked(record.title, words)} /> : snippet;
+  const detail = (hasTitle && snippet) || summary;
+  if (kind === 'task') return <TaskRow task={/** @type {any} */ (record)} title={title} detail={detail} />;
+
+  return (
+    <Row
+      title={title}
+      isDone={record.status === 'done'}
+      leading={kind === 'checkIn' ? <Face rating={record.mood} /> : <Icon name={kind} />}
+      detail={detail && <Detail text={detail} />}
+      aside={record.date && <Text type="detail">{relativeDay(record.date, today)}</Text>}
+      onPress={() => navigation.navigate(ROUTES[kind], { id })}
+    />
+  );
+}
+
+export const ResultRow = memo(ResultRowView);
+
+const useStyles = themed((colors) => ({
+  match: { fontWeight: '700', color: colors.accent, backgroundColor: colors.accentSoft, borderRadius: 3 },
+}));

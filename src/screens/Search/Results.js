@@ -1,0 +1,69 @@
+import { memo, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { EmptyState } from '../../components/records/EmptyState';
+import { CardList } from '../../components/ui/CardList';
+import { counted } from '../../components/ui/format';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { wordsOf } from '../../domain/search';
+import { useAppSelector } from '../../redux/hooks';
+import { SEARCHED } from '../../redux/selectors/search';
+import { ResultRow } from './ResultRow';
+
+/** @typedef {{ id: string, count: number, heading: string, onPress: () => void }} More */
+
+const HEADINGS = {
+  goal: 'Goals',
+  milestone: 'Milestones',
+  task: 'Tasks',
+  note: 'Notes',
+  checkIn: 'Check-ins',
+};
+const SHOWN_AT_FIRST = 4;
+const MOST_ADDED = 50;
+const MORE_STYLE = /** @type {const} */ ({ minHeight: 44, justifyContent: 'center', paddingLeft: 52 });
+
+/** @param {{ item: import('./ResultRow').Result | More }} props */
+function Item({ item }) {
+  if ('entry' in item) return <ResultRow {...item} />;
+  const label = `Show ${item.count} more`;
+  return (
+    <Touchable aria-label={`${label} in ${item.heading}`} onPress={item.onPress} style={MORE_STYLE}>
+      <Text type="control" color="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** @param {{ searcher: import('../../redux/selectors/search').Searcher, query: string }} props */
+function ResultsView({ searcher, query }) {
+  const words = useMemo(() => wordsOf(query), [query]);
+  const groups = useAppSelector((state) => searcher.selectResults(state, words), shallowEqual);
+  const hasSynced = useAppSelector((state) => state.workspace.hasSynced);
+  const [limits, setLimits] = useState(/** @type {Record<string, number>} */ ({}));
+  const total = groups.reduce((sum, entries) => sum + entries.length, 0);
+  useAnnouncement((total > 0 || hasSynced) && counted(total, 'result'));
+
+  const sections = SEARCHED.flatMap((kind, at) => {
+    const entries = groups[at];
+    if (entries.length === 0) return [];
+    // "Show 1 more" would take as much room as the row that it hides.
+    const wanted = limits[kind] ?? SHOWN_AT_FIRST;
+    const limit = entries.length > wanted + 1 ? wanted : entries.length;
+    const count = Math.min(MOST_ADDED, entries.length - limit);
+    const onPress = () => setLimits({ ...limits, [kind]: limit + count });
+    const items = [
+      ...entries.slice(0, limit).map((entry) => ({ id: entry.id, kind, entry, words })),
+      ...(count > 0 ? [{ id: `more ${kind}`, count, heading: HEADINGS[kind], onPress }] : []),
+    ];
+    return { key: kind, title: HEADINGS[kind], count: entries.length, items, Item };
+  });
+  const empty = (
+    <EmptyState icon="search" title="No results" text="Check the spelling, or try fewer words." />
+  );
+  return <CardList sections={sections} empty={empty} />;
+}
+
+export const Results = memo(ResultsView);
