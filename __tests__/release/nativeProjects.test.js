@@ -131,6 +131,54 @@ describe('iOS', () => {
   );
 });
 
+describe('reminders', () => {
+  const withoutComments = (file) => read(file).replace(/<!--.*?-->/gs, '');
+  const ours = withoutComments('android/app/src/main/AndroidManifest.xml');
+  const library = withoutComments(
+    'node_modules/react-native-notify-kit/android/src/main/AndroidManifest.xml',
+  );
+  /** The last word of each name that the library declares and the app does not remove. */
+  const merged = (tags) =>
+    [...library.matchAll(new RegExp(`<(?:${tags})\\s+android:name="([^"]+)"`, 'g'))]
+      .filter(([, name]) => !ours.includes(`android:name="${name}" tools:node="remove"`))
+      .map(([, name]) => name.split('.').at(-1))
+      .sort();
+
+  test('add no Android permission for exact alarms or foreground services', () => {
+    expect(merged('uses-permission')).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'WAKE_LOCK',
+    ]);
+  });
+
+  test('keep only the Android parts that show them, take a tap and set them again after a restart', () => {
+    expect(merged('service|receiver|activity|provider')).toEqual([
+      'NotifeeInitProvider',
+      'NotificationAlarmReceiver',
+      'NotificationReceiverActivity',
+      'RebootBroadcastReceiver',
+      'ReceiverService',
+    ]);
+  });
+
+  test('name a small icon that exists', () => {
+    const [, icon] = read('src/services/notifications.js').match(/smallIcon: '(\w+)'/);
+    expect(read(`android/app/src/main/res/drawable/${icon}.xml`)).toContain('android:width="24dp"');
+  });
+
+  test('have their background handler before the app is registered', () => {
+    expect(read('index.js')).toMatch(/^acceptBackgroundEvents\(\);.*registerComponent/ms);
+  });
+
+  test('ask iOS for neither push nor a background mode', () => {
+    expect(readIos('Info.plist')).not.toContain('UIBackgroundModes');
+    expect(read('ios/GoalWorkspace.xcodeproj/project.pbxproj')).not.toContain('CODE_SIGN_ENTITLEMENTS');
+  });
+});
+
 describe('Android', () => {
   test('every version draws edge to edge, and still reports the keyboard', () => {
     expect(read('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);

@@ -5,9 +5,11 @@ import { useStore } from 'react-redux';
 import { remindersOf } from '../redux/reminders';
 import { notifications } from '../services/notifications';
 
+/** @import { NavigationContainerRef, ParamListBase } from '@react-navigation/native' */
+
 /**
  * One action, so that an editor with unsaved text can ask first, as it does for Back.
- * @param {import('react').ContextType<typeof NavigationContainerRefContext>} navigation
+ * @param {NavigationContainerRef<ParamListBase> | undefined} navigation
  * @param {unknown} kind
  */
 function openScreenOf(navigation, kind) {
