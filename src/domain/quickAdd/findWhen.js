@@ -24,11 +24,16 @@ const NUMBERED = endsWithOneOf(
 const PHRASAL_VERB = /(^| )((check|hand|log|sign|move|it|them) in|(stop|drop|swing|come|pop) by)$/;
 const NAMED_DAY =
   /(^| )(black|good|cyber|easter|palm|ash|shrove|maundy|holy|super|giving|taco|casual|freaky|blue) \w{3,6}day$|(usa|psychology) today$/;
-const ORDINARY_ALONE = /^((due |by |this )*(sun|sat|weds?)|(\S+ )?the \d+\w\w|1\/[234]|2\/3|24\/7|9\/11)$/;
+const SHORT_WEEKDAY = /^(due |by |this )*(sun|sat|weds?)$/;
+const ORDINAL_OR_FRACTION = /^(the .+|\S+ the \d+\w\w|1\/[234]|2\/3|24\/7|9\/11)$/;
 
-const JOINS_DATES =
-  /^(on|of|the|and|or|to|in|next|last|other|first|second|third|except|start(s|ing)|end(s|ing)|from|until|[-–—&]|[#!].+|\d+(st|nd|rd|th)?|(week)?(day|end)s?|(week|month|year)s?)$/;
-const PART_OF_A_DATE = /^(every!?|each|today|tomorrow|\d+\/\d+(\/\d+)?|\d{4}-\d+-\d+)$/;
+const JOINS_DATES = endsWithOneOf(
+  'on of the and or to in at next last other first second third except starting ending from until [-–—&] [#!].+ ' +
+    '\\d[\\d:]*(st|nd|rd|th|[ap]m)? (week)?days? (week|weekend|fortnight|month|quarter|year)s? morning evening night',
+);
+const PART_OF_A_DATE = endsWithOneOf(
+  'every!? each weekly monthly yearly today tomorrow \\d+/\\d+(/\\d+)? \\d{4}-\\d+-\\d+',
+);
 
 /**
  * Whether a date or repeat is already under way, as before the last word of "every 3rd friday".
@@ -41,7 +46,7 @@ function isMidPhrase(before) {
     if (PART_OF_A_DATE.test(word) || weekdayNamed(word) >= 0) return true;
     if (monthNamed(word) && (/^\d|^of$/.test(previous) || /^\d/.test(next))) return true;
     if (/^(week|month|year)s?$/.test(word) && (previous === 'next' || countOf(previous))) return true;
-    if (!JOINS_DATES.test(word) && !countOf(word)) return false;
+    if (!JOINS_DATES.test(word) && !countOf(word) && !monthNamed(word)) return false;
   }
   return false;
 }
@@ -51,16 +56,16 @@ function isMidPhrase(before) {
  * @param {string[]} before
  */
 function isInDoubt(phrase, before) {
-  if (isMidPhrase(before)) return true;
-  if (/^(on|in) /.test(phrase)) return false;
-  if (/^(by|due) /.test(phrase)) return /^\D+$/.test(phrase) && ORDINARY_ALONE.test(phrase);
+  if (isMidPhrase(before) || SHORT_WEEKDAY.test(phrase)) return true;
+  if (/^(on|in|by|due) /.test(phrase)) return false;
   const title = before.join(' ');
   return (
-    ORDINARY_ALONE.test(phrase) ||
+    ORDINAL_OR_FRACTION.test(phrase) ||
     NAMED_DAY.test(`${title} ${phrase}`) ||
     (UNFINISHED.test(title) && !PHRASAL_VERB.test(title)) ||
     (/^\d/.test(phrase) && NUMBERED.test(title)) ||
-    (/^(\S+ )?\d/.test(phrase) && !phrase.startsWith('every') && /(^| )\d+(,| [-–—])?$/.test(title))
+    // The rest of "3 - 5 April" or "1 3/4".
+    (/^(\S+ )?\d/.test(phrase) && !phrase.startsWith('every') && /(^| )\d\d?(,| [-–—])?$/.test(title))
   );
 }
 

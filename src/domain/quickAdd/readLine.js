@@ -12,7 +12,7 @@ export { splitLines } from './splitLines.js';
 /** @typedef {Partial<Pick<Task, 'dueDate' | 'recurrence' | 'goalId' | 'priority'>>} PartFields */
 /** @typedef {{ kind: PartKind, words: string, fields: PartFields }} Part */
 /** @typedef {{ kind: PartKind, from: number, to: number, fields: PartFields }} Span */
-/** @typedef {{ plain: string, from: number, to: number }} Word */
+/** @typedef {{ typed: string, plain: string, from: number, to: number }} Word */
 
 /** Far more than a title and its parts can hold, so a longer paste is not worth the time. */
 const LONGEST_LINE = 1000;
@@ -50,9 +50,11 @@ function whenSpans(words, calendar) {
     calendar,
   );
   if (!when) return [];
-  // The dash of "Taxes - 15 April" goes with the date.
-  const start = /^[-–—]$/.test(words[when.start - 1]?.plain) ? when.start - 1 : when.start;
-  return [{ kind: 'when', from: words[start].from, to: words[when.end - 1].to, fields: when.fields }];
+  // The mark in "Taxes - friday" or "Taxes, friday" goes with the date. A tag takes its own comma.
+  const before = words[when.start - 1];
+  const hasMark = before && /^[-–—]$|,$/.test(before.typed) && !/^[#!]/.test(before.plain);
+  const from = hasMark ? before.to - 1 : words[when.start].from;
+  return [{ kind: 'when', from, to: words[when.end - 1].to, fields: when.fields }];
 }
 
 /**
@@ -73,7 +75,7 @@ export function readLine(text, { goals, ignored = [], ...calendar }) {
   const whole = { title: text.trim(), parts: [] };
   if (text.length > LONGEST_LINE) return whole;
   const words = [...text.matchAll(/\S+/g)]
-    .map(({ 0: word, index }) => ({ plain: plain(word), from: index, to: index + word.length }))
+    .map(({ 0: typed, index }) => ({ typed, plain: plain(typed), from: index, to: index + typed.length }))
     .filter((word) => word.plain);
   const found = [...tagSpans(words, goals), ...whenSpans(words, calendar)].sort((a, b) => a.from - b.from);
   if (!plain(textWithout(text, found))) return whole;

@@ -11,13 +11,14 @@ import { countOf, weekdayNamed } from './words.js';
 
 const REPEAT = /^every(!)? (.+?)( (?:after|from) completion)?$/;
 const PERIOD = /^(?:(\w+) )?(day|week|month|year)s?(?: on (.+))?$/;
+const HAS_YEAR = /\d{4}|\/\d+\//;
 
 /** @param {number} count */
 const every = (count) => (count === 1 ? {} : { every: count });
 
 /** @param {string} list */
 function weekdaysIn(list) {
-  if (/^(week|work ?)days?$/.test(list)) return [1, 2, 3, 4, 5];
+  if (/^(week|work)days?$/.test(list)) return [1, 2, 3, 4, 5];
   if (/^weekends?$/.test(list)) return [0, 6];
   const names = list.replace(/days\b/g, 'day').split(/ and | ?[&/] ?| /);
   return [...new Set(names.map(weekdayNamed))].sort();
@@ -34,7 +35,7 @@ const dayOfMonthIn = (words) =>
 function periodOf(words) {
   const [, count = '1', unit, on] = words.match(PERIOD) ?? [];
   if (unit && count !== 'last') return { count: count === 'other' ? 2 : countOf(count), unit, on };
-  if (/^other (?!week ?day|work)/.test(words)) return { count: 2, unit: 'week', on: words.slice(6) };
+  if (/^other (?!weekday|workday)/.test(words)) return { count: 2, unit: 'week', on: words.slice(6) };
   if (dayOfMonthIn(words)) return { count: 1, unit: 'month', on: words };
   return { count: 1, unit: /\d/.test(words) ? 'year' : 'week', on: words };
 }
@@ -61,7 +62,8 @@ function repeatOf({ count, unit, on }, fromCompletion, calendar) {
     const dayOfMonth = on ? dayOfMonthIn(on) : partsOf(calendar.today)[2];
     return { rule: { kind: 'monthly', dayOfMonth, ...every(count) } };
   }
-  const from = on ? !dayOfMonthIn(on) && readCalendarDate(on, calendar) : calendar.today;
+  if (on && (dayOfMonthIn(on) || HAS_YEAR.test(on))) return null;
+  const from = on ? readCalendarDate(on, calendar) : calendar.today;
   return from ? { rule: { kind: 'monthly', dayOfMonth: partsOf(from)[2], every: 12 * count }, from } : null;
 }
 
