@@ -189,5 +189,8 @@ export function snippetOf(entity, { record, title }, words) {
   const start = earliest > 0 ? earliest + space + 1 : 0;
   const end = start + Math.max(SNIPPET.length, SNIPPET.before + wanted.length);
   const passage = characters.slice(start, end).map((character) => character.text);
-  return marked(`${start > 0 ? '…' : ''}${passage.join('')}${end < characters.length ? '…' : ''}`, words);
+  return marked(
+    `${start > 0 ? '…' : ''}${passage.join('').trimEnd()}${end < characters.length ? '…' : ''}`,
+    words,
+  );
 }

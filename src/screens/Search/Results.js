@@ -3,15 +3,11 @@ import { shallowEqual } from 'react-redux';
 import { EmptyState } from '../../components/records/EmptyState';
 import { CardList } from '../../components/ui/CardList';
 import { counted } from '../../components/ui/format';
-import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { wordsOf } from '../../domain/search';
 import { useAppSelector } from '../../redux/hooks';
 import { SEARCHED } from '../../redux/selectors/search';
 import { ResultRow } from './ResultRow';
-
-/** @typedef {{ id: string, count: number, heading: string, onPress: () => void }} More */
 
 const HEADINGS = {
   goal: 'Goals',
@@ -22,20 +18,9 @@ const HEADINGS = {
 };
 const SHOWN_AT_FIRST = 4;
 const MOST_ADDED = 50;
-const MORE_STYLE = /** @type {const} */ ({ minHeight: 44, justifyContent: 'center', paddingLeft: 52 });
 
-/** @param {{ item: import('./ResultRow').Result | More }} props */
-function Item({ item }) {
-  if ('entry' in item) return <ResultRow {...item} />;
-  const label = `Show ${item.count} more`;
-  return (
-    <Touchable aria-label={`${label} in ${item.heading}`} onPress={item.onPress} style={MORE_STYLE}>
-      <Text type="control" color="accent">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+/** @param {{ item: import('./ResultRow').Result }} props */
+const Item = ({ item }) => <ResultRow {...item} />;
 
 /** @param {{ searcher: import('../../redux/selectors/search').Searcher, query: string }} props */
 function ResultsView({ searcher, query }) {
@@ -53,12 +38,12 @@ function ResultsView({ searcher, query }) {
     const wanted = limits[kind] ?? SHOWN_AT_FIRST;
     const limit = entries.length > wanted + 1 ? wanted : entries.length;
     const count = Math.min(MOST_ADDED, entries.length - limit);
-    const onPress = () => setLimits({ ...limits, [kind]: limit + count });
-    const items = [
-      ...entries.slice(0, limit).map((entry) => ({ id: entry.id, kind, entry, words })),
-      ...(count > 0 ? [{ id: `more ${kind}`, count, heading: HEADINGS[kind], onPress }] : []),
-    ];
-    return { key: kind, title: HEADINGS[kind], count: entries.length, items, Item };
+    const more = count > 0 && {
+      label: `Show ${count} more`,
+      onPress: () => setLimits({ ...limits, [kind]: limit + count }),
+    };
+    const items = entries.slice(0, limit).map((entry) => ({ id: entry.id, kind, entry, words }));
+    return { key: kind, title: HEADINGS[kind], count: entries.length, items, Item, more };
   });
   const empty = (
     <EmptyState icon="search" title="No results" text="Check the spelling, or try fewer words." />

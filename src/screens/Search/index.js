@@ -39,7 +39,7 @@ export function Search() {
         <Message
           icon="search"
           title="Search everything"
-          text="Type a word, or part of one, from any goal, milestone, task, note or check-in."
+          text="Type a word, or part of one, from any of your goals, tasks, notes or check-ins."
         />
       )}
     </Screen>
