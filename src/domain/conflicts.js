@@ -3,7 +3,7 @@ import { differingFields } from './content.js';
 import { copyIn, hasStamp, isWithdrawn, leadsTo, live, stampAfter, wins } from './copies.js';
 import { merge } from './merge.js';
 import { lossTo } from './notices.js';
-import { isUnedited, keepUnedited } from './series.js';
+import { isUnedited, keepChosenDate, keepUnedited } from './series.js';
 
 /** @import { AnyRecord, Copy, Entity, Lineage, PendingChange } from './types.js' */
 
@@ -55,7 +55,10 @@ function settleByField(entity, copies, isDerived) {
 
   const updatedAt = ours.updatedAt > theirs.updatedAt ? ours.updatedAt : theirs.updatedAt;
   const stamp = stampAfter(copies[winnerOf(ours, theirs)], updatedAt);
-  const result = keepUnedited(merged, [ours, theirs]);
+  const result = keepUnedited(isUnedited(copies.base) ? keepChosenDate(merged, [ours, theirs]) : merged, [
+    ours,
+    theirs,
+  ]);
   const isNews =
     differingFields(entity, result, theirs).length > 0 || isUnedited(result) !== isUnedited(theirs);
   const copy = isNews ? { ...result, ...stamp } : theirs;

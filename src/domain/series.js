@@ -56,6 +56,16 @@ export function keepUnedited(merged, sources) {
 }
 
 /**
+ * Generated dates and chosen ones often coincide, so a merge cannot tell which of them moved. An occurrence
+ * that someone has edited keeps its date.
+ * @type {<T extends Values>(merged: T, sides: T[]) => T}
+ */
+export function keepChosenDate(merged, sides) {
+  const edited = sides.filter((side) => !isUnedited(side));
+  return edited.length === 1 && edited[0].dueDate ? { ...merged, dueDate: edited[0].dueDate } : merged;
+}
+
+/**
  * The task that completing this one creates, if it repeats.
  * @param {Task} task
  * @returns {Task | null}
@@ -171,7 +181,8 @@ export function carryForward(ticked, edited, find) {
     if (!wanted || !base || (existing && !live(existing))) break;
 
     const theirs = live(existing) ?? base;
-    const task = keepUnedited(merge('task', { base, ours: wanted, theirs }, 'theirs').merged, [theirs]);
+    const { merged } = merge('task', { base, ours: wanted, theirs }, 'theirs');
+    const task = keepUnedited(keepChosenDate(merged, [theirs]), [theirs]);
     if (differingFields('task', task, theirs).length > 0 || (!generated && !existing))
       carried.push({ task, base });
     if (task.status === 'open') break;

@@ -1,7 +1,9 @@
 // What someone does in the app, through the same actions as the screens. The ledger is told of every
 // value that they write, and of every one that they knowingly replace or delete.
+import { addDays } from '../../../src/domain/days';
 import { moveMilestone } from '../../../src/redux/edits/milestones';
 import { setWeekStart } from '../../../src/redux/edits/preferences';
+import { catchingUp, reschedule, skipping } from '../../../src/redux/edits/reschedule';
 import { saveEditor } from '../../../src/redux/edits/saveEditor';
 import { setTaskDone } from '../../../src/redux/edits/tasks';
 import { undo } from '../../../src/redux/edits/undo';
@@ -33,8 +35,8 @@ export function createPerson(device, ledger, { author, isRecorded }) {
   }
 
   /** It loses nothing, but an edit elsewhere brings the occurrence back whole. */
-  const noteWithdrawn = (task) =>
-    isRecorded() && ledger.noteWrite({ ...author(), isWhole: true }, 'task', task, task);
+  const noteWithdrawn = (task, who = author()) =>
+    isRecorded() && ledger.noteWrite({ ...who, isWhole: true }, 'task', task, task);
 
   /** For actions on what is in view. The occurrences that the app creates and takes back are its own doing. */
   function act(action, seen = everything(), who = author()) {
@@ -66,14 +68,16 @@ export function createPerson(device, ledger, { author, isRecorded }) {
 
   function save({ entity, opened, who }, step) {
     const values = { ...opened, ...anEdit(entity, opened, step, device.all, ledger) };
-    const wasDeleted = !device.get(opened);
+    const tombstone = !device.get(opened) && finderOf(device.state())(entity, opened.id);
     const others = device.all('task').filter(({ id }) => id !== opened.id);
     const errors = device.dispatch(saveEditor(entity, opened, values));
     for (const task of others) if (!device.get(task)) noteWithdrawn(task);
     if (errors) return expect(errors).toEqual({ goalId: 'Its goal was deleted.' });
     // Reopened behind an open occurrence, it is taken back at once.
     const saved = device.get(opened) ?? values;
-    if (wasDeleted) note(who, entity, undefined, saved);
+    // The values of an occurrence that the app took back were the app's, and not this person's.
+    if (tombstone?.withdrawnFrom && entity === 'task') noteWithdrawn(opened, who);
+    else if (tombstone !== false) note(who, entity, undefined, saved);
     // A link to what has been deleted is dropped as it is saved.
     const isLinkKept = ['goalId', 'milestoneId'].every(
       (field) => values[field] === opened[field] || values[field] === saved[field],
@@ -87,6 +91,15 @@ export function createPerson(device, ledger, { author, isRecorded }) {
   }
 
   const deleteFrom = ({ entity, opened, who, seen, find }) => act(remove(entity, opened.id, find), seen, who);
+  const openTasks = () => device.all('task').filter(({ status }) => status === 'open');
+  const move = (tasks, how) =>
+    act(
+      reschedule(
+        tasks.map((task) => task?.id),
+        how,
+        () => 'Moved',
+      ),
+    );
   const withEditor = (use) => (step) => {
     if (editor) use(editor, step);
     editor = null;
@@ -116,6 +129,9 @@ export function createPerson(device, ledger, { author, isRecorded }) {
       // Reopened behind an open occurrence, it is taken back at once.
       if (task && !device.get(task)) note(author(), 'task', task, { ...task, status: 'open' });
     },
+    skip: ({ pick }) => move([choose(openTasks(), pick)], skipping),
+    catchUp: ({ pick }) => move([choose(openTasks(), pick)], catchingUp()),
+    moveAll: ({ pick }) => move(openTasks(), catchingUp(addDays('2027-01-05', pick))),
     undo: () =>
       act(Object.assign(undo(), { restores: device.state().status.toast?.text.startsWith('Deleted') })),
     moveMilestone: ({ pick, to }) => act(moveMilestone(choose(device.all('milestone'), pick)?.id, to)),

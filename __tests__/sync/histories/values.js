@@ -8,6 +8,13 @@ import { FIELDS } from './ledger';
 const LINES = 3;
 const isLongText = (entity, field) => DESCRIPTORS[entity].fields[field].kind === 'lines';
 
+const RULES = [
+  (number) => ({ kind: 'interval', intervalDays: number }),
+  (number) => ({ kind: 'interval', intervalDays: number, fromCompletion: true }),
+  (number) => ({ kind: 'weekly', weekdays: [number % 7], every: 2 + (number % 100) }),
+  (number) => ({ kind: 'monthly', dayOfMonth: 1 + (number % 31), every: 2 + (number % 11) }),
+];
+
 const other = (options, current, pick) => {
   const others = options.filter((option) => option !== current);
   return others.length > 0 ? others[pick % others.length] : current;
@@ -37,7 +44,7 @@ export function anEdit(
     };
   switch (field) {
     case 'recurrence':
-      return { recurrence: { kind: 'interval', intervalDays: ledger.newNumber() } };
+      return { recurrence: RULES[pick % RULES.length](ledger.newNumber()) };
     case 'goalId':
       return { goalId: other(goalIds, current, pick), ...(entity === 'task' && { milestoneId: null }) };
     case 'milestoneId': {

@@ -8,7 +8,7 @@ import { write } from './write';
 /** @typedef {(task: Task, today: string) => string | null} Move Gives a task's new due date. */
 
 /** @type {Move} */
-export const skipping = dayAfterSkip;
+export const skipping = (task, today) => dayAfterSkip(task, today) ?? task.dueDate ?? null;
 
 /** @type {(day?: string) => Move} To that day or today, and a repeat to its first scheduled day from then. */
 export const catchingUp = (day) => (task, today) => catchUp(task, day ?? today).dueDate;
