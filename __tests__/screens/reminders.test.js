@@ -199,6 +199,11 @@ describe('the plan', () => {
     leaveAndReturn(() => (phone.timeZone = 'America/New_York'));
     await until(() => timeOf('evening/2027-01-07'), '01-08T01:00');
     await untilPending(14);
+
+    // With the app in front, as the minute turns.
+    leaveAndReturn(() => jest.setSystemTime(new Date('2027-01-07T21:10:59Z')));
+    phone.timeZone = 'America/Chicago';
+    await until(() => timeOf('evening/2027-01-07'), '01-08T02:00');
   });
 
   test.each([
