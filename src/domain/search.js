@@ -34,7 +34,7 @@ export function fold(text) {
     FOLDABLE.lastIndex = found.index + plain.length;
   }
   // Half-width kana have only now met their voicing marks.
-  return folded.normalize('NFC');
+  return folded.includes('\u3099') || folded.includes('\u309a') ? folded.normalize('NFC') : folded;
 }
 
 /**

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
-import { Text, TYPE } from '../../components/ui/Text';
+import { TYPE } from '../../components/ui/Text';
 import { RADIUS, SPACE, themed, TOUCH_SIZE, useColors } from '../../components/ui/theme';
 
 /** @param {{ value: string, onChange: (text: string) => void }} props */
@@ -15,9 +15,6 @@ export function SearchField({ value, onChange }) {
   }
   return (
     <View style={styles.field}>
-      <Text role="heading" style={styles.spokenOnly}>
-        Search
-      </Text>
       <TextInput
         ref={input}
         aria-label="Search"
@@ -42,7 +39,6 @@ export function SearchField({ value, onChange }) {
 
 const useStyles = themed((colors) => ({
   field: { flex: 1, justifyContent: 'center', marginLeft: SPACE.xs, marginRight: SPACE.md },
-  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   input: {
     minHeight: TOUCH_SIZE,
     paddingLeft: 38,

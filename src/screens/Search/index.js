@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { Screen } from '../../components/shell/Screen';
 import { Message } from '../../components/ui/Message';
 import { useAppStore } from '../../redux/hooks';
@@ -26,10 +26,30 @@ function useSearcher() {
   return isReady ? searcher : null;
 }
 
+/**
+ * Follows the text once that has been painted. A deferred value would start on the results before then.
+ * @param {string} text
+ */
+function useOncePainted(text) {
+  const [painted, setPainted] = useState(text);
+  useEffect(() => {
+    /** @type {ReturnType<typeof setTimeout> | undefined} */
+    let timer;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => startTransition(() => setPainted(text)));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [text]);
+  return painted;
+}
+
 export function Search() {
   const searcher = useSearcher();
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(searcher ? typed.trim() : '');
+  const query = useOncePainted(searcher ? typed.trim() : '');
   return (
     <Screen field={<SearchField value={typed} onChange={setTyped} />}>
       {searcher && query ? (
@@ -39,7 +59,7 @@ export function Search() {
         <Message
           icon="search"
           title="Search everything"
-          text="Type a word, or part of one, from any of your goals, tasks, notes or check-ins."
+          text="Type a word, or part of one, from anything that you have written here."
         />
       )}
     </Screen>
