@@ -58,11 +58,9 @@ test('someone signs up, plans, works offline, and finds it all in a second profi
   await first.drag(page.getByTestId('Drag Scales'), 0, 135);
   await until(async () => (await checkboxes(first)) === 'A duet,A recital,Scales');
   await tab('Tasks');
-  for (const title of ['Rent a cello', 'Sell the piano']) {
-    await press('Add task');
-    await fill('Title', title);
-    await press('Save');
-  }
+  await press('Add task');
+  await page.keyboard.type('Rent a cello\nSell the piano\n');
+  await page.keyboard.press('Escape');
   await press('Back');
 
   await tab('Tasks');
@@ -235,6 +233,7 @@ test('a goal is planned and a task ticked by keyboard alone', async () => {
   await use('Tasks');
   await use('Add task');
   await page.keyboard.type('Join the library');
+  await use('More options');
   await use('Repeat: Does not repeat');
   await page.keyboard.press('Escape');
   await use('Save');

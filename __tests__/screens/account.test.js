@@ -166,6 +166,7 @@ test('when the sign-in ends, the queue is kept and syncs after the next one', as
 test('an editor with unsaved text outlives the end of the sign-in', async () => {
   const { user } = await openWith();
   await press('New task');
+  await press('More options');
   await type('Title', 'Still typing');
   await endSignIn();
   await waitFor(() => expect(phone.disk.values.header).toContain('"isSignedIn":false'));

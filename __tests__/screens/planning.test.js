@@ -13,6 +13,7 @@ import {
   openWith,
   pickDate,
   press,
+  pressBack,
   see,
   setUpApp,
   tap,
@@ -45,6 +46,7 @@ test('a goal is planned from the empty Dashboard, and reaches the server', async
   await press('Add task to First scale');
   await type('Title', 'Rent a cello');
   fireEvent(await field('Title'), 'submitEditing');
+  pressBack();
   await control('checkbox', 'Rent a cello');
 
   const goal = await onServer({
@@ -111,7 +113,7 @@ test('case 9: a title counts code points, and a long one stays as typed', async 
   const tooLong = `${'a'.repeat(120)}🎯`;
   await type('Title', tooLong);
   await press('Save');
-  await see('Use at most 120 characters.');
+  await see('Use at most 120 characters. That is 1 too many.');
   expect(await field('Title')).toHaveDisplayValue(tooLong);
   await type('Title', tooLong.slice(1));
   await press('Save');
@@ -121,6 +123,7 @@ test('case 9: a title counts code points, and a long one stays as typed', async 
 test('a double tap on Save makes one record', async () => {
   const account = await openWith();
   await press('New task');
+  await press('More options');
   await type('Title', 'Once');
   const save = await control('button', 'Save');
   act(() => [1, 2].forEach(() => fireEvent.press(save)));

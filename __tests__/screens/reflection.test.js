@@ -159,13 +159,13 @@ test('a note too long to save is kept as a draft across a restart, until it fits
   await tap(note.title);
   const tooLong = '字'.repeat(20_001);
   await type('Body', tooLong);
-  await see('Use at most 20,000 characters.');
+  await see('Use at most 20,000 characters. That is 1 too many.');
   await waitFor(() => expect(phone.disk.text().includes(tooLong)).toBe(true));
 
   restart();
   await openNotes(goal);
   await tap(/^Draft on this device/);
-  await see('Use at most 20,000 characters.');
+  await see('Use at most 20,000 characters. That is 1 too many.');
   expect((await field('Body')).props.value).toBe(tooLong);
   fireEvent.changeText(await field('Body'), tooLong.slice(1));
   await gone('Draft on this device');

@@ -4,6 +4,7 @@ import {
   choose,
   control,
   field,
+  gone,
   isShown,
   onServer,
   openGoal,
@@ -77,6 +78,7 @@ test('a monthly rule follows the due date until it is set by hand', async () => 
   setClock(2027, 0, 4, 9);
   await openWith();
   await press('New task');
+  await press('More options');
   await choose('Repeat', 'Monthly');
   await pickDate('Due date', 2027, 1, 1);
   await see('Next: Mon, Mar 1');
@@ -92,7 +94,8 @@ test('a series counts once, in the goal that its open occurrence was moved to', 
   await openGoal(goal.title);
   await tickRepeat(1);
   await see('0 of 1 task');
-  await tap('Tomorrow');
+  await see('Tomorrow');
+  await tap('Easy run');
   await choose('Goal', other.title);
   await press('Save');
   await see('No steps yet');
@@ -158,7 +161,9 @@ test('a repeat added to a finished task promises no next one', async () => {
 test('undoing a tick from inside the next occurrence’s editor blames no other device', async () => {
   await openWith([daily()]);
   await tick('Easy run');
-  await tap('Tomorrow');
+  await see('Tomorrow');
+  await gone('Due today');
+  await tap('Easy run');
   await type('Notes', 'For tomorrow');
   await press('Undo');
   await see('This task has been deleted. Saving brings it back.');

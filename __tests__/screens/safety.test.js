@@ -63,6 +63,7 @@ test('a saved task that Focus hides, and a goal that the filter hides, say where
   await openWith([aGoal({ focused: true })]);
   await press('Focus', 'switch');
   await press('New task');
+  await press('More options');
   await type('Title', 'Buy stamps');
   await press('Tomorrow', 'radio');
   await press('Save');

@@ -27,6 +27,7 @@ setUpApp();
 
 async function addRepeatingTask(date, repeat) {
   await press('New task');
+  await press('More options');
   await type('Title', 'Again');
   await pickDate('Due date', ...date);
   await choose('Repeat', repeat);

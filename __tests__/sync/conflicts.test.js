@@ -144,7 +144,7 @@ test('case 17: a refused change becomes a notice, and holds up nothing', async (
   await device.sync();
   expect([(await world.account.copies()).length, device.all('goal').length]).toEqual([2, 2]);
   expect(device.notices()).toMatchObject([
-    { cause: 'refused', error: 'title: Use at most 120 characters.', lost: refused },
+    { cause: 'refused', error: 'title: Use at most 120 characters. That is 1 too many.', lost: refused },
   ]);
 });
 

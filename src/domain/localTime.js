@@ -53,10 +53,12 @@ export const localDay = (moment) => wallClock(moment).toISOString().slice(0, 10)
 
 /**
  * When the device's clock shows this time of that day. Noon suits a picker that wants a Date.
+ * A time that a change of the clock skips comes after the change, since before it may be yesterday.
  * @param {string} day
  * @param {string} [time]
  */
 export function momentOn(day, time = '12:00') {
   const shown = Date.parse(`${day}T${time}Z`);
-  return new Date(shown - offsetAt(shown - offsetAt(shown)));
+  const guess = shown - offsetAt(shown - offsetAt(shown));
+  return new Date(Math.max(guess, shown - offsetAt(guess)));
 }

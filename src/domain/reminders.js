@@ -1,5 +1,5 @@
 import { addDays } from './days.js';
-import { momentOn, wallClock } from './localTime.js';
+import { momentOn } from './localTime.js';
 
 /** @typedef {'morning' | 'evening'} ReminderKind */
 /** @typedef {{ id: string, kind: ReminderKind, at: number, title: string, body: string }} Reminder */
@@ -8,16 +8,6 @@ import { momentOn, wallClock } from './localTime.js';
 const PLANNED_DAYS = 14;
 
 const CHECK_IN = { title: 'How was today?', body: 'Take a moment to check in.' };
-
-/**
- * A time that a change of the clock skips comes after the change, since before it may be yesterday.
- * @param {string} day
- * @param {string} time
- */
-function ringsAt(day, time) {
-  const moment = momentOn(day, time).getTime();
-  return moment + Math.max(0, Date.parse(`${day}T${time}Z`) - wallClock(moment).getTime());
-}
 
 /**
  * @param {string[]} dueDays
@@ -47,7 +37,8 @@ export function planReminders({ times, today, now, dueDays, hasCheckIn }) {
     for (const kind of /** @type {const} */ (['morning', 'evening'])) {
       const time = times[kind];
       const words = kind === 'morning' ? countOn(dueDays, day) : !hasCheckIn(day) && CHECK_IN;
-      if (time && words) plan.push({ id: `${kind}/${day}`, kind, at: ringsAt(day, time), ...words });
+      if (time && words)
+        plan.push({ id: `${kind}/${day}`, kind, at: momentOn(day, time).getTime(), ...words });
     }
   }
   return plan.filter(({ at }) => at > now);

@@ -89,6 +89,15 @@ export function nextOccurrence(task) {
 }
 
 /**
+ * What a new occurrence is taken to have been, should another device create it too: the one that either would have
+ * made with no edits. It has its own date, so that moving it always counts as a change.
+ * @param {Task} next
+ * @param {Task} wasLike its predecessor, as other devices know it
+ */
+export const baseOf = (next, wasLike) =>
+  asGenerated({ ...(nextOccurrence(wasLike) ?? next), dueDate: next.dueDate });
+
+/**
  * The day that a repeat moves to when this occurrence is skipped. That is the same record, so nothing is completed.
  * @param {Task} task
  * @param {string} today
@@ -162,9 +171,10 @@ export const awaitsNext = (task, find) => task.status === 'done' && isWithdrawn(
  * @param {Task} ticked the copy that the next occurrence was generated from
  * @param {Task} edited
  * @param {FindTask} find
+ * @param {boolean} isTickedTwice whoever edited it has ticked it too
  * @returns {{ task: Task, base: Task }[]} `base` is what each is taken to have been, where this device has yet to receive it
  */
-export function carryForward(ticked, edited, find) {
+export function carryForward(ticked, edited, find, isTickedTwice) {
   const carried = [];
   for (let [before, after] = [ticked, edited]; differingFields('task', before, after).length > 0;) {
     const generated = nextOccurrence(before);
@@ -175,7 +185,10 @@ export function carryForward(ticked, edited, find) {
     const { dueDate } = after;
     const isSkipped =
       dueDate !== before.dueDate && dueDate && generated?.dueDate && dueDate >= generated.dueDate;
-    const wanted = following && isSkipped ? asGenerated({ ...following, dueDate }) : following;
+    const wanted =
+      following && isSkipped && !(isTickedTwice && before === ticked)
+        ? asGenerated({ ...following, dueDate })
+        : following;
     const base = generated ?? wanted;
     const existing = wanted ? find(wanted.id) : undefined;
     if (!wanted || !base || (existing && !live(existing))) break;

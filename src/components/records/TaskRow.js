@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { setTaskDone } from '../../redux/edits/tasks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoal, selectRecord } from '../../redux/selectors/records';
 import { Checkbox } from '../ui/Checkbox';
 import { Detail } from '../ui/Detail';
+import { relativeDay } from '../ui/format';
 import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 import { DateButton } from './DateButton';
 import { capitalised } from './labels';
 
@@ -21,11 +23,12 @@ import { capitalised } from './labels';
 function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, actions, isSwiping }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const today = useToday();
   // A list that is being held still has the task as it was before the tick.
   const task = useAppSelector((state) => selectRecord(state, 'task', listed.id)) ?? listed;
   const goalTitle = useAppSelector((state) => selectGoal(state, task.goalId)?.title);
 
-  const { id, title, priority, recurrence } = task;
+  const { id, title, priority, dueDate, recurrence } = task;
   const isDone = task.status === 'done';
   const text = detail ?? ((!isUnderGoal && goalTitle) || (priority !== 'medium' && capitalised(priority)));
   const signs = <Detail text={text} priority={priority} repeats={!!recurrence} />;
@@ -43,6 +46,7 @@ function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, act
       }
       detail={text && signs}
       marks={!text && signs}
+      aside={isDone && !detail && !!dueDate && <Text type="detail">{relativeDay(dueDate, today)}</Text>}
       trailing={!isDone && <DateButton task={task} isIdle={isSwiping} />}
       actions={actions}
       onPress={() => isSwiping || navigation.navigate('TaskEditor', { id })}

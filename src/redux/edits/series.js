@@ -19,8 +19,7 @@ const tasksIn = (batch) => (id) => batch.find('task', id);
 function createNext(batch, last, { wasLike = last, isDerived }) {
   const hasLeftMilestone = live(batch.find('milestone', last.milestoneId))?.status === 'done';
   const next = series.nextOccurrence(hasLeftMilestone ? { ...last, milestoneId: null } : last);
-  // Another device may create it too. The two then merge, against what either would have made with no edits.
-  if (next) batch.put('task', next, { baseCopy: series.nextOccurrence(wasLike) ?? next, isDerived });
+  if (next) batch.put('task', next, { baseCopy: series.baseOf(next, wasLike), isDerived });
   return next;
 }
 
@@ -72,8 +71,9 @@ export function keepOneOpen(batch, seriesId, written = []) {
  */
 export function carryEdits(batch, { base, ours, theirs, merged }, ownIds) {
   if (base.status !== 'open') return;
-  for (const ticked of [ours, theirs].filter(({ status }) => status === 'done')) {
-    for (const next of series.carryForward(ticked, merged, tasksIn(batch))) {
+  const ticks = [ours, theirs].filter(({ status }) => status === 'done');
+  for (const ticked of ticks) {
+    for (const next of series.carryForward(ticked, merged, tasksIn(batch), ticks.length === 2)) {
       const existing = live(batch.find('task', next.task.id));
       // Where someone has edited that occurrence, they may have seen this edit there and changed it back.
       const isNewToIt = ticked === ours ? ownIds.has(next.task.id) : ours.status === 'open';
