@@ -28,6 +28,20 @@ export async function tour(person, server, account, visit) {
 
   await person.signIn(account.user.email);
   await stop('dashboard', 'Book a gait analysis');
+  await press('New task');
+  await fill('Title', 'Long run every sat #half !high');
+  await stop('quick-add', 'High');
+  await fill('Title', '');
+  await page.keyboard.press('Escape');
+  await press('Reschedule Easy 5 km run');
+  await stop('reschedule', 'Skip this one');
+  await page.keyboard.press('Escape');
+  await press('Mood 3');
+  await stop('dashboard-energy', /^And your energy/);
+  await press('Search');
+  await fill('Search', 'run');
+  await stop('search', 'Milestones');
+  await back();
   await text('Easy 5 km run').click();
   await stop('task-editor', 'Edit task');
   await press(/^Goal: /);
@@ -45,7 +59,7 @@ export async function tour(person, server, account, visit) {
   await stop('tasks', 'Undo');
   await press('Undo');
   await tab('Goals');
-  await stop('goals', 'New goal');
+  await stop('goals', 'Archived');
   await text('Run a half marathon').click();
   await stop('goal-milestones', 'Race day');
   await press('Run 16 km', 'checkbox');

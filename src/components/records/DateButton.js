@@ -5,31 +5,29 @@ import { relativeDay } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
+import { ButtonOver } from '../ui/Touchable';
 
 /** @param {{ task: import('../../domain/types').Task, isIdle?: boolean }} props */
 export function DateButton({ task: { id, title, dueDate }, isIdle }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const today = useToday();
-  const due = dueDate && relativeDay(dueDate, today);
   return (
-    <Touchable
-      aria-label={`Reschedule ${title}`}
-      accessibilityHint={due ? `Due ${due}` : 'No date'}
+    <ButtonOver
+      name={`Reschedule ${title}`}
       onPress={() => isIdle || dispatch(sheetChanged({ reschedule: id }))}
       style={styles.target}
     >
       <View style={styles.pill}>
         {dueDate ? (
           <Text type="detail" color={dueDate < today ? 'danger' : 'muted'}>
-            {due}
+            {relativeDay(dueDate, today)}
           </Text>
         ) : (
           <Icon name="calendar" size={16} />
         )}
       </View>
-    </Touchable>
+    </ButtonOver>
   );
 }
 

@@ -20,7 +20,7 @@ export function Detail({ text, lines, priority, repeats }) {
         </Text>
       )}
       {repeats && (
-        <View role="img" aria-label="repeats">
+        <View role="img" aria-label="repeats" style={styles.repeat}>
           <Icon name="repeat" size={13} />
         </View>
       )}
@@ -29,9 +29,10 @@ export function Detail({ text, lines, priority, repeats }) {
 }
 
 const useStyles = themed((colors) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  repeat: { marginVertical: 2.5 },
   text: { flexShrink: 1 },
-  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
+  dot: { width: 8, height: 8, marginVertical: 5, borderRadius: RADIUS.pill },
   high: { backgroundColor: colors.danger, borderRadius: 2, transform: [{ rotate: '45deg' }] },
   medium: { backgroundColor: colors.info },
   low: { borderWidth: 1.5, borderColor: colors.control },

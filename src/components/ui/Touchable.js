@@ -1,4 +1,5 @@
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useAcceptTap } from './TapGuard';
 
 /**
@@ -30,6 +31,26 @@ export function Touchable({ role = 'button', style, onPress, ...props }) {
       {...keys}
       {...props}
     />
+  );
+}
+
+/**
+ * A button that lies over words which are no part of its name. Screen readers meet those words beside it.
+ * @param {import('react').PropsWithChildren<Pick<Props, 'style' | 'onPress'> & { name: string }>} props
+ */
+export function ButtonOver({ name, style, onPress, children }) {
+  const [isPressed, setPressed] = useState(false);
+  return (
+    <View style={[style, isPressed && styles.dimmed]}>
+      {children}
+      <Touchable
+        aria-label={name}
+        onPress={onPress}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ import { CheckInRow } from '../../components/records/CheckInRow';
 import { EmptyState } from '../../components/records/EmptyState';
 import { TabScreen } from '../../components/shell/Screen';
 import { CardList } from '../../components/ui/CardList';
+import { ChipBar } from '../../components/ui/Chip';
 import { Detail } from '../../components/ui/Detail';
 import { dotted, fullDay, relativeDay } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
@@ -28,12 +29,15 @@ export function History() {
     const [{ day }] = items;
     return { key: day, title: relativeDay(day, today, fullDay), items, Item: Entry };
   });
+  // A goal's name needs a line of its own.
+  const filter = <GoalSelect isChip none="All goals" value={goalId} onChange={setChosenGoal} />;
   return (
     <TabScreen
       title="History"
-      action={<GoalSelect isChip none="All goals" value={goalId} onChange={setChosenGoal} />}
+      action={!goalId && filter}
       add={{ label: 'Check in', onPress: () => navigation.navigate('CheckInEditor') }}
     >
+      {goalId && <ChipBar>{filter}</ChipBar>}
       <CardList
         key={goalId}
         header={days.length > 0 ? <ChartCard goalId={goalId} /> : null}

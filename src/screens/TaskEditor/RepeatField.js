@@ -102,7 +102,7 @@ export function RepeatField({ value: rule, nextAfter, error, day, onChange }) {
       )}
       {(rule?.kind === 'weekly' || rule?.kind === 'monthly') && (
         <NumberField
-          label={rule.kind === 'weekly' ? 'Weeks between' : 'Months between'}
+          label={rule.kind === 'weekly' ? 'Every how many weeks' : 'Every how many months'}
           value={rule.every ?? 1}
           onChange={(every) => onChange(withEvery(rule, every))}
         />
