@@ -118,3 +118,15 @@ test('a new note comes back whole after a reload in the middle of typing', async
   }
   await onServer(({ body }) => body === written);
 });
+
+test('a double tap on New task leaves the field ready to type in, and the words out of the address', async () => {
+  const { page, role, press, doubleTap, onServer } = await signedInWith([]);
+  await doubleTap(role('button', 'New task'));
+  await page.keyboard.type('Flight 3/4\nSee the doctor');
+  expect(await onServer(({ title }) => title === 'Flight')).toMatchObject({
+    dueDate: expect.stringMatching(/-04-03$/),
+  });
+  await press('More options');
+  await role('button', 'Save').waitFor();
+  expect(page.url()).not.toContain('doctor');
+});

@@ -54,7 +54,11 @@ export function createPerson(device, ledger, { author, isRecorded }) {
           seen.get(id)?.record ?? { id, seriesId: record.seriesId, deleted: true },
           undefined,
         );
-      } else noteWithdrawn(record);
+      } else {
+        // Reopened behind an open occurrence, it is taken back at once.
+        if (record.status === 'done') note(author(), entity, record, { ...record, status: 'open' });
+        noteWithdrawn(record);
+      }
     }
     for (const [id, { entity, record }] of after) {
       if (!before.has(id) && action.restores) note(who, entity, undefined, record);
@@ -126,8 +130,6 @@ export function createPerson(device, ledger, { author, isRecorded }) {
     toggleTask({ pick }) {
       const task = choose(device.all('task'), pick);
       if (task) act(setTaskDone(task.id, task.status === 'open'));
-      // Reopened behind an open occurrence, it is taken back at once.
-      if (task && !device.get(task)) note(author(), 'task', task, { ...task, status: 'open' });
     },
     skip: ({ pick }) => move([choose(openTasks(), pick)], skipping),
     catchUp: ({ pick }) => move([choose(openTasks(), pick)], catchingUp()),

@@ -47,11 +47,22 @@ export function TapGuard({ children }) {
   );
 }
 
+/** In a browser, a press on the shield would take the focus from a field that has just opened. */
+const KEEPS_FOCUS = /** @type {{}} */ ({
+  onMouseDown: (/** @type {Event} */ event) => event.preventDefault(),
+});
+
 /** Covers the place of the last tap for a moment, against controls that are not ours. Each window needs one. */
 export function TapShield() {
   const tap = useContext(TapContext);
   if (!tap) return null;
-  return <View collapsable={false} style={[styles.shield, { left: tap.x - REACH, top: tap.y - REACH }]} />;
+  return (
+    <View
+      collapsable={false}
+      {...KEEPS_FOCUS}
+      style={[styles.shield, { left: tap.x - REACH, top: tap.y - REACH }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
