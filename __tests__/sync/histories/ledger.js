@@ -67,7 +67,9 @@ export function createLedger() {
         if (record.seriesId && !fact.includes('status'))
           ledger.givenUp.add(fact.replace(record.id, `series ${record.seriesId}`));
       }
-      for (const fact of written)
+      // Bringing a deleted occurrence back does not make the date that the app gave it a person's.
+      const isOccurrenceBack = !before && after.seriesId && after.seriesId !== after.id;
+      for (const fact of written.filter((each) => !(isOccurrenceBack && each.includes(' dueDate: '))))
         if (!old.includes(fact) && !(!before && fact.endsWith(': false') && fact.includes(' names ')))
           ledger.saved.add(fact);
 
