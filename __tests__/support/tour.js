@@ -54,6 +54,12 @@ export async function tour(person, server, account, visit) {
   await stop('check-in-editor', 'Drained');
   await press('Save');
   await stop('history', '30 days');
+  await tab('Patterns');
+  await stop('patterns', 'Mood by weekday');
+  await tab('Timeline');
+  await press(/^Weekly review/);
+  await stop('review', 'Moved forward');
+  await back();
   await tab('Tasks');
   await press('Review 20 flashcards', 'checkbox');
   await stop('tasks', 'Undo');
@@ -65,7 +71,9 @@ export async function tour(person, server, account, visit) {
   await press('Run 16 km', 'checkbox');
   await stop('dialog', 'Complete its open tasks?');
   await press('Cancel');
-  await text('Race day').click();
+  await text('Run 16 km').click();
+  await stop('milestone-open', 'Add a task');
+  await press('Edit milestone');
   await stop('milestone-editor', 'Edit milestone');
   await back();
   await press('Edit');

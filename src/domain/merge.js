@@ -9,6 +9,7 @@ import { mergeLines } from './lines.js';
 /** @type {Partial<Record<string, (base: any, ours: any, theirs: any) => unknown>>} By kind of field. */
 const PIECE_BY_PIECE = {
   lines: (base, ours, theirs) => mergeLines(base ?? '', ours ?? '', theirs ?? ''),
+  latestDay: (_base, ours, theirs) => ((ours ?? '') > (theirs ?? '') ? ours : theirs),
   /** @type {(base: string[], ours: string[], theirs: string[]) => string[]} */
   set: (base, ours, theirs) =>
     [...new Set([...theirs, ...ours])].filter(

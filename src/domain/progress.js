@@ -1,4 +1,12 @@
+import { addDays, daysBetween } from './days.js';
+import { localDay } from './localTime.js';
+import { completionTime } from './ordering.js';
+import { seriesOf } from './series.js';
+
 /** @import { Milestone, Task } from './types.js' */
+
+const PACE_NEEDS = { steps: 3, days: 14 };
+const FURTHEST_DAYS = 36_500;
 
 /**
  * Progress by milestones if there are any, else by tasks. Only a finished goal shows 100.
@@ -14,3 +22,54 @@ export function progressOf(milestones, tasks) {
 }
 
 /** @typedef {ReturnType<typeof progressOf>} Progress */
+
+/**
+ * The finished tasks inside open milestones, which the percent leaves out. Each milestone is an equal part of the bar.
+ * @param {Milestone[]} milestones
+ * @param {Task[]} tasks with one occurrence of each series
+ */
+export function underWayIn(milestones, tasks) {
+  const underWay = { done: 0, total: 0, percent: 0 };
+  for (const { id } of milestones.filter(({ status }) => status === 'open')) {
+    const { done, total } = progressOf(
+      [],
+      tasks.filter(({ milestoneId }) => milestoneId === id),
+    );
+    underWay.done += done;
+    underWay.total += total;
+    if (done > 0) underWay.percent += (100 * done) / total / milestones.length;
+  }
+  return underWay;
+}
+
+/**
+ * The day on which the last one-off step would be finished, at the rate since the first. Null without enough to go on.
+ * @param {Milestone[]} milestones
+ * @param {Task[]} tasks
+ * @param {string} today
+ */
+export function projectedFinish(milestones, tasks, today) {
+  const steps = [...milestones, ...tasks.filter((task) => !seriesOf(task))];
+  const times = steps
+    .filter(({ status }) => status === 'done')
+    .map(completionTime)
+    .sort();
+  const left = steps.length - times.length;
+  if (times.length < PACE_NEEDS.steps || left === 0) return null;
+  const [first, last] = [times[0], times[times.length - 1]].map((time) => localDay(time));
+  if (daysBetween(first, last) < PACE_NEEDS.days) return null;
+  const daysSoFar = daysBetween(first, last > today ? last : today);
+  return addDays(today, Math.min(Math.ceil((left * daysSoFar) / times.length), FURTHEST_DAYS));
+}
+
+/**
+ * The percent that these steps gave at an earlier moment.
+ * @param {Milestone[]} milestones
+ * @param {Task[]} tasks with one occurrence of each series
+ * @param {string} time
+ */
+export function percentAt(milestones, tasks, time) {
+  /** @type {<T extends Milestone | Task>(step: T) => T} */
+  const asThen = (step) => (completionTime(step) < time ? step : { ...step, status: 'open' });
+  return progressOf(milestones.map(asThen), tasks.map(asThen)).percent;
+}

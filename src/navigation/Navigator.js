@@ -12,6 +12,7 @@ import { GoalEditor } from '../screens/GoalEditor';
 import { MilestoneEditor } from '../screens/MilestoneEditor';
 import { NoteEditor } from '../screens/NoteEditor';
 import { Notices } from '../screens/Notices';
+import { Review } from '../screens/Review';
 import { Search } from '../screens/Search';
 import { Server } from '../screens/Server';
 import { Settings } from '../screens/Settings';
@@ -61,6 +62,7 @@ export function Navigator() {
             <Stack.Screen name="TaskEditor" component={TaskEditor} />
             <Stack.Screen name="CheckInEditor" component={CheckInEditor} />
             <Stack.Screen name="NoteEditor" component={NoteEditor} />
+            <Stack.Screen name="Review" component={Review} />
             <Stack.Screen name="Search" component={Search} />
             <Stack.Screen name="Notices" component={Notices} />
             <Stack.Screen name="Settings" component={Settings} />

@@ -1,27 +1,28 @@
 import { memo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { EmptyState } from '../components/records/EmptyState';
+import { FocusStar } from '../components/records/FocusStar';
+import { GoalFacts } from '../components/records/GoalFacts';
 import { GoalProgress } from '../components/records/GoalProgress';
-import { capitalised, GOAL_STATUS_OPTIONS } from '../components/records/labels';
+import { GOAL_STATUS_OPTIONS } from '../components/records/labels';
 import { TabScreen } from '../components/shell/Screen';
 import { Card } from '../components/ui/Card';
 import { LIST_PROPS } from '../components/ui/CardList';
 import { Chip, ChipBar } from '../components/ui/Chip';
-import { Detail } from '../components/ui/Detail';
-import { dotted, relativeDay } from '../components/ui/format';
 import { Icon } from '../components/ui/Icon';
 import { INERT, useSettling } from '../components/ui/settling';
 import { Text } from '../components/ui/Text';
-import { RADIUS, SPACE } from '../components/ui/theme';
+import { RADIUS, SPACE, themed } from '../components/ui/theme';
 import { Touchable } from '../components/ui/Touchable';
+import { isUnderWay } from '../domain/status';
 import { useAppNavigation } from '../navigation/routes';
-import { update } from '../redux/edits/write';
-import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
-import { selectGoals } from '../redux/selectors/goals';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
+import { selectGoals, selectNextStep } from '../redux/selectors/goals';
+import { sheetChanged } from '../redux/statusSlice';
 
 /** @import { Goal } from '../domain/types' */
 
-const CARDS_ON_SCREEN = 6;
+const CARDS_ON_SCREEN = 5;
 const WHEN_EMPTY = {
   active: 'Tap + to name something that matters to you.',
   paused: 'Pause a goal in its editor to keep it off the Dashboard for a while.',
@@ -60,40 +61,63 @@ export function Goals() {
 }
 
 /** @param {{ goal: Goal, isInert: boolean }} props */
-function GoalCardView({ goal: { id, title, priority, targetDate, focused }, isInert }) {
-  const dispatch = useAppDispatch();
+function GoalCardView({ goal, isInert }) {
+  const styles = useStyles();
   const navigation = useAppNavigation();
-  const today = useToday();
-  const target = targetDate && relativeDay(targetDate, today);
   return (
-    <View style={[styles.holder, isInert && INERT]}>
-      <Touchable onPress={() => navigation.navigate('GoalDetail', { id })} style={styles.card}>
-        <Card>
-          <View style={styles.heading}>
-            <Text type="cardTitle">{title}</Text>
-            <Detail text={dotted(capitalised(priority), target)} priority={priority} />
-          </View>
-          <GoalProgress goalId={id} />
-        </Card>
+    <Card style={[styles.card, isInert && INERT]}>
+      <Touchable onPress={() => navigation.navigate('GoalDetail', { id: goal.id })} style={styles.summary}>
+        <View style={styles.heading}>
+          <Text type="cardTitle">{goal.title}</Text>
+          <GoalFacts goal={goal} />
+        </View>
+        <GoalProgress goalId={goal.id} />
       </Touchable>
-      <Touchable
-        role="switch"
-        aria-label={`Focus on ${title}`}
-        aria-checked={focused}
-        onPress={() => dispatch(update('goal', id, { focused: !focused }))}
-        style={styles.star}
-      >
-        <Icon name="star" size={22} color={focused ? 'accent' : 'control'} isFilled={focused} />
-      </Touchable>
-    </View>
+      <View style={styles.star}>
+        <FocusStar goal={goal} />
+      </View>
+      {isUnderWay(goal) && (
+        <View style={styles.next}>
+          <NextStep goalId={goal.id} />
+        </View>
+      )}
+    </Card>
   );
 }
 
 const GoalCard = memo(GoalCardView);
 
-const styles = StyleSheet.create({
-  holder: { marginBottom: SPACE.md },
-  card: { borderRadius: RADIUS.card },
+/** @param {{ goalId: string }} props */
+function NextStep({ goalId }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const task = useAppSelector((state) => selectNextStep(state, goalId));
+  const color = task ? 'text' : 'accent';
+  return (
+    <Touchable
+      aria-label={task && `Next step: ${task.title}`}
+      onPress={() =>
+        task
+          ? navigation.navigate('TaskEditor', { id: task.id })
+          : dispatch(sheetChanged({ quickAdd: { goalId } }))
+      }
+      style={styles.step}
+    >
+      <Icon name={task ? 'nextStep' : 'plus'} size={16} color={task ? 'muted' : color} />
+      <Text color={color} numberOfLines={2} style={styles.stepTitle}>
+        {task?.title ?? 'Add a next step'}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  card: { gap: 0, marginBottom: SPACE.md, padding: 0 },
+  summary: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.md, borderRadius: RADIUS.card },
   heading: { gap: 2, paddingRight: 32 },
-  star: { position: 'absolute', top: 0, right: 0, padding: SPACE.lg, borderRadius: RADIUS.card },
-});
+  star: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  next: { marginHorizontal: SPACE.lg, borderTopWidth: 1, borderColor: colors.line },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.md },
+  stepTitle: { flex: 1, fontSize: 14 },
+}));

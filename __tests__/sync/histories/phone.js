@@ -58,7 +58,9 @@ export async function createPhone(server, ledger, name) {
     heldReply: (request) => deliver(request).finally(hold),
     crashBeforeReply: (request) => deliver(request).finally(() => new Promise(() => interrupt('crash'))),
   };
-  const adapter = (request) => (isOnline ? FATES[fates.shift() ?? 'delivered'](request) : dropped(request));
+  // Ending an old sign-in runs beside the round, and the network holds only one message at a time.
+  const fateOf = ({ url }) => (url !== '/auth/logout' && fates.shift()) || 'delivered';
+  const adapter = (request) => (isOnline ? FATES[fateOf(request)](request) : dropped(request));
   const device = createDevice(SERVER_URL, { network: { adapter } });
 
   const { setMany } = device.disk.storage;

@@ -17,10 +17,11 @@ import { capitalised } from './labels';
  * @param {boolean} [props.isUnderGoal] the list around it already names its goal
  * @param {import('react').ReactNode} [props.title] in place of the plain one
  * @param {import('react').ReactNode} [props.detail] in place of its goal
+ * @param {import('react').ReactNode} [props.below]
  * @param {Record<string, () => void>} [props.actions]
  * @param {boolean} [props.isSwiping] a mouse ends its swipe with a click, which must do nothing
  */
-function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, actions, isSwiping }) {
+function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, below, actions, isSwiping }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -44,7 +45,12 @@ function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, act
           onChange={(done) => isSwiping || dispatch(setTaskDone(id, done))}
         />
       }
-      detail={text && signs}
+      detail={
+        <>
+          {text && signs}
+          {below}
+        </>
+      }
       marks={!text && signs}
       aside={isDone && !detail && !!dueDate && <Text type="detail">{relativeDay(dueDate, today)}</Text>}
       trailing={!isDone && <DateButton task={task} isIdle={isSwiping} />}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Folding, HoldContext, useHeld } from './holding';
@@ -25,6 +25,24 @@ import { Touchable } from './Touchable';
  * @property {import('react').ComponentType<{ item: Item }>} Item
  */
 
+/**
+ * Returns a function that cuts a long section down to its first few, with a row that shows the rest.
+ * @param {number} few
+ */
+export function useShortened(few) {
+  const [whole, setWhole] = useState(/** @type {string[]} */ ([]));
+  return (/** @type {Section<any>} */ section) => {
+    const { key, items } = section;
+    // Hiding one or two would save no room.
+    if (whole.includes(key) || items.length <= few + 2) return { count: items.length, ...section };
+    const more = {
+      label: `Show ${(items.length - few).toLocaleString()} more`,
+      onPress: () => setWhole([...whole, key]),
+    };
+    return { count: items.length, ...section, items: items.slice(0, few), more };
+  };
+}
+
 /** What every list shares: a screenful first, and little beyond it kept mounted. */
 export const LIST_PROPS = {
   initialNumToRender: 12,
@@ -36,9 +54,9 @@ export const LIST_PROPS = {
 
 /**
  * Sections of rows, each drawn as one card.
- * @param {{ sections: Section<any>[], header?: ReactElement | null, empty: ReactElement | null, onEndReached?: () => void }} props
+ * @param {{ sections: Section<any>[], header?: ReactElement | null, footer?: ReactElement, empty: ReactElement | null, onEndReached?: () => void }} props
  */
-export function CardList({ sections, header, empty, onEndReached }) {
+export function CardList({ sections, header, footer, empty, onEndReached }) {
   const { shown, hold, isFolding } = useHeld(sections);
   const lines = linesOf(shown);
   const keys = lines.map(keyOf);
@@ -61,6 +79,7 @@ export function CardList({ sections, header, empty, onEndReached }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         ListHeaderComponent={<View onLayout={onLayoutAbove}>{header}</View>}
+        ListFooterComponent={footer}
         ListEmptyComponent={empty}
         onEndReached={onEndReached}
       />

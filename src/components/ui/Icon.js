@@ -17,11 +17,13 @@ import logo from 'lucide-react-native/icons/circle-check-big';
 import mail from 'lucide-react-native/icons/mail';
 import milestone from 'lucide-react-native/icons/flag';
 import nextWeek from 'lucide-react-native/icons/calendar-arrow-up';
+import nextStep from 'lucide-react-native/icons/corner-down-right';
 import noDate from 'lucide-react-native/icons/calendar-off';
 import note from 'lucide-react-native/icons/file-text';
 import offline from 'lucide-react-native/icons/cloud-off';
 import plus from 'lucide-react-native/icons/plus';
 import repeat from 'lucide-react-native/icons/repeat';
+import review from 'lucide-react-native/icons/calendar-check';
 import search from 'lucide-react-native/icons/search';
 import settings from 'lucide-react-native/icons/settings';
 import skip from 'lucide-react-native/icons/skip-forward';
@@ -52,11 +54,13 @@ const ICONS = {
   mail,
   milestone,
   nextWeek,
+  nextStep,
   noDate,
   note,
   offline,
   plus,
   repeat,
+  review,
   search,
   settings,
   skip,

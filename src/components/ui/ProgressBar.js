@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 
-/** @param {{ percent: number, caption: string }} props */
-export function ProgressBar({ percent, caption }) {
+/** @param {{ percent: number, palePercent: number, caption: string }} props */
+export function ProgressBar({ percent, palePercent, caption }) {
   const styles = useStyles();
   return (
     <View style={styles.progress}>
@@ -17,9 +17,12 @@ export function ProgressBar({ percent, caption }) {
         style={styles.track}
       >
         <View style={[styles.fill, { width: `${percent}%` }]} />
+        <View testID="under way" style={[styles.fill, styles.pale, { width: `${palePercent}%` }]} />
       </View>
       <View style={styles.caption}>
-        <Text type="detail">{caption}</Text>
+        <Text type="detail" style={styles.words}>
+          {caption}
+        </Text>
         <Text type="strong">{percent}%</Text>
       </View>
     </View>
@@ -28,11 +31,18 @@ export function ProgressBar({ percent, caption }) {
 
 const useStyles = themed((colors) => ({
   progress: { gap: 6 },
-  track: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.line },
-  fill: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+  track: {
+    height: 8,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.line,
+  },
+  fill: { backgroundColor: colors.accent },
+  pale: { opacity: 0.4 },
+  words: { flex: 1 },
   caption: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACE.sm,

@@ -29,6 +29,7 @@ export function CardSlice({ isFirst, isLast, isInert, children }) {
  * @property {ReactNode} [trailing] a control of its own
  * @property {boolean} [isDone]
  * @property {number} [lines] at most, for a title that is the start of a longer text
+ * @property {boolean} [isOpen] for a row that opens in place
  * @property {() => void} onPress
  * @property {Record<string, () => void>} [actions] offered to screen readers in place of gestures
  */
@@ -43,6 +44,7 @@ export function Row({
   trailing,
   isDone,
   lines,
+  isOpen,
   onPress,
   actions = {},
 }) {
@@ -52,6 +54,7 @@ export function Row({
       <View style={styles.leading}>{leading}</View>
       <Touchable
         onPress={onPress}
+        aria-expanded={isOpen}
         style={[styles.body, !trailing && styles.toEdge]}
         accessibilityActions={Object.keys(actions).map((action) => ({ name: action, label: action }))}
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
@@ -82,7 +85,7 @@ const useStyles = themed((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  row: { minHeight: 60, flexDirection: 'row', backgroundColor: colors.surface },
+  row: { minHeight: 60, flexDirection: 'row' },
   leading: { width: 52, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 10 },
   toEdge: { paddingRight: SPACE.lg },

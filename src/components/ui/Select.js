@@ -31,7 +31,7 @@ export function Select({ label, options, value, onChange, error, isChip }) {
           role="button"
           label={text}
           name={name}
-          isOn={chosen !== options[0]}
+          isOn={options[0].value === null && chosen !== options[0]}
           endIcon="down"
           onPress={open}
         />

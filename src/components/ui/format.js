@@ -37,6 +37,20 @@ export const shortDay = yearAware({ day: 'numeric', month: 'short' });
 /** "Sun 18 Apr" */
 export const fullDay = yearAware({ weekday: 'short', day: 'numeric', month: 'short' });
 
+/** "Apr 2027" */
+export const shortMonth = formatter({ month: 'short', year: 'numeric' });
+
+/** "28 Dec – 3 Jan" @type {(first: string, last: string) => string} */
+export const daySpan = (first, last) => `${shortDay(first, first)} – ${shortDay(last, last)}`;
+
+const monthOf = yearAware({ month: 'long' });
+/** "mid May" @type {(day: string, today: string) => string} */
+export const partOfMonth = (day, today) =>
+  `${['early', 'mid'][Math.floor((Number(day.slice(8)) - 1) / 10)] ?? 'late'} ${monthOf(day, today)}`;
+
+/** A mean rating, or a dash where there is none. @param {number | null} mean */
+export const oneDecimal = (mean) => (mean === null ? '–' : (Math.round(mean * 10) / 10).toFixed(1));
+
 const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
 /** "14:05", in the device's time zone. @param {string} time */
 export const timeOfDay = (time) => CLOCK.format(wallClock(time));

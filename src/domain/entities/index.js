@@ -7,7 +7,10 @@ import * as field from './fields.js';
 
 const user = describeEntity({
   noun: 'settings',
-  fields: { weekStart: { label: 'Week starts on', kind: 'weekday', blank: 1, schema: wholeNumber(0, 6) } },
+  fields: {
+    weekStart: { label: 'Week starts on', kind: 'weekday', blank: 1, schema: wholeNumber(0, 6) },
+    reviewedThrough: { label: 'Reviewed up to', kind: 'latestDay', schema: v.nullish(day) },
+  },
 });
 
 const goal = describeEntity({

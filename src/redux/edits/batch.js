@@ -1,6 +1,7 @@
 // Gathers changes that reach the store in one event, and reads as if they had already.
 import { v4 as uuid } from 'uuid';
 import { copyIn, live, stampAfter } from '../../domain/copies';
+import { blankOf } from '../../domain/entities';
 import { selectCopy } from '../selectors/records';
 import { changeFor, combine } from '../sync/queue';
 
@@ -60,7 +61,9 @@ export function openBatch(state) {
         ...stampAfter(current, now),
         ...(isOwned && { userId: state.workspace.owner?.id }),
       };
-      send(entity, copy, { baseCopy: live(current), ...context });
+      // Settings exist, as their defaults, before any device has stored them.
+      const unstored = entity === 'user' ? blankOf(entity, { id: record.id, now }) : undefined;
+      send(entity, copy, { baseCopy: live(current) ?? unstored, ...context });
     },
 
     /**

@@ -2,14 +2,17 @@ import { blankOf } from '../../domain/entities';
 import { selectRecord } from '../selectors/records';
 import { write } from './write';
 
-/**
- * @param {number} weekStart 0 is Sunday
- * @returns {import('../store').Thunk}
- */
-export const setWeekStart = (weekStart) => (dispatch, getState) => {
+/** @type {(fields: Partial<import('../../domain/types').Records['user']>) => import('../store').Thunk} */
+const changeSettings = (fields) => (dispatch, getState) => {
   const { owner } = getState().workspace;
   if (!owner) return;
   const user =
     selectRecord(getState(), 'user', owner.id) ?? blankOf('user', { id: owner.id, now: owner.createdAt });
-  dispatch(write([{ entity: 'user', record: { ...user, weekStart } }]));
+  dispatch(write([{ entity: 'user', record: { ...user, ...fields } }]));
 };
+
+/** @param {number} weekStart 0 is Sunday */
+export const setWeekStart = (weekStart) => changeSettings({ weekStart });
+
+/** @param {string} reviewedThrough the last day of the week */
+export const finishReview = (reviewedThrough) => changeSettings({ reviewedThrough });

@@ -1,12 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import partition from 'lodash/partition';
 import { addDays, daysBetween } from '../../domain/days';
-import { localDay, momentOn } from '../../domain/localTime';
-import { compareMilestones, completionTime, nextStep } from '../../domain/ordering';
+import { localDay } from '../../domain/localTime';
+import { compareMilestones } from '../../domain/ordering';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
 import { groupsOf, NONE, sorter } from './groups';
-import { selectCheckInsByMonth, selectDoneTasksByMonth } from './history';
+import { selectCheckInsByMonth, selectPeriod } from './history';
 import { selectOpenTasksByDay, UNDATED } from './tasks';
 
 /** @import { Goal, Milestone, Task } from '../../domain/types' */
@@ -17,13 +17,12 @@ const QUIET_DAYS = 14;
 
 const selectToday = (/** @type {State} */ state) => state.status.today;
 const selectFocusOnly = (/** @type {State} */ state) => state.workspace.focusOnly;
-const selectGoalsById = createSelector(
+export const selectGoalsById = createSelector(
   goals.selectAllGoals,
   (all) => new Map(all.map((goal) => [goal.id, goal])),
 );
 
 const selectDatedMilestones = groupsOf('milestone', ({ status, dueDate }) => status === 'open' && dueDate);
-const selectOpenTasksByGoal = groupsOf('task', ({ status, goalId }) => status === 'open' && goalId);
 const sortMilestones = sorter(compareMilestones);
 
 /** Open tasks and milestones by when they are due. Overdue has the newest first. */
@@ -66,43 +65,29 @@ export const selectDashboardSteps = createSelector(
   },
 );
 
-const rememberedNextStep = weakMapMemoize(nextStep);
-
 /** One task for each active goal that has nothing in the other sections. */
 export const selectNextSteps = createSelector(
   [
     (/** @type {State} */ state) => goals.selectGoals(state, 'active'),
     selectDashboardSteps,
     goals.selectMilestonesByGoal,
-    selectOpenTasksByGoal,
+    goals.selectOpenTasksByGoal,
     selectFocusOnly,
   ],
   (active, { listedGoals }, milestones, tasks, focusOnly) =>
     active
       .filter((goal) => !listedGoals.has(goal.id) && isOnDashboard(goal, focusOnly))
-      .flatMap(({ id }) => rememberedNextStep(milestones.get(id), tasks.get(id)) ?? []),
+      .flatMap(({ id }) => goals.rememberedNextStep(milestones.get(id), tasks.get(id)) ?? []),
 );
 
 export const selectDoneToday = createSelector(
   [
-    selectDoneTasksByMonth,
+    (/** @type {State} */ state) => selectPeriod(state, state.status.today, state.status.today),
     selectGoalsById,
-    selectToday,
     selectFocusOnly,
-    (/** @type {State} */ state) => state.status.zone,
   ],
-  (months, goalsById, today, focusOnly) => {
-    const [start, end] = [today, addDays(today, 1)].map((day) => momentOn(day, '00:00').toISOString());
-    let count = 0;
-    for (const month of new Set([start.slice(0, 7), end.slice(0, 7)])) {
-      for (const task of months.get(month) ?? NONE) {
-        const time = completionTime(task);
-        if (time >= start && time < end && isOnDashboard(goalsById.get(task.goalId ?? ''), focusOnly))
-          count++;
-      }
-    }
-    return count;
-  },
+  ({ tasks }, goalsById, focusOnly) =>
+    tasks.filter(({ goalId }) => isOnDashboard(goalsById.get(goalId ?? ''), focusOnly)).length,
 );
 
 const quietness = weakMapMemoize(

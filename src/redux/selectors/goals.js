@@ -8,8 +8,9 @@ import {
   compareTasks,
   completionTime,
   newestFirst,
+  nextStep,
 } from '../../domain/ordering';
-import { progressOf } from '../../domain/progress';
+import { progressOf, projectedFinish, underWayIn } from '../../domain/progress';
 import { groupsOf, NONE, sorter } from './groups';
 import { selectDrafts } from './records';
 import { selectCounted } from './series';
@@ -20,6 +21,7 @@ import { selectCounted } from './series';
 export const selectGoalsByStatus = groupsOf('goal', (goal) => goal.status);
 export const selectMilestonesByGoal = groupsOf('milestone', (milestone) => milestone.goalId);
 export const selectTasksByGoal = groupsOf('task', (task) => task.goalId);
+export const selectOpenTasksByGoal = groupsOf('task', ({ status, goalId }) => status === 'open' && goalId);
 export const selectNotesByGoal = groupsOf('note', (note) => note.goalId);
 export const selectCheckInsByGoal = groupsOf('checkIn', (checkIn) => checkIn.goalIds);
 
@@ -27,6 +29,8 @@ const sortGoals = sorter(compareGoals);
 const sortMilestones = sorter(compareMilestones);
 const sortCheckIns = sorter(newestFirst(checkInTime));
 const rememberedProgress = weakMapMemoize(progressOf);
+const rememberedUnderWay = weakMapMemoize(underWayIn);
+export const rememberedNextStep = weakMapMemoize(nextStep);
 
 /** @type {(state: State, status: Goal['status']) => Goal[]} */
 export const selectGoals = (state, status) => sortGoals(selectGoalsByStatus(state).get(status));
@@ -46,7 +50,7 @@ export const selectGoalTasks = (state, goalId) => selectTasksByGoal(state).get(g
 export const selectGoalCheckIns = (state, goalId) => sortCheckIns(selectCheckInsByGoal(state).get(goalId));
 
 /** @param {State} state @param {string} goalId */
-const selectCountedTasks = (state, goalId) => selectCounted(state, selectGoalTasks(state, goalId));
+export const selectCountedTasks = (state, goalId) => selectCounted(state, selectGoalTasks(state, goalId));
 
 /** @param {State} state @param {string} goalId */
 export function selectProgress(state, goalId) {
@@ -54,7 +58,28 @@ export function selectProgress(state, goalId) {
   return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectCountedTasks(state, goalId));
 }
 
-/** A goal's tasks under each of its milestones, then those that have none. */
+/** @param {State} state @param {string} goalId */
+export const selectUnderWay = (state, goalId) =>
+  rememberedUnderWay(selectMilestones(state, goalId), selectCountedTasks(state, goalId));
+
+/** @param {State} state @param {string} goalId */
+export const selectNextStep = (state, goalId) =>
+  rememberedNextStep(selectMilestonesByGoal(state).get(goalId), selectOpenTasksByGoal(state).get(goalId));
+
+/** @param {State} state @param {string} goalId */
+export const selectLateMilestoneCount = (state, goalId) =>
+  selectMilestones(state, goalId).filter(
+    ({ status, dueDate }) => status === 'open' && dueDate && dueDate < state.status.today,
+  ).length;
+
+export const selectProjectedFinish = createSelector(
+  selectMilestones,
+  selectGoalTasks,
+  (/** @type {State} */ state) => state.status.today,
+  projectedFinish,
+);
+
+/** A goal's tasks under each of its milestones, then those that have none. A repeat's finished occurrences are left out. */
 export const selectTaskGroups = createSelector(
   selectMilestones,
   selectGoalTasks,
@@ -70,7 +95,9 @@ export const selectTaskGroups = createSelector(
         milestone,
         progress: progressOf(NONE, countedGroups[milestone?.id ?? ''] ?? NONE),
         open: members.filter(({ status }) => status === 'open').sort(compareTasks),
-        done: members.filter(({ status }) => status === 'done').sort(newestFirst(completionTime)),
+        done: (countedGroups[milestone?.id ?? ''] ?? NONE)
+          .filter(({ status }) => status === 'done')
+          .sort(newestFirst(completionTime)),
       };
     });
   },

@@ -1,4 +1,7 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { addDays, daysBetween } from '../../domain/days';
+import { localDay, momentOn } from '../../domain/localTime';
+import { completionTime } from '../../domain/ordering';
 import { currentOccurrence, seriesOf } from '../../domain/series';
 import { groupOf, groupsOf, tombstoneGroupsOf } from './groups';
 
@@ -38,3 +41,20 @@ export function selectCounted(state, tasks) {
   const current = series.map((id) => rememberedCurrent(open.get(id) ?? selectOccurrences(state, id)));
   return joined(oneOffs, ...current.filter(({ goalId }) => goalId === tasks[0].goalId));
 }
+
+export const RECORD_DAYS = 28;
+
+/** How often a repeat was completed on each of the last days, oldest first. Call it with the series. */
+export const selectRecentTimes = createSelector(
+  [selectOccurrences, (state) => state.status.today, (state) => state.status.zone],
+  (occurrences, today) => {
+    const first = addDays(today, 1 - RECORD_DAYS);
+    const start = momentOn(first, '00:00').toISOString();
+    const times = Array(RECORD_DAYS).fill(0);
+    for (const task of occurrences) {
+      if (task.status === 'done' && completionTime(task) >= start)
+        times[Math.min(daysBetween(first, localDay(completionTime(task))), RECORD_DAYS - 1)]++;
+    }
+    return times;
+  },
+);

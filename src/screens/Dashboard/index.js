@@ -1,13 +1,15 @@
 import xor from 'lodash/xor';
-import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/records/EmptyState';
 import { RescheduleAll } from '../../components/records/RescheduleAll';
+import { ReviewLink } from '../../components/records/ReviewLink';
 import { TabScreen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
-import { CardList } from '../../components/ui/CardList';
+import { CardList, useShortened } from '../../components/ui/CardList';
 import { Chip } from '../../components/ui/Chip';
 import { counted, longDay } from '../../components/ui/format';
 import { Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
 import { useAppNavigation } from '../../navigation/routes';
 import { preferencesChanged } from '../../redux/events';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
@@ -18,6 +20,7 @@ import {
   selectQuietGoals,
 } from '../../redux/selectors/dashboard';
 import { selectGoalsByStatus } from '../../redux/selectors/goals';
+import { selectIsReviewDue } from '../../redux/selectors/review';
 import { sheetChanged } from '../../redux/statusSlice';
 import { CheckInDue } from './CheckInDue';
 import { isMilestone, QuietGoal, Step } from './rows';
@@ -34,25 +37,19 @@ function useSections(doneToday) {
   const { overdue, today, soon, important } = useAppSelector(selectDashboardSteps);
   const nextSteps = useAppSelector(selectNextSteps);
   const quietGoals = useAppSelector(selectQuietGoals);
-  const [showsAllOverdue, setShowsAllOverdue] = useState(false);
-  const isShortened = !showsAllOverdue && overdue.length > OVERDUE_SHOWN + 2;
+  const shortened = useShortened(OVERDUE_SHOWN);
   const overdueTasks = overdue.filter((step) => !isMilestone(step));
 
   /** @type {Section[]} */
   const sections = [
-    {
+    shortened({
       key: 'overdue',
       title: 'Overdue',
       color: 'danger',
-      count: overdue.length,
       action: overdueTasks.length > 0 && <RescheduleAll tasks={overdueTasks} />,
-      items: isShortened ? overdue.slice(0, OVERDUE_SHOWN) : overdue,
-      more: isShortened && {
-        label: `Show ${(overdue.length - OVERDUE_SHOWN).toLocaleString()} more`,
-        onPress: () => setShowsAllOverdue(true),
-      },
+      items: overdue,
       Item: Step,
-    },
+    }),
     {
       key: 'today',
       title: 'Due today',
@@ -85,6 +82,7 @@ export function Dashboard() {
   const hasGoals = useAppSelector((state) => selectGoalsByStatus(state).size > 0);
   // Goals with no activity are not known until the past has been read.
   const isLoaded = useAppSelector((state) => state.status.storage === 'ready');
+  const isReviewDue = useAppSelector(selectIsReviewDue);
   const doneToday = useAppSelector(selectDoneToday);
   const sections = useSections(doneToday);
   const nothingDue = focusOnly
@@ -107,7 +105,12 @@ export function Dashboard() {
       add={{ label: 'New task', onPress: () => dispatch(sheetChanged({ quickAdd: { dueDate: today } })) }}
     >
       <CardList
-        header={<CheckInDue />}
+        header={
+          <View style={styles.offers}>
+            <CheckInDue />
+            {isReviewDue && <ReviewLink />}
+          </View>
+        }
         sections={sections}
         empty={
           !isLoaded ? null : hasGoals ? (
@@ -130,3 +133,5 @@ export function Dashboard() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ offers: { gap: SPACE.sm } });

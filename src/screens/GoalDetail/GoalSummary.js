@@ -1,59 +1,76 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GoalFacts } from '../../components/records/GoalFacts';
 import { GoalProgress } from '../../components/records/GoalProgress';
-import { capitalised } from '../../components/records/labels';
-import { Detail } from '../../components/ui/Detail';
-import { counted, dotted, shortDay } from '../../components/ui/format';
+import { Button } from '../../components/ui/Button';
+import { partOfMonth } from '../../components/ui/format';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
-import { daysBetween } from '../../domain/days';
-import { localDay } from '../../domain/localTime';
-import { useToday } from '../../redux/hooks';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectProjectedFinish } from '../../redux/selectors/goals';
 
-/** @import { Goal } from '../../domain/types' */
+/** @typedef {{ goal: import('../../domain/types').Goal }} Props */
 
-/**
- * @param {Goal} goal
- * @param {string} today
- */
-function standing({ status, targetDate, completedAt }, today) {
-  if (status === 'completed' && completedAt) return `Completed ${shortDay(localDay(completedAt), today)}`;
-  if (status !== 'active') return capitalised(status);
-  if (!targetDate) return null;
-  const left = daysBetween(today, targetDate);
-  if (left === 0) return 'Due today';
-  return `${counted(Math.abs(left), 'day')} ${left > 0 ? 'left' : 'late'}`;
-}
+/** In characters. A longer title is set smaller, and a longer text starts cut short. */
+const LONG = { title: 40, text: 120 };
 
-/** @param {{ goal: Goal }} props */
+/** @param {Props} props */
 export function GoalSummary({ goal }) {
+  const { id, title, status, targetDate } = goal;
   const today = useToday();
-  const { id, title, why, description, priority, targetDate } = goal;
-  const facts = dotted(
-    capitalised(priority),
-    targetDate && shortDay(targetDate, today),
-    standing(goal, today),
+  const finish = useAppSelector((state) =>
+    status === 'active' && targetDate ? selectProjectedFinish(state, id) : null,
   );
+  const pace =
+    finish && (finish <= (targetDate ?? '') ? 'On pace' : `At this rate: ${partOfMonth(finish, today)}`);
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        <Text role="heading" type="title">
+        <Text role="heading" type={title.length > LONG.title ? 'cardTitle' : 'title'}>
           {title}
         </Text>
-        <Detail text={facts} priority={priority} />
+        <GoalFacts goal={goal} hasStanding />
       </View>
-      {!!why && (
-        <Text color="muted" numberOfLines={4}>
-          {why}
-        </Text>
-      )}
-      {!!description && (
-        <Text type="detail" numberOfLines={4}>
-          {description}
-        </Text>
-      )}
-      <GoalProgress goalId={id} />
+      <GoalProgress goalId={id} pace={pace} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: SPACE.md }, heading: { gap: SPACE.xs } });
+/** Why it matters, and its description. @param {Props} props */
+export function GoalWords({ goal: { why, description } }) {
+  const [isWhole, setWhole] = useState(false);
+  const isLong = (/** @type {string | null | undefined} */ text) =>
+    !!text && (text.length > LONG.text || text.includes('\n'));
+  const linesFor = (/** @type {string} */ text) => (isLong(text) && !isWhole ? 2 : undefined);
+  if (!why && !description) return null;
+  return (
+    <View style={styles.words}>
+      {!!why && (
+        <Text color="muted" numberOfLines={linesFor(why)}>
+          {why}
+        </Text>
+      )}
+      {!!description && (
+        <Text type="detail" numberOfLines={linesFor(description)}>
+          {description}
+        </Text>
+      )}
+      {(isLong(why) || isLong(description)) && (
+        <View style={styles.more}>
+          <Button
+            label={isWhole ? 'Show less' : 'Read more'}
+            kind="link"
+            onPress={() => setWhole(!isWhole)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.md, paddingBottom: SPACE.md },
+  heading: { gap: SPACE.xs },
+  words: { gap: SPACE.xs, paddingBottom: SPACE.md },
+  more: { alignSelf: 'flex-start', margin: -SPACE.md, marginTop: -SPACE.sm },
+});

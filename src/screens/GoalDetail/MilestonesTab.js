@@ -1,4 +1,6 @@
 // The only file that uses draggable-flatlist.
+import xor from 'lodash/xor';
+import { useState } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { EmptyState } from '../../components/records/EmptyState';
@@ -15,11 +17,11 @@ import { Text } from '../../components/ui/Text';
 import { TOUCH_SIZE } from '../../components/ui/theme';
 import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
-import { useAppNavigation } from '../../navigation/routes';
 import { finishMilestone, moveMilestone } from '../../redux/edits/milestones';
 import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectMilestones, selectTaskGroups } from '../../redux/selectors/goals';
+import { MilestoneTasks } from './MilestoneTasks';
 
 /** @import { Milestone } from '../../domain/types' */
 
@@ -32,6 +34,7 @@ const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22 };
 export function MilestonesTab({ goalId, header }) {
   const dispatch = useAppDispatch();
   const milestones = useAppSelector((state) => selectMilestones(state, goalId));
+  const [openIds, setOpenIds] = useState(/** @type {string[]} */ ([]));
   const { firstMoved } = useSettling(milestones.map(({ id }) => id));
   return (
     <DraggableFlatList
@@ -43,7 +46,15 @@ export function MilestonesTab({ goalId, header }) {
       animationConfig={QUICK_SPRING}
       data={milestones}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, drag }) => <MilestoneRow milestone={item} firstMoved={firstMoved} onDrag={drag} />}
+      renderItem={({ item, drag }) => (
+        <MilestoneRow
+          milestone={item}
+          firstMoved={firstMoved}
+          isOpen={openIds.includes(item.id)}
+          onToggle={() => setOpenIds((ids) => xor(ids, [item.id]))}
+          onDrag={drag}
+        />
+      )}
       onDragEnd={({ from, to }) => dispatch(moveMilestone(milestones[from]?.id, to))}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -57,16 +68,15 @@ export function MilestonesTab({ goalId, header }) {
   );
 }
 
-/** @param {{ milestone: Milestone, firstMoved: number, onDrag: () => void }} props */
-function MilestoneRow({ milestone, firstMoved, onDrag }) {
+/** @param {{ milestone: Milestone, firstMoved: number, isOpen: boolean, onToggle: () => void, onDrag: () => void }} props */
+function MilestoneRow({ milestone, firstMoved, isOpen, onToggle, onDrag }) {
   const { id, goalId, title, dueDate } = milestone;
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const askAboutTasks = useAskAboutTasks();
   const today = useToday();
   const groups = useAppSelector((state) => selectTaskGroups(state, goalId));
   const index = groups.findIndex((group) => group.milestone?.id === id);
-  const progress = groups[index]?.progress;
+  const { progress, open = [], done = [] } = groups[index] ?? {};
 
   const isDone = milestone.status === 'done';
   async function toggle() {
@@ -91,6 +101,7 @@ function MilestoneRow({ milestone, firstMoved, onDrag }) {
           !isDone &&
           !!dueDate && (
             <Text type="detail" color={dueDate < today ? 'danger' : 'muted'}>
+              {dueDate < today && 'Late · '}
               {relativeDay(dueDate, today)}
             </Text>
           )
@@ -108,8 +119,10 @@ function MilestoneRow({ milestone, firstMoved, onDrag }) {
           </Pressable>
         }
         actions={{ 'Move up': move(-1), 'Move down': move(1) }}
-        onPress={() => navigation.navigate('MilestoneEditor', { id, goalId })}
+        isOpen={isOpen}
+        onPress={onToggle}
       />
+      {isOpen && <MilestoneTasks milestone={milestone} tasks={[...open, ...done]} />}
     </CardSlice>
   );
 }

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/records/EmptyState';
-import { TaskRow } from '../../components/records/TaskRow';
 import { IconButton } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectTaskGroups } from '../../redux/selectors/goals';
 import { sheetChanged } from '../../redux/statusSlice';
+import { GoalTask } from './GoalTask';
 
-/** @import { Task } from '../../domain/types' */
-
-/** Years of finished repeats would otherwise bury the next group. */
+/** Years of finished tasks would otherwise bury the next group. */
 const DONE_SHOWN = 5;
 
 /** @param {import('.').TabProps} props */
@@ -36,7 +34,7 @@ export function TasksTab({ goalId, header }) {
         action: <IconButton label={`Add task to ${title}`} icon="plus" color="accent" onPress={add} />,
         items: [...open, ...shown],
         more,
-        Item: GroupItem,
+        Item: GoalTask,
       };
     });
 
@@ -45,6 +43,3 @@ export function TasksTab({ goalId, header }) {
   );
   return <CardList header={header} sections={sections} empty={empty} />;
 }
-
-/** @param {{ item: Task }} props */
-const GroupItem = ({ item }) => <TaskRow task={item} isUnderGoal />;

@@ -1,15 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Absent } from '../../components/records/Absent';
+import { FocusStar } from '../../components/records/FocusStar';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/Segmented';
 import { SPACE } from '../../components/ui/theme';
+import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectGoalTasks, selectMilestones } from '../../redux/selectors/goals';
 import { selectGoal } from '../../redux/selectors/records';
-import { sheetChanged } from '../../redux/statusSlice';
-import { GoalSummary } from './GoalSummary';
+import { sheetChanged, toastChanged } from '../../redux/statusSlice';
+import { GoalSummary, GoalWords } from './GoalSummary';
 import { MilestonesTab } from './MilestonesTab';
 import { TasksTab } from './TasksTab';
 import { CheckInsTab, NotesTab } from './WritingTabs';
@@ -22,6 +24,8 @@ const TABS = /** @type {const} */ ([
   { label: 'Notes', List: NotesTab, adds: { label: 'Add note', screen: 'NoteEditor' } },
   { label: 'Check-ins', List: CheckInsTab, adds: null },
 ]);
+/** With less, on a phone turned sideways or with large text, the summary scrolls and only the tabs stay. */
+const ROOM_FOR_SUMMARY = 520;
 const TAB_OPTIONS = TABS.map(({ label }, value) => ({ label, value }));
 
 /** @param {import('../../navigation/routes').ScreenProps<'GoalDetail'>} props */
@@ -33,6 +37,8 @@ export function GoalDetail({ navigation, route }) {
     (state) => selectMilestones(state, id).length === 0 && selectGoalTasks(state, id).length > 0,
   );
   const [tab, setTab] = useState(hasOnlyTasks ? 1 : 0);
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height / fontScale >= ROOM_FOR_SUMMARY;
   const { List, adds } = TABS[tab];
 
   const add = () =>
@@ -41,20 +47,40 @@ export function GoalDetail({ navigation, route }) {
       : dispatch(sheetChanged({ quickAdd: { goalId: id } }));
 
   if (!goal) return <Absent noun="goal" />;
-  const header = (
-    <View style={styles.header}>
-      <GoalSummary goal={goal} />
-      <Segmented isTabs label="Goal sections" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-    </View>
+  const isCompleted = goal.status === 'completed';
+  function toggleCompleted() {
+    const undoable = `${isCompleted ? 'Reopened' : 'Completed'}: ${goal?.title}`;
+    const errors = dispatch(
+      update('goal', id, { status: isCompleted ? 'active' : 'completed' }, { undoable }),
+    );
+    if (errors) dispatch(toastChanged({ text: Object.values(errors).join(' ') }));
+  }
+  const verb = isCompleted ? 'Reopen' : 'Complete';
+  const action = (
+    <>
+      <Button label={verb} name={`${verb} goal`} kind="link" onPress={toggleCompleted} />
+      <FocusStar goal={goal} />
+      <Button label="Edit" kind="link" onPress={() => navigation.navigate('GoalEditor', { id })} />
+    </>
   );
+  const summary = <GoalSummary goal={goal} />;
   return (
-    <Screen
-      action={<Button label="Edit" kind="link" onPress={() => navigation.navigate('GoalEditor', { id })} />}
-      add={!!adds && { label: adds.label, onPress: add }}
-    >
-      <List goalId={id} header={header} />
+    <Screen action={action} add={!!adds && { label: adds.label, onPress: add }}>
+      <View style={styles.top}>
+        {hasRoom && summary}
+        <Segmented isTabs label="Goal sections" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      </View>
+      <List
+        goalId={id}
+        header={
+          <>
+            {!hasRoom && summary}
+            <GoalWords goal={goal} />
+          </>
+        }
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.lg, paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({ top: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md } });

@@ -1,13 +1,15 @@
 import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { daySpan, dotted, fullDay, oneDecimal } from '../../components/ui/format';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/theme';
-import { daysBetween } from '../../domain/days';
-import { meanRatings } from '../../redux/selectors/history';
+import { addDays, daysBetween } from '../../domain/days';
+import { meanRatings } from '../../domain/patterns';
 
-/** @import { ChartPoint } from '../../redux/selectors/history' */
+/** @typedef {import('../../domain/patterns').RatedDay} ChartPoint */
 
 const SCALE = [5, 4, 3, 2, 1];
 const ROW_HEIGHT = 28;
@@ -26,14 +28,16 @@ const SERIES = /** @type {const} */ ({
   mood: { color: 'accent', dashes: undefined, dotSize: 5.5 },
 });
 
-/** @param {ChartPoint[]} points */
-export const daysPerPoint = (points) => (points.length > MOST_POINTS ? 7 : 1);
+/** @type {(points: ChartPoint[], span: number) => number} */
+export const daysPerPoint = (points, span) =>
+  points.length <= MOST_POINTS ? 1 : span / 7 <= MOST_POINTS ? 7 : 14;
 
 /** @param {{ points: ChartPoint[], span: number, today: string }} props */
 export function Chart({ points, span, today }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const step = daysPerPoint(points);
+  const [tappedDaysAgo, setTapped] = useState(/** @type {number | null} */ (null));
+  const step = daysPerPoint(points, span);
   const plotted = Object.entries(
     groupBy(points, ({ day }) => Math.floor(daysBetween(day, today) / step) * step),
   ).map(([daysAgo, group]) => ({ daysAgo: Number(daysAgo), ...meanRatings(group) }));
@@ -66,25 +70,48 @@ export function Chart({ points, span, today }) {
     ];
   });
 
+  const tapped = plotted.find(({ daysAgo }) => daysAgo === tappedDaysAgo);
+  /** @param {import('react-native').GestureResponderEvent} event */
+  const tapNearest = ({ nativeEvent: { locationX } }) =>
+    setTapped(minBy(plotted, ({ daysAgo }) => Math.abs(x(daysAgo) - locationX))?.daysAgo ?? null);
+  /** @param {(typeof plotted)[number]} point */
+  function describe({ daysAgo, mood, energy }) {
+    const [first, last] = [Math.min(daysAgo + step, span) - 1, daysAgo].map((ago) => addDays(today, -ago));
+    return dotted(
+      first === last ? fullDay(last, today) : daySpan(first, last),
+      `Mood ${oneDecimal(mood)}`,
+      `Energy ${oneDecimal(energy)}`,
+    );
+  }
+
   return (
-    <View style={styles.chart}>
-      <View style={styles.scale}>
-        {SCALE.map((rating) => (
-          <Text key={rating} type="detail" maxFontSizeMultiplier={1.4}>
-            {rating}
-          </Text>
-        ))}
+    <>
+      <Text type="detail" color={tapped ? 'text' : 'muted'}>
+        {tapped ? describe(tapped) : 'Tap the chart to read a point.'}
+      </Text>
+      <View style={styles.chart}>
+        <View style={styles.scale}>
+          {SCALE.map((rating) => (
+            <Text key={rating} type="detail" maxFontSizeMultiplier={1.4}>
+              {rating}
+            </Text>
+          ))}
+        </View>
+        <View
+          testID="chart"
+          style={styles.plot}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={tapNearest}
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        >
+          <Svg width={width} height={HEIGHT}>
+            <Path d={SCALE.map((rating) => `M0 ${y(rating)}H${width}`).join('')} stroke={colors.line} />
+            {tapped && <Path d={`M${x(tapped.daysAgo)} 0V${HEIGHT}`} stroke={colors.control} />}
+            {lines}
+          </Svg>
+        </View>
       </View>
-      <View
-        style={styles.plot}
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      >
-        <Svg width={width} height={HEIGHT}>
-          <Path d={SCALE.map((rating) => `M0 ${y(rating)}H${width}`).join('')} stroke={colors.line} />
-          {lines}
-        </Svg>
-      </View>
-    </View>
+    </>
   );
 }
 
@@ -106,6 +133,6 @@ export function LineSample({ series, label }) {
 const styles = StyleSheet.create({
   chart: { height: HEIGHT, flexDirection: 'row' },
   scale: { width: 16, justifyContent: 'space-around' },
-  plot: { flex: 1, overflow: 'hidden' },
+  plot: { flex: 1, pointerEvents: 'box-only', overflow: 'hidden' },
   sample: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

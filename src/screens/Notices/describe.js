@@ -14,6 +14,7 @@ import { finderOf, selectGoalTitle, selectRecord } from '../../redux/selectors/r
 /** @type {Partial<Record<string, (value: any, today: string) => string>>} By kind of field. */
 const IN_WORDS = {
   day: shortDay,
+  latestDay: shortDay,
   choice: capitalised,
   rule: describeRule,
   flag: (isOn) => (isOn ? 'Yes' : 'No'),

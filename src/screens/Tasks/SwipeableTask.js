@@ -37,6 +37,7 @@ export function SwipeableTask({ item: task }) {
   return (
     <Swipeable
       ref={row}
+      childrenContainerStyle={styles.front}
       overshootLeft={false}
       overshootRight={false}
       leftThreshold={SWIPE_DISTANCE}
@@ -78,6 +79,7 @@ const useStyles = themed((colors) => ({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },
+  front: { backgroundColor: colors.surface },
   complete: { backgroundColor: colors.accent },
   delete: { justifyContent: 'flex-end', backgroundColor: colors.danger },
 }));

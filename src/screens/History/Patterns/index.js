@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { capitalised } from '../../../components/records/labels';
+import { useFocusedSelector } from '../../../components/shell/useFocusedSelector';
+import { CardList } from '../../../components/ui/CardList';
+import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { fullDay } from '../../../components/ui/format';
+import { Select } from '../../../components/ui/Select';
+import { Text } from '../../../components/ui/Text';
+import { SPACE } from '../../../components/ui/theme';
+import { addDays } from '../../../domain/days';
+import { FEWEST_DAYS } from '../../../domain/patterns';
+import { useToday } from '../../../redux/hooks';
+import { selectDayEntries } from '../../../redux/selectors/history';
+import { selectGoalPatterns, selectWeekdayMeans } from '../../../redux/selectors/patterns';
+import { SPANS } from '../ChartCard';
+import { Entry } from '../Entry';
+import { Calendar } from './Calendar';
+import { GoalPattern, WeekdayMeans } from './rows';
+
+/** @import { Measure } from '../../../domain/patterns' */
+
+/** @type {Measure[]} */
+const MEASURES = ['mood', 'energy'];
+const ABOUT_GOALS =
+  `A goal’s day is one on which you finished a step of it, or named it in a check-in. Comparing takes check-ins on ${FEWEST_DAYS} ` +
+  `of its days and ${FEWEST_DAYS} others. A difference does not show which is the cause.`;
+
+/** @param {{ item: { text: string } }} props */
+const Hint = ({ item }) => (
+  <Text color="muted" style={styles.hint}>
+    {item.text}
+  </Text>
+);
+
+/** @type {(section: import('../../../components/ui/CardList').Section<any>, text: string) => typeof section} */
+const orHint = (section, text) =>
+  section.items.length > 0 ? section : { ...section, items: [{ id: `no ${section.key}`, text }], Item: Hint };
+
+/** @param {import('..').ViewProps} props */
+export function Patterns({ goalId, span, onSpanChange }) {
+  const today = useToday();
+  const [measure, setMeasure] = useState(MEASURES[0]);
+  const [day, setDay] = useState(/** @type {string | null} */ (null));
+  const view = /** @type {const} */ ([addDays(today, 1 - span), today, goalId, measure]);
+  const means = useFocusedSelector((state) => selectWeekdayMeans(state, ...view));
+  const goals = useFocusedSelector((state) => selectGoalPatterns(state, ...view));
+  const entries = useFocusedSelector((state) => (day ? selectDayEntries(state, day, day, goalId) : null));
+
+  const name = capitalised(measure);
+  const weekdays = means.some((mean) => mean !== null) ? [{ id: 'weekdays', name, means }] : [];
+  const sections = [
+    ...(day && entries
+      ? [
+          orHint(
+            { key: 'day', title: fullDay(day, today), items: entries, Item: Entry },
+            'Nothing was recorded on this day.',
+          ),
+        ]
+      : []),
+    orHint(
+      { key: 'weekdays', title: `${name} by weekday`, items: weekdays, Item: WeekdayMeans },
+      `Check in, and your ${measure} on each weekday will show here.`,
+    ),
+    orHint(
+      {
+        key: 'goals',
+        title: `${name} on each goal’s days`,
+        items: goals.filter(({ id }) => !goalId || id === goalId),
+        Item: GoalPattern,
+      },
+      'Check in on days when you work on a goal, and on days when you do not.',
+    ),
+  ];
+  const header = (
+    <>
+      <ChipGroup>
+        {MEASURES.map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={capitalised(each)}
+            isOn={each === measure}
+            onPress={() => setMeasure(each)}
+          />
+        ))}
+        <View style={styles.period}>
+          <Select isChip label="Period" options={SPANS} value={span} onChange={onSpanChange} />
+        </View>
+      </ChipGroup>
+      <Calendar goalId={goalId} measure={measure} chosen={day} onChoose={setDay} />
+    </>
+  );
+  return (
+    <CardList
+      header={header}
+      sections={sections}
+      footer={
+        <Text type="detail" style={styles.about}>
+          {ABOUT_GOALS}
+        </Text>
+      }
+      empty={null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  period: { marginLeft: 'auto' },
+  hint: { padding: SPACE.lg },
+  about: { paddingTop: SPACE.md },
+});

@@ -1,0 +1,112 @@
+import { View } from 'react-native';
+import { counted, oneDecimal, weekdayName, weekdaysFrom } from '../../../components/ui/format';
+import { Text } from '../../../components/ui/Text';
+import { RADIUS, RATING_COLORS, SPACE, themed } from '../../../components/ui/theme';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectWeekStart } from '../../../redux/selectors/records';
+
+const BAR_HEIGHT_PER_POINT = 12;
+const DOT_SIZE = 12;
+
+/** @param {{ item: { name: string, means: (number | null)[] } }} props */
+export function WeekdayMeans({ item: { name, means } }) {
+  const styles = useStyles();
+  const weekdays = weekdaysFrom(useAppSelector(selectWeekStart)).map((weekday) => ({
+    weekday,
+    mean: means[weekday],
+  }));
+  const spoken = weekdays.map(
+    ({ weekday, mean }) => `${weekdayName(weekday, 'long')} ${mean === null ? 'none' : oneDecimal(mean)}`,
+  );
+  return (
+    <View accessible role="img" aria-label={`${name} by weekday: ${spoken.join(', ')}.`} style={styles.bars}>
+      {weekdays.map(({ weekday, mean }) => (
+        <View key={weekday} style={styles.weekday}>
+          <Text type="label" color="text" maxFontSizeMultiplier={1.5}>
+            {oneDecimal(mean)}
+          </Text>
+          {mean !== null && (
+            <View
+              style={[
+                styles.bar,
+                { height: mean * BAR_HEIGHT_PER_POINT, backgroundColor: RATING_COLORS[Math.round(mean) - 1] },
+              ]}
+            />
+          )}
+          <Text type="detail">{weekdayName(weekday, 'narrow')}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** @param {{ item: ReturnType<typeof import('../../../redux/selectors/patterns').selectGoalPatterns>[number] }} props */
+export function GoalPattern({ item: { goal, own, others, hasEnough, verdict } }) {
+  const styles = useStyles();
+  const place = (/** @type {number} */ mean) => ({
+    left: /** @type {`${number}%`} */ (`${(mean - 1) * 25}%`),
+  });
+  const rest =
+    others.count === 0 ? 'no other days' : `${oneDecimal(others.mean)} on ${counted(others.count, 'other')}`;
+  return (
+    <View accessible style={styles.goal}>
+      <View style={styles.titleLine}>
+        <Text style={styles.title}>{goal.title}</Text>
+        {verdict && (
+          <Text
+            type="label"
+            color={verdict === 'Higher' ? 'accent' : 'warning'}
+            style={[styles.verdict, verdict === 'Lower' && styles.lower]}
+          >
+            {verdict}
+          </Text>
+        )}
+      </View>
+      <View style={styles.scale}>
+        {others.mean !== null && <View style={[styles.dot, place(others.mean)]} />}
+        {own.mean !== null && <View style={[styles.dot, styles.own, place(own.mean)]} />}
+      </View>
+      <Text type="detail">{`${oneDecimal(own.mean)} on ${counted(own.count, 'day')} · ${rest}`}</Text>
+      {!verdict && (
+        <Text type="detail">
+          {hasEnough ? 'No clear difference' : 'No clear difference yet: too few days'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bars: { flexDirection: 'row', alignItems: 'flex-end', padding: SPACE.md },
+  weekday: { flex: 1, alignItems: 'center', gap: 2 },
+  bar: { width: 20, borderRadius: SPACE.xs },
+  goal: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  title: { flex: 1 },
+  verdict: {
+    overflow: 'hidden',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.accentSoft,
+  },
+  lower: { backgroundColor: colors.warningSoft },
+  scale: {
+    height: 2,
+    marginVertical: SPACE.md,
+    marginHorizontal: DOT_SIZE / 2,
+    backgroundColor: colors.line,
+  },
+  dot: {
+    position: 'absolute',
+    top: 1,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    margin: -DOT_SIZE / 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.control,
+    backgroundColor: colors.surface,
+  },
+  own: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/records/EmptyState';
+import { ReviewLink } from '../../components/records/ReviewLink';
+import { CardList } from '../../components/ui/CardList';
+import { fullDay, relativeDay } from '../../components/ui/format';
+import { SPACE } from '../../components/ui/theme';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectTimeline } from '../../redux/selectors/history';
+import { ChartCard } from './ChartCard';
+import { Entry } from './Entry';
+
+const PAGE_SIZE = 40;
+
+/** @param {import('.').ViewProps} props */
+export function Timeline(props) {
+  const { goalId } = props;
+  const today = useToday();
+  const [count, setCount] = useState(PAGE_SIZE);
+  const { days, hasMore } = useAppSelector((state) => selectTimeline(state, goalId, count));
+  const sections = days.map((items) => {
+    const [{ day }] = items;
+    return { key: day, title: relativeDay(day, today, fullDay), items, Item: Entry };
+  });
+  const hint = goalId
+    ? 'Finish one of this goal’s tasks, or name it in a check-in.'
+    : 'Check in, or finish a task.';
+  return (
+    <CardList
+      key={goalId}
+      header={
+        <View style={styles.header}>
+          {days.length > 0 && <ChartCard {...props} />}
+          <ReviewLink />
+        </View>
+      }
+      sections={sections}
+      onEndReached={() => hasMore && setCount(count + PAGE_SIZE)}
+      empty={<EmptyState icon="chart" title="No history yet" text={hint} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACE.sm } });

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RescheduleAll } from '../../components/records/RescheduleAll';
+import { TaskRow } from '../../components/records/TaskRow';
+import { Screen } from '../../components/shell/Screen';
+import { useFocusedSelector } from '../../components/shell/useFocusedSelector';
+import { Button } from '../../components/ui/Button';
+import { CardList, useShortened } from '../../components/ui/CardList';
+import { daySpan } from '../../components/ui/format';
+import { Text } from '../../components/ui/Text';
+import { SPACE } from '../../components/ui/theme';
+import { finishReview } from '../../redux/edits/preferences';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectGoals } from '../../redux/selectors/goals';
+import { selectReview, selectReviewWeek } from '../../redux/selectors/review';
+import { toastChanged } from '../../redux/statusSlice';
+import { FocusGoal, MovedGoal, StillGoal, Totals } from './parts';
+
+const SHOWN_AT_FIRST = 3;
+
+/** @param {{ item: import('../../domain/types').Task }} props */
+const LeftOver = ({ item }) => <TaskRow task={item} />;
+
+/** @param {import('../../navigation/routes').ScreenProps<'Review'>} props */
+export function Review({ navigation }) {
+  const dispatch = useAppDispatch();
+  const { first, last } = useAppSelector(selectReviewWeek);
+  const { totals, totalsBefore, moved, still, leftOver } = useFocusedSelector(selectReview);
+  const active = useAppSelector((state) => selectGoals(state, 'active'));
+  const [keptIds, setKeptIds] = useState(/** @type {string[]} */ ([]));
+  const shortened = useShortened(SHOWN_AT_FIRST);
+
+  // A goal is in two sections, and each row needs a key of its own.
+  const toDecide = still
+    .filter(({ id }) => !keptIds.includes(id))
+    .map((goal) => ({ id: `still ${goal.id}`, goal, onKeep: () => setKeptIds([...keptIds, goal.id]) }));
+  const sections = [
+    { key: 'moved', title: 'Moved forward', items: moved, Item: MovedGoal },
+    { key: 'still', title: 'Stood still', items: toDecide, Item: StillGoal },
+    {
+      key: 'left',
+      title: 'Left over',
+      items: leftOver,
+      Item: LeftOver,
+      action: <RescheduleAll tasks={leftOver} />,
+    },
+    {
+      key: 'focus',
+      title: 'Focus next week',
+      items: active.map((goal) => ({ id: `focus ${goal.id}`, goal })),
+      Item: FocusGoal,
+    },
+  ];
+
+  function finish() {
+    dispatch(finishReview(last));
+    dispatch(toastChanged({ text: 'Review finished. It stays in History.' }));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Weekly review"
+      action={
+        <Text type="detail" style={styles.week}>
+          {daySpan(first, last)}
+        </Text>
+      }
+    >
+      <CardList
+        header={<Totals week={totals} before={totalsBefore} />}
+        sections={sections.filter(({ items }) => items.length > 0).map(shortened)}
+        footer={
+          <View style={styles.finish}>
+            <Button label="Finish review" onPress={finish} />
+          </View>
+        }
+        empty={null}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ week: { paddingRight: SPACE.md }, finish: { paddingTop: SPACE.xl } });
