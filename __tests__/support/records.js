@@ -56,3 +56,5 @@ export const deleteOf = (record) => ({
   op: 'delete',
   payload: { id: record.id, version: record.version + 1, updatedAt: timeIn(0) },
 });
+
+export const doneOn = (day) => ({ status: 'done', completedAt: new Date(`${day}T12:00`).toISOString() });

@@ -139,6 +139,8 @@ export function createPerson(device, ledger, { author, isRecorded }) {
     moveMilestone: ({ pick, to }) => act(moveMilestone(choose(device.all('milestone'), pick)?.id, to)),
     setWeekStart({ pick }) {
       const [before = { id: device.state().workspace.owner.id, weekStart: 1 }] = device.all('user');
+      // The list reports no change for the day that is already chosen.
+      if (before.weekStart === pick) return;
       device.dispatch(setWeekStart(pick));
       note(author(), 'user', before, device.all('user')[0]);
     },
