@@ -85,6 +85,7 @@ test.each([
   await openGoal(goal.title);
   await press(tab, 'tab');
   await tap('Doomed');
+  if (tab === 'Milestones') await press('Edit milestone');
   await control('button', button);
   await account.push([editOf(record, { [text]: 'Written elsewhere' })]);
   setOnline(true);

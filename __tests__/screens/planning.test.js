@@ -153,6 +153,7 @@ test.each([
   await openWith([goal, ...steps, task]);
   await openGoal(goal.title);
   await tap('Step 1');
+  await press('Edit milestone');
   await press('Done', 'radio');
   await press('Save');
   await press(answer);
@@ -178,6 +179,7 @@ test('milestones are reordered by dragging, by an accessibility action and in th
   });
   await expectOrder(3, 2, 1);
   await tap('Step 1');
+  await press('Edit milestone');
   await choose('Order', '1 · First');
   await press('Save');
   await expectOrder(1, 3, 2);
@@ -190,6 +192,7 @@ test('deleting a milestone leaves its tasks under Unassigned', async () => {
   await openWith([goal, milestone, aTask({ goalId: goal.id, milestoneId: milestone.id })]);
   await openGoal(goal.title);
   await tap(milestone.title);
+  await press('Edit milestone');
   await press('Delete milestone');
   await press('Delete');
   await press('Tasks', 'tab');

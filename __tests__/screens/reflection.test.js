@@ -100,7 +100,7 @@ test('a check-in is linked to a goal, edited there and deleted', async () => {
   await press('Save');
   await openGoal(goal.title);
   await press('Check-ins', 'tab');
-  await tap('Rain');
+  await tap('Challenges: Rain');
   await press('Mood 5', 'radio');
   await press('Save');
   await tap('Today · Mood 5 · Energy 2 · Progress 5');
