@@ -21,7 +21,9 @@ export const looksSame = (one, other) =>
  * @param {Values} other
  */
 export const differingFields = (entity, one, other) =>
-  DESCRIPTORS[entity].visible.filter((field) => !looksSame(one[field], other[field]));
+  DESCRIPTORS[entity].visible.filter(
+    (field) => one[field] !== other[field] && !looksSame(one[field], other[field]),
+  );
 
 /**
  * Cut short, since a list has room for no more.

@@ -23,12 +23,17 @@ export const selectGoalsById = createSelector(
 );
 
 const selectDatedMilestones = groupsOf('milestone', ({ status, dueDate }) => status === 'open' && dueDate);
+/** @type {(state: State) => Map<string | null | undefined, boolean>} */
+const selectShownGoals = createSelector(
+  [goals.selectAllGoals, selectFocusOnly],
+  (all, focusOnly) => new Map(all.map((goal) => [goal.id, isOnDashboard(goal, focusOnly)])),
+);
 const sortMilestones = sorter(compareMilestones);
 
 /** Open tasks and milestones by when they are due. Overdue has the newest first. */
 export const selectDashboardSteps = createSelector(
-  [selectOpenTasksByDay, selectDatedMilestones, selectGoalsById, selectToday, selectFocusOnly],
-  (taskDays, milestones, goalsById, today, focusOnly) => {
+  [selectOpenTasksByDay, selectDatedMilestones, selectShownGoals, selectToday, selectFocusOnly],
+  (taskDays, milestones, shownGoals, today, focusOnly) => {
     const lastSoonDay = addDays(today, DUE_SOON_DAYS);
     /** @type {Record<'overdue' | 'today' | 'soon' | 'important', (Task | Milestone)[]>} */
     const sections = { overdue: [], today: [], soon: [], important: [] };
@@ -37,7 +42,7 @@ export const selectDashboardSteps = createSelector(
     /** @type {(section: (Task | Milestone)[], steps: (Task | Milestone)[]) => void} */
     const list = (section, steps) => {
       for (const step of steps) {
-        if (!isOnDashboard(goalsById.get(step.goalId ?? ''), focusOnly)) continue;
+        if (!(shownGoals.get(step.goalId) ?? !focusOnly)) continue;
         section.push(step);
         listedGoals.add(step.goalId);
       }
@@ -52,7 +57,7 @@ export const selectDashboardSteps = createSelector(
     const [past, coming] = partition(days, (day) => day < today);
     for (const day of [...past.reverse(), ...coming]) {
       const section = day < today ? sections.overdue : day === today ? sections.today : sections.soon;
-      list(section, sortMilestones(milestones.get(day)));
+      if (milestones.has(day)) list(section, sortMilestones(milestones.get(day)));
       list(section, tasks.get(day) ?? NONE);
     }
     const last = taskDays.at(-1);

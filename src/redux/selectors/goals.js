@@ -15,7 +15,7 @@ import { groupsOf, NONE, sorter } from './groups';
 import { selectDrafts } from './records';
 import { selectCounted } from './series';
 
-/** @import { Goal, Note, Task } from '../../domain/types' */
+/** @import { Goal, Milestone, Note, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
 
 export const selectGoalsByStatus = groupsOf('goal', (goal) => goal.status);
@@ -58,9 +58,21 @@ export function selectProgress(state, goalId) {
   return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectCountedTasks(state, goalId));
 }
 
+const inOpenMilestones = weakMapMemoize(
+  (/** @type {Milestone[]} */ milestones, /** @type {Task[]} */ tasks) => {
+    const ids = new Set(milestones.filter(({ status }) => status === 'open').map(({ id }) => id));
+    return ids.size > 0 ? tasks.filter(({ milestoneId }) => milestoneId && ids.has(milestoneId)) : NONE;
+  },
+);
+
 /** @param {State} state @param {string} goalId */
-export const selectUnderWay = (state, goalId) =>
-  rememberedUnderWay(selectMilestones(state, goalId), selectCountedTasks(state, goalId));
+export function selectUnderWay(state, goalId) {
+  const milestones = selectMilestones(state, goalId);
+  return rememberedUnderWay(
+    milestones,
+    selectCounted(state, inOpenMilestones(milestones, selectGoalTasks(state, goalId))),
+  );
+}
 
 /** @param {State} state @param {string} goalId */
 export const selectNextStep = (state, goalId) =>

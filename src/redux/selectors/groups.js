@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
 import { EMPTY_TABLE } from '../table';
 
 /** @import { Entity, Records, Tombstone } from '../../domain/types' */
@@ -8,6 +9,32 @@ export const NONE = [];
 
 /** @typedef {string | string[] | null | undefined | false} Keys */
 /** @import { State } from '../store' */
+
+/** Up to this many rows are searched for one by one, which without a JIT is far quicker than a callback for each row. */
+const FEW_ROWS = 8;
+
+/**
+ * The rows that left and joined between two states of a table. All of its selectors share the answer.
+ * @type {(before: any[][], after: any[][]) => { left: unknown[], joined: unknown[] }}
+ */
+const differenceOf = weakMapMemoize((before, after) => {
+  const [left, joined] = /** @type {unknown[][]} */ ([[], []]);
+  for (let index = 0; index < after.length; index++) {
+    if (after[index] === before[index]) continue;
+    const gone = new Set(before[index]);
+    for (const row of after[index]) if (gone.size === 0 || !gone.delete(row)) joined.push(row);
+    for (const row of gone) left.push(row);
+  }
+  return { left, joined };
+});
+
+/** @type {(rows: unknown[], leaving: unknown[]) => unknown[]} */
+function without(rows, leaving) {
+  if (leaving.length > FEW_ROWS) return difference(rows, leaving);
+  const rest = rows.slice();
+  for (const row of leaving) rest.splice(rest.indexOf(row), 1);
+  return rest;
+}
 
 /**
  * Keeps an entity's rows grouped by key, in no order. It looks only at buckets that changed since its last
@@ -27,39 +54,26 @@ function trackGroups(entity, keysOf, beforeChange) {
     const table = state.workspace.tables[entity];
     if (table === seen) return groups;
 
-    const removed = new Set();
-    /** @type {Map<string, unknown[]>} The rows that join each group that changed. */
-    const joining = new Map();
-    /** @type {(key: string, joiner?: unknown) => void} */
-    const touch = (key, joiner) => {
-      const rows = joining.get(key);
-      if (!rows) joining.set(key, joiner ? [joiner] : []);
-      else if (joiner) rows.push(joiner);
+    /** @type {Map<string, ReturnType<typeof differenceOf>>} */
+    const changes = new Map();
+    /** @type {(key: string, side: 'left' | 'joined', row: unknown) => void} */
+    const note = (key, side, row) => {
+      const change = changes.get(key);
+      if (change) change[side].push(row);
+      else changes.set(key, { left: [], joined: [], [side]: [row] });
     };
-    /** @type {(row: unknown, joiner?: unknown) => void} */
-    const touchGroupsOf = (row, joiner) => {
-      const keys = keysOf(row);
-      if (typeof keys === 'string') touch(keys, joiner);
-      else if (keys) new Set(keys).forEach((key) => touch(key, joiner));
-    };
-
-    for (let index = 0; index < table.length; index++) {
-      if (table[index] === seen[index]) continue;
-      const gone = new Set(seen[index]);
-      for (const row of table[index]) if (gone.size === 0 || !gone.delete(row)) touchGroupsOf(row, row);
-      for (const row of gone) {
-        removed.add(row);
-        touchGroupsOf(row);
+    for (const side of /** @type {const} */ (['left', 'joined'])) {
+      for (const row of differenceOf(seen, table)[side]) {
+        const keys = keysOf(row);
+        if (typeof keys === 'string') note(keys, side, row);
+        else if (keys) new Set(keys).forEach((key) => note(key, side, row));
       }
     }
 
-    if (joining.size > 0) groups = beforeChange(groups);
-    for (const [key, added] of joining) {
-      const rows =
-        groups
-          .get(key)
-          ?.filter((row) => !removed.has(row))
-          .concat(added) ?? added;
+    if (changes.size > 0) groups = beforeChange(groups);
+    for (const [key, { left, joined }] of changes) {
+      const old = groups.get(key);
+      const rows = old ? without(old, left).concat(joined) : joined;
       if (rows.length > 0) groups.set(key, rows);
       else groups.delete(key);
     }
@@ -82,16 +96,18 @@ export const tombstoneGroupsOf = (entity, keysOf) =>
   trackGroups(entity, (row) => row.deleted && keysOf(row), copied);
 
 /**
- * A selector of one group, for keys so many that copying the map would slow a tap.
- * @type {<E extends Entity>(entity: E, keysOf: (record: Records[E]) => Keys) => (state: State, key: string) => Records[E][]}
+ * For keys so many that copying the map would slow a tap. The map is the same one throughout, and what holds it
+ * is a new object whenever a group has changed.
+ * @type {<E extends Entity>(entity: E, keysOf: (record: Records[E]) => Keys) => (state: State) => { groups: Map<string, Records[E][]> }}
  */
-export function groupOf(entity, keysOf) {
-  const selectGroups = trackGroups(
+export function manyGroupsOf(entity, keysOf) {
+  let holder = { groups: new Map() };
+  const track = trackGroups(
     entity,
     (row) => !row.deleted && keysOf(row),
-    (groups) => groups,
+    (groups) => (holder = { groups }).groups,
   );
-  return (state, key) => selectGroups(state).get(key) ?? NONE;
+  return (state) => track(state) && holder;
 }
 
 /**

@@ -1,12 +1,11 @@
 // History is grouped by month, so that showing or changing its newest page never reads older years.
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import groupBy from 'lodash/groupBy';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays } from '../../domain/days';
 import { localDay, momentOn } from '../../domain/localTime';
-import { checkInTime, completionTime, newestFirst } from '../../domain/ordering';
+import { completionTime } from '../../domain/ordering';
 import { ratedDays } from '../../domain/patterns';
 import { seriesOf } from '../../domain/series';
-import { groupsOf, sorter } from './groups';
+import { groupsOf } from './groups';
 
 /** @import { CheckIn, Milestone, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
@@ -21,8 +20,6 @@ const monthDone = (step) => step.status === 'done' && completionTime(step).slice
 export const selectCheckInsByMonth = groupsOf('checkIn', (checkIn) => checkIn.date.slice(0, 7));
 const selectDoneTasksByMonth = groupsOf('task', monthDone);
 const selectDoneMilestonesByMonth = groupsOf('milestone', monthDone);
-const sortSteps = sorter(newestFirst(completionTime));
-const sortCheckIns = sorter(newestFirst(checkInTime));
 
 /** @typedef {string | null} GoalFilter */
 /** @type {(checkIn: CheckIn, goalId: GoalFilter) => boolean} */
@@ -30,34 +27,41 @@ const namesGoal = (checkIn, goalId) => !goalId || checkIn.goalIds.includes(goalI
 /** @type {(step: Task | Milestone, goalId: GoalFilter) => boolean} */
 const isUnderGoal = (step, goalId) => !goalId || step.goalId === goalId;
 
+/** @type {(a: Entry, b: Entry) => number} Written out, since it runs hundreds of times for each tick. */
+const NEWEST_FIRST = (a, b) => (a.order > b.order || (a.order === b.order && a.id < b.id) ? -1 : 1);
+
 /**
  * A selector of one entity's newest entries.
  * @template {CheckIn | Task | Milestone} T
- * @param {(state: State) => Map<string, T[]>} selectMonths
- * @param {(group: T[]) => T[]} sort
+ * @param {(state: State) => Map<string, T[]>} selectGroups
  * @param {(record: T, goalId: GoalFilter) => boolean} matches
- * @param {(record: T, zone: string) => Entry} toEntry
+ * @param {(record: T) => Entry} toEntry
  */
-function newestEntries(selectMonths, sort, matches, toEntry) {
-  const entryOf = weakMapMemoize(toEntry);
-  const matching = weakMapMemoize((/** @type {T[]} */ group, /** @type {GoalFilter} */ goalId) =>
-    sort(group.filter((record) => matches(record, goalId))),
+function newestEntries(selectGroups, matches, toEntry) {
+  /** @type {(zone: string) => WeakMap<T, Entry>} */
+  const entriesIn = lruMemoize(() => new WeakMap());
+  const matching = weakMapMemoize(
+    (/** @type {T[]} */ group, /** @type {GoalFilter} */ goalId, /** @type {string} */ zone) => {
+      const known = entriesIn(zone);
+      const records = goalId ? group.filter((record) => matches(record, goalId)) : group;
+      for (const record of records) if (!known.has(record)) known.set(record, toEntry(record));
+      return /** @type {Entry[]} */ (records.map(known.get, known)).sort(NEWEST_FIRST);
+    },
   );
   return createSelector(
     [
-      selectMonths,
+      selectGroups,
       (_state, /** @type {GoalFilter} */ goalId) => goalId,
       (_state, _goalId, /** @type {number} */ count) => count,
       (/** @type {State} */ state) => state.status.zone,
     ],
-    (months, goalId, count, zone) => {
-      /** @type {T[]} */
-      const records = [];
-      for (const month of [...months.keys()].sort().reverse()) {
-        if (records.length > count) break;
-        records.push(...matching(months.get(month) ?? [], goalId));
-      }
-      return records.slice(0, count + 1).map((record) => entryOf(record, zone));
+    (groups, goalId, count, zone) => {
+      const keys = [...groups.keys()].sort();
+      /** @type {Entry[]} */
+      let entries = [];
+      while (keys.length > 0 && entries.length <= count)
+        entries = entries.concat(matching(groups.get(keys.pop() ?? '') ?? [], goalId, zone));
+      return entries.slice(0, count + 1);
     },
   );
 }
@@ -78,34 +82,38 @@ const checkInEntry = (record) => ({
   order: `${record.date}~${record.createdAt}`,
 });
 
-const NEWEST_FIRST = newestFirst((/** @type {Entry} */ entry) => entry.order);
-
 /**
  * One day's entries, with the occurrences of a repeat in one row, which is the latest one's.
  * @type {(entries: Entry[]) => Entry[]}
  */
-const inRows = (entries) =>
-  Object.values(
-    groupBy(
-      entries,
-      ({ id, entity, record }) => (entity === 'task' && seriesOf(/** @type {Task} */ (record))) || id,
-    ),
-  ).map((group) => (group.length > 1 ? { ...group[0], times: group.length } : group[0]));
+function inRows(entries) {
+  /** @type {Map<string, Entry>} */
+  const rows = new Map();
+  for (const entry of entries) {
+    const key = seriesOf(/** @type {Task} */ (entry.record)) ?? entry.id;
+    const latest = rows.get(key);
+    rows.set(key, latest ? { ...latest, times: (latest.times ?? 1) + 1 } : entry);
+  }
+  return [...rows.values()];
+}
 
 /** The newest `count` entries by day. Call it with the goal filter and the count. */
 export const selectTimeline = createSelector(
   [
-    newestEntries(selectCheckInsByMonth, sortCheckIns, namesGoal, checkInEntry),
-    newestEntries(selectDoneTasksByMonth, sortSteps, isUnderGoal, stepEntry('task')),
-    newestEntries(selectDoneMilestonesByMonth, sortSteps, isUnderGoal, stepEntry('milestone')),
+    newestEntries(selectCheckInsByMonth, namesGoal, checkInEntry),
+    newestEntries(selectDoneTasksByMonth, isUnderGoal, stepEntry('task')),
+    newestEntries(selectDoneMilestonesByMonth, isUnderGoal, stepEntry('milestone')),
     (_state, _goalId, /** @type {number} */ count) => count,
   ],
   (checkIns, tasks, milestones, count) => {
     const entries = [...checkIns, ...tasks, ...milestones].sort(NEWEST_FIRST);
-    return {
-      days: Object.values(groupBy(entries.slice(0, count), 'day')).map(inRows),
-      hasMore: entries.length > count,
-    };
+    /** @type {Entry[][]} */
+    const days = [];
+    for (const entry of entries.slice(0, count)) {
+      if (days[days.length - 1]?.[0].day === entry.day) days[days.length - 1].push(entry);
+      else days.push([entry]);
+    }
+    return { days: days.map(inRows), hasMore: entries.length > count };
   },
 );
 
@@ -114,10 +122,11 @@ export const selectTimeline = createSelector(
  * @type {<T>(months: Map<string, T[]>, from: string, to: string) => T[]}
  */
 function inMonths(months, from, to) {
-  const [first, last] = [from.slice(0, 7), to.slice(0, 7)];
-  return [...months.keys()]
-    .filter((month) => month >= first && month <= last)
-    .flatMap((month) => months.get(month) ?? []);
+  /** @type {any[]} */
+  let records = [];
+  for (let month = from.slice(0, 7); month <= to.slice(0, 7); month = addDays(`${month}-01`, 31).slice(0, 7))
+    records = records.concat(months.get(month) ?? []);
+  return records;
 }
 
 /** @type {(months: Map<string, CheckIn[]>, first: string, last: string) => CheckIn[]} */
@@ -154,9 +163,10 @@ export const selectPeriod = createSelector(
     const [start, end] = [first, addDays(last, 1)].map((day) => momentOn(day, '00:00').toISOString());
     /** @type {<T extends Task | Milestone>(months: Map<string, T[]>) => T[]} */
     const finished = (months) =>
-      inMonths(months, start, end).filter(
-        (step) => completionTime(step) >= start && completionTime(step) < end,
-      );
+      inMonths(months, start, end).filter((step) => {
+        const time = completionTime(step);
+        return time >= start && time < end;
+      });
     return {
       start,
       end,

@@ -3,11 +3,14 @@ import { addDays, daysBetween } from '../../domain/days';
 import { localDay, momentOn } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
 import { currentOccurrence, seriesOf } from '../../domain/series';
-import { groupOf, groupsOf, tombstoneGroupsOf } from './groups';
+import { groupsOf, manyGroupsOf, NONE, tombstoneGroupsOf } from './groups';
 
 /** @import { Task } from '../../domain/types' */
+/** @import { State } from '../store' */
 
-export const selectOccurrences = groupOf('task', seriesOf);
+const selectAllSeries = manyGroupsOf('task', seriesOf);
+/** @type {(state: State, seriesId: string) => Task[]} */
+export const selectOccurrences = (state, seriesId) => selectAllSeries(state).groups.get(seriesId) ?? NONE;
 export const selectOpenBySeries = groupsOf('task', (task) => task.status === 'open' && seriesOf(task));
 export const selectWithdrawnBySeries = tombstoneGroupsOf('task', (tombstone) => tombstone.withdrawnFrom);
 
@@ -30,17 +33,19 @@ const joined = weakMapMemoize((/** @type {Task[]} */ oneOffs, /** @type {Task[]}
   oneOffs.concat(repeats),
 );
 
+/** @type {(tasks: Task[], all: ReturnType<typeof selectAllSeries>, open: Map<string, Task[]>) => Task[]} */
+const countedAmong = weakMapMemoize((tasks, all, open) => {
+  const { oneOffs, series } = bySeries(tasks);
+  const current = series.map((id) => rememberedCurrent(open.get(id) ?? all.groups.get(id) ?? NONE));
+  return joined(oneOffs, ...current.filter(({ goalId }) => goalId === tasks[0].goalId));
+});
+
 /**
  * The tasks of one goal that count towards its progress. A series counts once, where its current occurrence is.
- * @param {import('../store').State} state
- * @param {Task[]} tasks
+ * @type {(state: State, tasks: Task[]) => Task[]}
  */
-export function selectCounted(state, tasks) {
-  const { oneOffs, series } = bySeries(tasks);
-  const open = selectOpenBySeries(state);
-  const current = series.map((id) => rememberedCurrent(open.get(id) ?? selectOccurrences(state, id)));
-  return joined(oneOffs, ...current.filter(({ goalId }) => goalId === tasks[0].goalId));
-}
+export const selectCounted = (state, tasks) =>
+  countedAmong(tasks, selectAllSeries(state), selectOpenBySeries(state));
 
 export const RECORD_DAYS = 28;
 

@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compareTasks } from '../../domain/ordering';
-import { groupsOf, sorter } from './groups';
+import { groupsOf, NONE } from './groups';
 
 /** @import { Priority, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
@@ -8,12 +8,15 @@ import { groupsOf, sorter } from './groups';
 /** Sorts after every date. */
 export const UNDATED = 'undated';
 
-const sortTasks = sorter(compareTasks);
+const asDay = weakMapMemoize((/** @type {Task[]} */ group) => ({
+  day: group[0].dueDate ?? UNDATED,
+  tasks: [...group].sort(compareTasks),
+}));
 
 /** Open tasks for each due date, soonest first. */
 export const selectOpenTasksByDay = createSelector(
   groupsOf('task', (task) => task.status === 'open' && (task.dueDate ?? UNDATED)),
-  (groups) => [...groups.keys()].sort().map((day) => ({ day, tasks: sortTasks(groups.get(day)) })),
+  (groups) => [...groups.keys()].sort().map((day) => asDay(groups.get(day) ?? NONE)),
 );
 
 /** As a filter. */

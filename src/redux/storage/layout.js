@@ -1,6 +1,5 @@
 // Which page holds which rows. A bucket is `<table>/<bucket>`, and the rows of it that the Dashboard
 // opens without are apart, in `<table>/<bucket>/past`.
-import partition from 'lodash/partition';
 import { addDays } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
@@ -37,7 +36,10 @@ export const firstCurrentMonth = () => addDays(localDay(new Date()), -CURRENT_DA
  * @returns {[page: string, rows: Values[]][]}
  */
 export function pagesOf(table, bucket, rows, month) {
-  const [past, current] = partition(rows, (row) => row.deleted || IS_PAST[table]?.(row, month));
+  const isPast = IS_PAST[table];
+  const [past, current] = /** @type {Values[][]} */ ([[], []]);
+  for (let at = 0; at < rows.length; at++)
+    (rows[at].deleted || isPast?.(rows[at], month) ? past : current).push(rows[at]);
   return [
     [`${table}/${bucket}`, current],
     [`${table}/${bucket}${PAST}`, past],
