@@ -33,7 +33,7 @@ test('every library with native code is autolinked on both platforms', () => {
     execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config']),
   );
   const isNative = (name) =>
-    /^(react-native-(?!web|draggable)|@swan-io\/react-native-|@react-native-(async|clipboard|community\/(netinfo|datetime)))/.test(
+    /^(react-native-(?!web|draggable)|@swan-io\/react-native-|@react-native-(async|clipboard|documents|community\/(netinfo|datetime)))/.test(
       name,
     );
   const linked = Object.keys(dependencies).filter(

@@ -71,11 +71,29 @@ jest.mock('react-native-fs', () => {
     exists: async (folder) => under(folder).length > 0,
     mkdir: async () => {},
     unlink: async (folder) => under(folder).forEach((path) => mockPhone.files.delete(path)),
+    // Like the library, it fails on bytes that are not UTF-8, and keeps a byte order mark.
+    readFile: async (path) =>
+      new (require('node:util').TextDecoder)('utf-8', { fatal: true, ignoreBOM: true }).decode(
+        mockPhone.files.get(path),
+      ),
     appendFile: async (path, text) => mockPhone.files.set(path, (mockPhone.files.get(path) ?? '') + text),
   };
 });
 
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: (text) => (mockPhone.clipboard = text) }));
+
+// As on iOS, where each file is copied for the app and named by an escaped address.
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  async pick() {
+    const picked = mockPhone.toPick.splice(0);
+    if (picked.length === 0) throw Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
+    return picked.map(({ name, content, size = Buffer.byteLength(content) }) => {
+      mockPhone.files.set(`file:///inbox/${name}`, Buffer.from(content));
+      return { name, size, uri: `file:///inbox/${encodeURIComponent(name)}` };
+    });
+  },
+}));
 
 jest.mock('react-native-share', () => ({ open: (options) => mockPhone.share(options) }));
 

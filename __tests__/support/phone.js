@@ -12,6 +12,7 @@ export const phone = {
     phone.keychain = new Map();
     phone.files = new Map();
     phone.events = new EventEmitter();
+    phone.toPick = [];
     phone.shared = [];
     phone.share = async ({ url }) => phone.shared.push(phone.files.get(url.replace('file://', '')));
     phone.openedUrls = [];

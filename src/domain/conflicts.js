@@ -79,7 +79,7 @@ function settleByField(entity, copies, isDerived) {
  * @param {Copy} theirs
  * @param {Lineage} [lineage]
  */
-function unopposedSide({ entity, baseCopy, isDerived, restore }, ours, theirs, lineage) {
+function unopposedSide({ entity, baseCopy, isDerived, isImported, restore }, ours, theirs, lineage) {
   const isResent = hasStamp(ours, restore?.lostBase);
   // Copies from before a restore all lie on one line of history, where the later one succeeded the earlier.
   if (restore && lineage && lineage.storedAt <= restore.lostAt) {
@@ -89,6 +89,8 @@ function unopposedSide({ entity, baseCopy, isDerived, restore }, ours, theirs, l
   const { ancestor } = lineage ?? {};
   if (isResent && restore && ancestor && ancestor.storedAt <= restore.lostAt && leadsTo(ours, ancestor))
     return 'theirs';
+  // An import brings back what was deleted, and undoing it takes away nothing that was there.
+  if (isImported && baseCopy) return live(theirs) ? 'theirs' : 'ours';
   if (isWithdrawn(ours)) return 'theirs';
   if (isWithdrawn(theirs)) return 'ours';
 

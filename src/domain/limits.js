@@ -9,6 +9,8 @@ export const LIMITS = {
   intervalDays: 3650,
   weeksOrMonthsBetween: 120,
   tasksPerPaste: 100,
+  jsonImportMb: 200,
+  csvImportMb: 20,
   passwordMin: 10,
   passwordMax: 256,
   email: 254,

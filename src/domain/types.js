@@ -40,6 +40,7 @@
  * @typedef {object} ChangeContext
  * @property {AnyRecord} [baseCopy] The whole copy that it was made on.
  * @property {boolean} [isDerived] The app made it from other records, so it holds nothing that a person wrote.
+ * @property {boolean} [isImported] It began as a record from a file.
  * @property {{ lostAt: number, lostBase: Stamp | null }} [restore] The server has been restored since: a time
  *   from the history that it lost, and the last copy of this record that the device had from that history.
  */

@@ -9,6 +9,7 @@ import { CreateAccount } from '../screens/CreateAccount';
 import { ForgotPassword } from '../screens/ForgotPassword';
 import { GoalDetail } from '../screens/GoalDetail';
 import { GoalEditor } from '../screens/GoalEditor';
+import { Import } from '../screens/Import';
 import { MilestoneEditor } from '../screens/MilestoneEditor';
 import { NoteEditor } from '../screens/NoteEditor';
 import { Notices } from '../screens/Notices';
@@ -62,6 +63,7 @@ export function Navigator() {
             <Stack.Screen name="TaskEditor" component={TaskEditor} />
             <Stack.Screen name="CheckInEditor" component={CheckInEditor} />
             <Stack.Screen name="NoteEditor" component={NoteEditor} />
+            <Stack.Screen name="Import" component={Import} />
             <Stack.Screen name="Review" component={Review} />
             <Stack.Screen name="Search" component={Search} />
             <Stack.Screen name="Notices" component={Notices} />

@@ -20,6 +20,7 @@ export const linking = {
       TaskEditor: { path: 'task', ...unlisted('typed') },
       CheckInEditor: { path: 'check-in', ...unlisted('mood') },
       NoteEditor: 'note',
+      Import: 'import',
       Review: 'review',
       Search: 'search',
       Notices: 'notices',

@@ -16,6 +16,7 @@ import { useNavigation } from '@react-navigation/native';
  * @property {EditorParams & { typed?: Partial<import('../domain/types').Task> } | undefined} TaskEditor
  * @property {EditorParams & { mood?: number } | undefined} CheckInEditor
  * @property {EditorParams | undefined} NoteEditor
+ * @property {undefined} Import
  * @property {undefined} Review
  * @property {undefined} Search
  * @property {undefined} Notices

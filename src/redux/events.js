@@ -16,7 +16,7 @@ import { createAction } from '@reduxjs/toolkit';
  * @property {Notice[]} notices
  */
 
-/** @type {Event<Outcome & { dismissed?: string[] }>} */
+/** @type {Event<Outcome & { dismissed?: string[], drafts?: import('./workspace').Draft[] }>} */
 export const edited = createAction('workspace/edited');
 
 /** @type {Event<{ through: number }>} */

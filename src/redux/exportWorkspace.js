@@ -1,4 +1,4 @@
-import { exportName, exportPieces } from '../domain/exportFormat';
+import { exportName, exportPieces } from '../domain/formats/writeExport';
 import { selectLive, selectWeekStart } from './selectors/records';
 
 /**

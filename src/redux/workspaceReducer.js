@@ -24,9 +24,9 @@ function putCopy(table, entity, copy) {
 /**
  * Changes the records and the queue in one step.
  * @param {Workspace} workspace
- * @param {events.Outcome & { through?: number, dismissed?: string[] }} outcome
+ * @param {events.Outcome & { through?: number, dismissed?: string[], drafts?: import('./workspace').Draft[] }} outcome
  */
-function applyOutcome(workspace, { taken, changes, notices, through, dismissed = [] }) {
+function applyOutcome(workspace, { taken, changes, notices, through, dismissed = [], drafts = [] }) {
   const queueEdits = { answeredThrough: through, dropped: taken.map(({ id }) => id), added: changes };
   return changeTables(changeQueue(workspace, queueEdits), (table) => {
     for (const { entity, id, copy } of taken) {
@@ -36,6 +36,7 @@ function applyOutcome(workspace, { taken, changes, notices, through, dismissed =
     for (const change of changes) putCopy(table, change.entity, copyIn(change));
     for (const notice of notices) table('notices').put(notice);
     for (const id of dismissed) table('notices').remove(id);
+    for (const draft of drafts) table('drafts').put(draft);
   });
 }
 

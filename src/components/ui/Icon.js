@@ -13,6 +13,7 @@ import forward from 'lucide-react-native/icons/chevron-right';
 import goal from 'lucide-react-native/icons/target';
 import grip from 'lucide-react-native/icons/grip-vertical';
 import home from 'lucide-react-native/icons/house';
+import importing from 'lucide-react-native/icons/file-input';
 import logo from 'lucide-react-native/icons/circle-check-big';
 import mail from 'lucide-react-native/icons/mail';
 import milestone from 'lucide-react-native/icons/flag';
@@ -50,6 +51,7 @@ const ICONS = {
   goal,
   grip,
   home,
+  import: importing,
   logo,
   mail,
   milestone,

@@ -1,11 +1,11 @@
 // The exported file. docs/export.md describes it.
 import chunk from 'lodash/chunk.js';
-import { DESCRIPTORS, ENTITIES } from './entities/index.js';
-import { withSoundLinks } from './links.js';
+import { DESCRIPTORS, ENTITIES } from '../entities/index.js';
+import { withSoundLinks } from '../links.js';
 
-/** @import { AnyRecord, Entity, Note, User } from './types.js' */
+/** @import { AnyRecord, Entity, Note, User } from '../types.js' */
 
-const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 1;
 const RECORDS_PER_PIECE = 200;
 
 /**
@@ -14,7 +14,7 @@ const RECORDS_PER_PIECE = 200;
  * @property {Partial<User> & { weekStart: number }} user
  * @property {(entity: Entity) => AnyRecord[]} recordsOf
  * @property {Note[]} drafts
- * @property {import('./notices.js').Notice[]} notices
+ * @property {import('../notices.js').Notice[]} notices
  * @property {boolean} isPartial
  * @property {Map<string, string>} damaged Stored text that could not be read.
  */

@@ -67,6 +67,17 @@ export function openBatch(state) {
     },
 
     /**
+     * Queues a record from a file, with its own time. It is its own base, so a copy that the server turns out to hold stays as it is.
+     * @param {Entity} entity
+     * @param {AnyRecord} record
+     */
+    putImported(entity, record) {
+      const version = Math.max(record.version, stampAfter(find(entity, record.id), now).version);
+      const copy = { ...record, version, userId: state.workspace.owner?.id };
+      send(entity, copy, { baseCopy: copy, isImported: true });
+    },
+
+    /**
      * Takes the server's copy, or its lack of one, in place of the record and its queued changes.
      * @type {(entity: Entity, id: string, copy: Copy | undefined) => void}
      */

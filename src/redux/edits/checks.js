@@ -10,9 +10,9 @@ import { selectGoals, selectMilestones } from '../selectors/goals';
 /**
  * Returns a function that checks each record of a batch in turn.
  * @param {import('./batch').Batch} batch
- * @param {boolean} isUndo it returns to what was there, even if that was past a limit
+ * @param {boolean} isReturning to what was there before, even if that was past a limit
  */
-export function createChecker({ state, find }, isUndo) {
+export function createChecker({ state, find }, isReturning) {
   let activeGoals = selectGoals(state, 'active').length;
   /** @type {Map<string, number>} By goal. */
   const milestones = new Map();
@@ -55,7 +55,7 @@ export function createChecker({ state, find }, isUndo) {
     }
     return (
       fieldErrors(DESCRIPTORS[entity].schema, record) ??
-      ((!isUndo && limits[entity]?.(record, before)) || null)
+      ((!isReturning && limits[entity]?.(record, before)) || null)
     );
   };
 }

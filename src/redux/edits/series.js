@@ -33,6 +33,16 @@ export function continueSeries(batch, before, ticked) {
   if (!series.seriesOf(ticked)) return null;
   const last = series.chainFrom(ticked, tasksIn(batch)).pop();
   if (last?.status !== 'done') return null;
+  // An export has no tombstones, so the chain of an imported series can break off before its open occurrence.
+  const isPastBreak = (/** @type {Task} */ open) =>
+    (open.dueDate ?? '') > (last.dueDate ?? '') &&
+    !series.chainFrom(open, tasksIn(batch)).some(({ id }) => id === last.id);
+  if (
+    selectOpenBySeries(batch.state)
+      .get(series.seriesOf(ticked) ?? '')
+      ?.some(isPastBreak)
+  )
+    return null;
   const unsynced = /** @type {Task | undefined} */ (
     changesOf(batch.state.workspace, last.id).at(0)?.baseCopy
   );

@@ -8,6 +8,7 @@ import { seriesOf } from '../../domain/series';
 import { withCompletionTime } from '../../domain/status';
 import { edited } from '../events';
 import { selectRecord } from '../selectors/records';
+import { atOnce } from '../slices';
 import { toastChanged } from '../statusSlice';
 import { openBatch } from './batch';
 import { createChecker } from './checks';
@@ -29,7 +30,9 @@ import { continueSeries, keepOneOpen } from './series';
  * @property {(Loss | undefined)[]} [losses] To become notices.
  * @property {Notice[]} [notices] To put back.
  * @property {Notice[]} [dismissed]
+ * @property {import('../workspace').Draft[]} [drafts] To keep with it.
  * @property {boolean} [isUndo]
+ * @property {boolean} [isImport]
  */
 
 const STILL_FETCHING =
@@ -65,71 +68,101 @@ function completed(batch, entity, record, before) {
 }
 
 /**
+ * Checks and gathers a batch, yielding the share done. Returns what to dispatch, provided that no record has changed since.
+ * @param {State} state
  * @param {Write[]} writes
- * @param {WriteOptions} [options]
- * @returns {Thunk<FieldErrors | null>} why nothing was written, if so
+ * @param {WriteOptions} options
+ * @returns {Generator<number, Thunk<FieldErrors | null>>}
  */
-export const write =
-  (writes, { undoable, seen, losses = [], notices = [], dismissed = [], isUndo = false } = {}) =>
-  (dispatch, getState, { sync }) => {
-    const state = getState();
-    // An editor may save as it closes, just after the workspace was removed.
-    if (!state.workspace.owner) return null;
-    const batch = openBatch(state);
-    const errorsIn = createChecker(batch, isUndo);
-    /** @type {Step[]} */
-    const steps = [];
-    /** @type {Map<string, string[]>} The occurrences written, by series. */
-    const occurrences = new Map();
-    /** @param {Task | null | undefined} task */
-    const noteOccurrence = (task) => {
-      const series = task && seriesOf(task);
-      if (series) occurrences.set(series, (occurrences.get(series) ?? []).concat(task.id));
-    };
+export function* gather(state, writes, options) {
+  const {
+    undoable,
+    seen,
+    losses = [],
+    notices = [],
+    dismissed = [],
+    drafts = [],
+    isUndo = false,
+    isImport = false,
+  } = options;
+  const batch = openBatch(state);
+  const errorsIn = createChecker(batch, isUndo || isImport);
+  /** @type {Step[]} */
+  const steps = [];
+  /** @type {Map<string, string[]>} The occurrences written, by series. */
+  const occurrences = new Map();
+  /** @param {Task | null | undefined} task */
+  const noteOccurrence = (task) => {
+    const series = task && seriesOf(task);
+    if (series) occurrences.set(series, (occurrences.get(series) ?? []).concat(task.id));
+  };
 
-    for (const { entity, record } of parentsFirst(writes).flatMap((each) => withDependents(state, each))) {
-      const before = live(batch.find(entity, record.id));
-      const after = 'deleted' in record ? undefined : completed(batch, entity, record, before);
-      if (after) {
-        if (before && differingFields(entity, before, after).length === 0) continue;
-        const errors = errorsIn(entity, after, before);
-        if (errors) return errors;
-      } else {
-        const obstacle = selectDeleteObstacle(state, entity);
-        if (obstacle) return { id: obstacle };
-        if (!before) continue;
-        const isUnseen = seen && differingFields(entity, seen(entity, record.id) ?? {}, before).length > 0;
-        if (isUnseen) batch.report(lossTo({ entity, lost: before, side: 'elsewhere' }, undefined));
-      }
-      if (entity === 'task') {
-        const [was, is] = /** @type {(Task | undefined)[]} */ ([before, after]);
-        // One that was taken back was open, and an editor can bring it back ticked.
-        const wasOpen = was ? was.status === 'open' : isWithdrawn(batch.find(entity, record.id));
-        // The next occurrence is queued first: a device that sees half of the pair then cannot end the series.
-        if (wasOpen && is?.status === 'done') noteOccurrence(continueSeries(batch, was ?? is, is));
-        if (was?.status !== is?.status) noteOccurrence(is ?? was);
-      }
-      batch.put(entity, after ?? record);
-      steps.push({ entity, before, after });
+  const all = parentsFirst(writes).flatMap((each) => withDependents(state, each));
+  for (const [index, { entity, record }] of all.entries()) {
+    yield index / all.length;
+    // What is imported has its history already, and nothing follows from it.
+    const isAsItWas = isImport && entity !== 'user';
+    const before = live(batch.find(entity, record.id));
+    const after =
+      'deleted' in record ? undefined : isAsItWas ? record : completed(batch, entity, record, before);
+    if (after) {
+      if (before && differingFields(entity, before, after).length === 0) continue;
+      const errors = errorsIn(entity, after, before);
+      if (errors) return () => errors;
+    } else {
+      const obstacle = selectDeleteObstacle(state, entity);
+      if (obstacle) return () => ({ id: obstacle });
+      if (!before) continue;
+      const isUnseen = seen && differingFields(entity, seen(entity, record.id) ?? {}, before).length > 0;
+      if (isUnseen) batch.report(lossTo({ entity, lost: before, side: 'elsewhere' }, undefined));
     }
-    for (const [series, written] of occurrences) keepOneOpen(batch, series, written);
-    losses.forEach(batch.report);
+    if (entity === 'task' && !isAsItWas) {
+      const [was, is] = /** @type {(Task | undefined)[]} */ ([before, after]);
+      // One that was taken back was open, and an editor can bring it back ticked.
+      const wasOpen = was ? was.status === 'open' : isWithdrawn(batch.find(entity, record.id));
+      // The next occurrence is queued first: a device that sees half of the pair then cannot end the series.
+      if (wasOpen && is?.status === 'done') noteOccurrence(continueSeries(batch, was ?? is, is));
+      if (was?.status !== is?.status) noteOccurrence(is ?? was);
+    }
+    if (after && isAsItWas) batch.putImported(entity, after);
+    else batch.put(entity, after ?? record);
+    steps.push({ entity, before, after });
+  }
+  for (const [series, written] of occurrences) keepOneOpen(batch, series, written);
+  losses.forEach(batch.report);
 
-    const outcome = batch.finish();
-    const askAboutGoal = watchProgress(state, steps);
+  const outcome = batch.finish();
+  const askAboutGoal = watchProgress(state, isImport ? [] : steps);
+  return (dispatch, _getState, { sync }) => {
     dispatch(
       edited({
         ...outcome,
         notices: [...outcome.notices, ...notices],
         dismissed: dismissed.map(({ id }) => id),
+        drafts,
       }),
     );
-    if (undoable)
-      dispatch(toastChanged({ text: undoable, undo: { steps, added: outcome.notices, dismissed } }));
+    // A notice of a delete has nothing to add once its record is back.
+    const added = [...outcome.notices.filter((notice) => 'isGone' in notice && notice.isGone), ...notices];
+    // Frozen at the top, or Immer would walk every record in it.
+    const undo = Object.freeze({ steps, added, dismissed, drafts });
+    if (undoable) dispatch(toastChanged({ text: undoable, undo }));
     dispatch(askAboutGoal);
     if (steps.length > 0) sync.soon();
     return null;
   };
+}
+
+/**
+ * @param {Write[]} writes
+ * @param {WriteOptions} [options]
+ * @returns {Thunk<FieldErrors | null>} why nothing was written, if so
+ */
+export const write =
+  (writes, options = {}) =>
+  (dispatch, getState) =>
+    // An editor may save as it closes, just after the workspace was removed.
+    getState().workspace.owner ? dispatch(atOnce(gather(getState(), writes, options))) : null;
 
 /**
  * Changes some fields of a record as it is now.

@@ -40,11 +40,12 @@ export const changeFor = (entity, copy, madeOn, queuedAt) => ({
  * @param {PendingChange} second
  * @returns {PendingChange}
  */
-export const combine = ({ base, baseCopy, restore, isDerived }, second) => ({
+export const combine = ({ base, baseCopy, restore, isDerived, isImported }, second) => ({
   ...second,
   base,
   baseCopy,
   restore,
+  isImported,
   isDerived: isDerived && second.isDerived,
 });
 

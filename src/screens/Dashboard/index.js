@@ -126,6 +126,11 @@ export function Dashboard() {
               text="Name a goal, then break it into steps."
             >
               <Button label="Add your first goal" onPress={() => navigation.navigate('GoalEditor')} />
+              <Button
+                label="Import from Todoist or a backup"
+                kind="link"
+                onPress={() => navigation.navigate('Import')}
+              />
             </EmptyState>
           )
         }

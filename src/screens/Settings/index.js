@@ -2,6 +2,7 @@ import app from '../../../app.json';
 import { ServerLine } from '../../components/forms/ServerLine';
 import { ExportButton } from '../../components/shell/ExportButton';
 import { Form, Screen } from '../../components/shell/Screen';
+import { Button } from '../../components/ui/Button';
 import { useConfirm } from '../../components/ui/Dialog';
 import { weekdayName, weekdaysFrom } from '../../components/ui/format';
 import { Select } from '../../components/ui/Select';
@@ -19,7 +20,8 @@ import { SignOut } from './SignOut';
 
 const WEEKDAY_OPTIONS = weekdaysFrom(1).map((value) => ({ value, label: weekdayName(value, 'long') }));
 
-export function Settings() {
+/** @param {import('../../navigation/routes').ScreenProps<'Settings'>} props */
+export function Settings({ navigation }) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const email = useAppSelector((state) => state.workspace.owner?.email);
@@ -54,6 +56,7 @@ export function Settings() {
             One JSON file with {hasSynced ? 'everything on this device' : 'what has reached this device'}. It
             works offline.
           </Text>
+          <Button label="Import" kind="secondary" onPress={() => navigation.navigate('Import')} />
         </Section>
         <Section title="Open source">
           <Text type="detail">

@@ -1,0 +1,112 @@
+// What importing some files would add to the workspace as it is now. It never overwrites anything.
+import { v5 as uuidFromName } from 'uuid';
+import { differingFields, nameOf } from '../../domain/content';
+import { isWithdrawn, live } from '../../domain/copies';
+import { blankOf, DESCRIPTORS, ENTITIES } from '../../domain/entities';
+import { IMPORT_NAMESPACE } from '../../domain/formats/reading';
+import { LIMITS } from '../../domain/limits';
+import { brokenLink } from '../../domain/links';
+import { lossTo } from '../../domain/notices';
+import { selectGoals } from '../selectors/goals';
+import { selectDrafts, selectNotices, selectWeekStart } from '../selectors/records';
+
+/** @import { Reading, Remark } from '../../domain/formats/reading' */
+/** @import { Copy, Entity, FindCopy, Note, Values } from '../../domain/types' */
+/** @typedef {{ added: Record<string, number>, present: number, remarks: Remark[] }} FilePlan `added` counts by noun. */
+
+/**
+ * @param {import('../store').State} state
+ * @param {Reading[]} readings
+ */
+export function* planImport(state, readings) {
+  /** @type {Map<string, { entity: Entity, copy: Copy }>} The workspace, with what is planned so far. */
+  const known = new Map();
+  for (const entity of ENTITIES) {
+    for (const bucket of state.workspace.tables[entity]) {
+      for (const copy of bucket) known.set(copy.id, { entity, copy });
+      yield 0;
+    }
+  }
+  /** @type {FindCopy} */
+  const find = (entity, id) =>
+    /** @type {any} */ (known.get(id ?? '')?.entity === entity ? known.get(id ?? '')?.copy : undefined);
+  const plan = {
+    files: /** @type {FilePlan[]} */ ([]),
+    writes: /** @type {import('../edits/write').Write[]} */ ([]),
+    drafts: /** @type {import('../workspace').Draft[]} */ ([]),
+    notices: /** @type {import('../../domain/notices').Notice[]} */ ([]),
+  };
+  let activeGoals = selectGoals(state, 'active').length;
+  const total = readings.reduce((sum, { records }) => sum + records.length, 0);
+  let done = 0;
+
+  for (const { records, drafts = [], notices = [], weekStart, ...reading } of readings) {
+    /** @type {FilePlan} */
+    const file = { added: {}, present: 0, remarks: [...reading.remarks] };
+    const count = (/** @type {string} */ noun) => (file.added[noun] = (file.added[noun] ?? 0) + 1);
+    /** @type {(entity: Entity, record: Values, text: string) => void} */
+    const remark = (entity, record, text) =>
+      void file.remarks.push({ place: `“${nameOf(entity, record)}”`, text });
+    // Two devices together can pass the limit, and a workspace that did so still comes back whole.
+    const mayPassLimit = activeGoals === 0 && readings.length === 1;
+    const added = new Set();
+
+    for (let { entity, record } of records) {
+      yield ++done / total;
+      const here = known.get(record.id);
+      if (added.has(record.id) || (here && here.entity !== entity))
+        remark(entity, record, 'Left out: another record has its id.');
+      // An occurrence that the app took back returns by itself when it is due.
+      else if (live(here?.copy) || (entity === 'task' && isWithdrawn(here?.copy))) file.present++;
+      else if (brokenLink(entity, record, find))
+        remark(entity, record, 'Left out: its goal is neither in the file nor here.');
+      else {
+        if (
+          'focused' in record &&
+          record.status === 'active' &&
+          ++activeGoals > LIMITS.activeGoals &&
+          !mayPassLimit
+        ) {
+          record = { ...record, status: 'paused' };
+          remark(entity, record, `It arrives paused, since ${LIMITS.activeGoals} goals are active.`);
+        }
+        plan.writes.push({ entity, record });
+        known.set(record.id, { entity, copy: record });
+        added.add(record.id);
+        count(DESCRIPTORS[entity].noun);
+      }
+    }
+
+    for (const draft of drafts) {
+      const note = live(find('note', draft.id));
+      const held =
+        [...selectDrafts(state), ...plan.drafts].find(({ id }) => id === draft.id) ??
+        (added.has(draft.id) ? undefined : note);
+      /** @type {Note} */
+      const opened = note ?? blankOf('note', { id: draft.id, now: new Date().toISOString() });
+      if (held && differingFields('note', held, draft).length === 0) file.present++;
+      else if (held) remark('note', draft, 'This draft is left out, since its note is already here.');
+      else plan.drafts.push({ ...opened, ...draft, opened }) && count('draft');
+    }
+
+    for (const { at, entity, cause, lost } of notices) {
+      const id = uuidFromName(`${at} ${lost.id} ${lost.version} ${lost.updatedAt}`, IMPORT_NAMESPACE);
+      const loss = lossTo({ entity, cause, lost }, find(entity, lost.id));
+      const isHere = [...selectNotices(state), ...plan.notices].some(
+        (other) => other.id === id || (other.at === at && 'lost' in other && other.lost.id === lost.id),
+      );
+      if (!loss || isHere) file.present++;
+      else plan.notices.push({ ...loss, id, at }) && count('notice');
+    }
+
+    const { owner } = state.workspace;
+    if (owner && weekStart !== undefined && weekStart !== selectWeekStart(state) && !known.has(owner.id)) {
+      const record = { ...blankOf('user', { id: owner.id, now: owner.createdAt }), weekStart };
+      plan.writes.push({ entity: 'user', record });
+      known.set(owner.id, { entity: 'user', copy: record });
+      count('setting');
+    }
+    plan.files.push(file);
+  }
+  return plan;
+}
