@@ -71,6 +71,10 @@ test.each([
     `My tasks, January\n\n\n${Papa.unparse(ROWS, { delimiter: ';', newline: '\n\n' })}\n\n`,
   ],
   ['a line that names the separator', `sep=;\n${Papa.unparse(ROWS, { delimiter: ';' })}`],
+  [
+    'full-width letters and other spellings of a number',
+    CLEAN.replaceAll('\ntask,', '\nｔａｓｋ.,').replace(',,4,1,', ',,４,1,').replace(',,2,2,', ',,2E+00,2,'),
+  ],
   ['columns in another order', Papa.unparse(ROWS.map((row) => [...row].reverse()))],
   [
     'other letter case and spaces',

@@ -219,13 +219,31 @@ test('a goal past the limit arrives paused, and a record that cannot be kept is 
   expect([device.get(goal).status, plan.added]).toEqual(['paused', { goal: 1 }]);
   expect(plan.remarks.map((remark) => remark.text)).toEqual(
     [
-      /^Left out\. record/,
+      /^Left out\. id/,
       /^Left out\. mood/,
       /arrives paused/,
       /another record has its id/,
       /its goal is neither/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );
+});
+
+test('times and choices that another program respelled are read as they were meant', async () => {
+  const device = await emptyAccount();
+  const task = aTask({
+    status: ' Done',
+    priority: 'HIGH',
+    completedAt: '2027-01-05 15:00:00+0530',
+    updatedAt: '2027-01-05T09:30:00Z',
+  });
+  await importInto(device, asFile({ schemaVersion: 1, goals: [], tasks: [task] }));
+  const time = '2027-01-05T09:30:00.000Z';
+  expect(device.get(task)).toMatchObject({
+    status: 'done',
+    priority: 'high',
+    completedAt: time,
+    updatedAt: time,
+  });
 });
 
 describe('a large import', () => {

@@ -103,5 +103,11 @@ export async function tour(person, server, account, visit) {
   await back();
   await press('Settings');
   await stop('settings', 'Export workspace');
+  await press('Import');
+  await stop('import', 'Bring your work in');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose files')]);
+  await chooser.setFiles(['__tests__/support/samples/Move house [8Kp4].csv', 'LICENSE']);
+  await stop('import-preview', 'Import now');
+  await back();
   await back();
 }

@@ -1,8 +1,9 @@
 // Reads the file that writeExport.js makes.
+import mapValues from 'lodash/mapValues.js';
 import * as v from 'valibot';
 import { DESCRIPTORS, ENTITIES } from '../entities/index.js';
 import { stampEntries, time, uuid } from '../schemas.js';
-import { UnreadableFile } from './reading.js';
+import { keywordIn, UnreadableFile } from './reading.js';
 import { SCHEMA_VERSION } from './writeExport.js';
 
 /** @import { Reading } from './reading.js' */
@@ -20,6 +21,22 @@ const notice = v.variant(
     }),
   ),
 );
+
+const CHECKING = { abortEarly: true, message: 'This is missing or not valid.' };
+const ZONED_TIME = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d))$/;
+
+/**
+ * An item as we write it, after another program has respelled its times or its choices.
+ * @param {unknown} item
+ */
+const respelled = (item) =>
+  mapValues(Object(item), (value, key) => {
+    if (typeof value !== 'string') return value;
+    if (key === 'status' || key === 'priority') return keywordIn(value);
+    const [, day, clock, hours = '+00', minutes = '00'] =
+      (/[aA]t$/.test(key) && value.match(ZONED_TIME)) || [];
+    return (day && new Date(`${day}T${clock}${hours}:${minutes}`).toJSON()) || value;
+  });
 
 /** @param {string} text */
 function parse(text) {
@@ -62,15 +79,15 @@ export function* readExport(text) {
   let done = 0;
   for (const { key, schema, take } of lists) {
     for (const [index, item] of (file[key] ?? []).entries()) {
-      const { issues, output } = v.safeParse(schema, item, {
-        abortEarly: true,
-        message: 'This is missing or not valid.',
-      });
+      const asWritten = v.safeParse(schema, item, CHECKING);
+      const { issues, output } = asWritten.success
+        ? asWritten
+        : v.safeParse(schema, respelled(item), CHECKING);
       if (!issues) take(output);
       else
         reading.remarks.push({
           place: `Item ${index + 1} of ${key}`,
-          text: `Left out. ${v.getDotPath(issues[0]) ?? 'record'}: ${issues[0].message}`,
+          text: `Left out. ${v.getDotPath(issues[0])}: ${issues[0].message}`,
         });
       yield ++done / total;
     }

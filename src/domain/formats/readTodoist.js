@@ -3,7 +3,7 @@ import { v5 as uuidFromName } from 'uuid';
 import { firstLine } from '../content.js';
 import { blankOf } from '../entities/index.js';
 import { fitsIn, LIMITS } from '../limits.js';
-import { IMPORT_NAMESPACE } from './reading.js';
+import { IMPORT_NAMESPACE, keywordIn } from './reading.js';
 import { readTodoistDate, settleOrder } from './todoistDates.js';
 import { todoistRows } from './todoistRows.js';
 
@@ -11,8 +11,8 @@ import { todoistRows } from './todoistRows.js';
 /** @import { Row } from './todoistRows.js' */
 /** @typedef {{ today: string, now: number, weekStart: number, isDayFirst?: boolean }} Context */
 
-/** In the file 1 is the highest, though Todoist's API counts the other way. @type {Partial<Record<string, string>>} */
-const PRIORITIES = { 1: 'high', 2: 'medium', 3: 'medium', 4: 'low', '': 'medium' };
+/** In the file 1 is the highest, though Todoist's API counts the other way. @type {Partial<Record<number, string>>} */
+const PRIORITIES = { 1: 'high', 2: 'medium', 3: 'medium', 4: 'low' };
 const TOO_LONG = `Left out: it would make a text of more than ${LIMITS.text.toLocaleString('en')} characters.`;
 
 /** @param {...(string | null | undefined | false)} texts */
@@ -107,7 +107,9 @@ export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst
       const [title, rest] = splitTitle(content, LIMITS.title);
       const due = date || deadline;
       const when = due ? readTodoistDate(due, calendar) : null;
-      const priority = PRIORITIES[level.replace(/^p|[.,]0+$/gi, '')];
+      const priority = level
+        ? PRIORITIES[Number(keywordIn(level).replace(/^p/, '').replace(',', '.'))]
+        : 'medium';
       const unread = [due && !when && `Due: ${due}`, !priority && `Priority: ${level}`].filter(Boolean);
       const notes = paragraphs(rest, more, ...unread, date && deadline && `Deadline: ${deadline}`);
       above.task = null;

@@ -1,5 +1,7 @@
 // What every format's reader gives. A reader is a generator that yields the share done, so that screens can run meanwhile.
 
+import { plain, withoutClosingMark } from '../quickAdd/words.js';
+
 /** @import { AnyRecord, Entity, Note } from '../types.js' */
 
 /**
@@ -16,6 +18,9 @@
 
 /** The file cannot be read at all. Its message is fit to show. */
 export class UnreadableFile extends Error {}
+
+/** A word that a format fixes, whatever an editor did to its letters and spaces. @param {string} text */
+export const keywordIn = (text) => withoutClosingMark(plain(text));
 
 /** Fixed for good, or importing a file again would make everything twice. */
 export const IMPORT_NAMESPACE = 'b1f4c6de-3a57-4f0c-8e21-7d9a5c2e6b48';

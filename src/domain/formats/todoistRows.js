@@ -1,13 +1,13 @@
 // A Todoist project's CSV as rows. Columns are found by name, since their number and order vary by year.
 import Papa from 'papaparse';
-import { UnreadableFile } from './reading.js';
+import { keywordIn, UnreadableFile } from './reading.js';
 
 const COLUMNS = /** @type {const} */ (['type', 'content', 'description', 'priority', 'date', 'deadline']);
 
 /** @typedef {Record<(typeof COLUMNS)[number], string> & { line: number, hasStrayCells: boolean }} Row */
 
 /** @param {string[]} cells */
-const namesIn = (cells) => cells.map((cell) => cell.trim().toLowerCase());
+const namesIn = (cells) => cells.map(keywordIn);
 
 /**
  * The rows beneath the header, less the empty ones.
@@ -44,7 +44,7 @@ export function todoistRows(text) {
       rows.push(
         /** @type {Row} */ ({
           ...named,
-          type: named.type.toLowerCase(),
+          type: keywordIn(named.type),
           line,
           hasStrayCells: cells.slice(header.length).join('').trim() !== '',
         }),
