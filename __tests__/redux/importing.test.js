@@ -108,7 +108,7 @@ const action = fc.record({
   rule: anyRule,
 });
 
-test('any workspace, imported into an empty account, exports the same again, and a second import adds nothing', () =>
+test('any workspace, imported into an empty account, exports the same again, a second import adds nothing, and Undo leaves nothing', () =>
   fc.assert(
     fc.asyncProperty(fc.array(action, { maxLength: 40, size: 'max' }), async (actions) => {
       const source = await emptyAccount();
@@ -120,6 +120,12 @@ test('any workspace, imported into an empty account, exports the same again, and
       await importInto(target, asFile(exported));
       expect(contentsOf(await exportOf(target))).toEqual(contentsOf(exported));
       expect((await importInto(target, asFile(exported))).added).toEqual({});
+      const regretful = await emptyAccount();
+      regretful.network.isOnline = false;
+      const empty = contentsOf(await exportOf(regretful));
+      await importInto(regretful, asFile(exported));
+      regretful.dispatch(undo());
+      expect(contentsOf(await exportOf(regretful))).toEqual(empty);
       closeDevices();
     }),
     { numRuns: 40, seed: 1 },

@@ -1,6 +1,6 @@
 // Pointing the phone app at a server.
 import { createServer } from 'node:http';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { device } from '../../src/services/device';
 import { SECRET_TITLE, withSecretTask } from '../support/account';
 import {
@@ -122,4 +122,18 @@ test('a later build with another default keeps to the workspace’s own server',
   await tick(SECRET_TITLE);
   await onServer({ status: 'done' });
   expect(sentTo(other.url)).toEqual([]);
+});
+
+test('a workspace and token from 0.1.0, which name no server, take the default and then keep it', async () => {
+  await withSecretTask();
+  screen.unmount();
+  const withoutServer = (json) => JSON.stringify({ ...JSON.parse(json), serverUrl: undefined });
+  phone.disk.values.header = withoutServer(phone.disk.values.header);
+  phone.keychain.set('signIn', withoutServer(phone.keychain.get('signIn')));
+  launch();
+  await tick(SECRET_TITLE);
+  await onServer({ status: 'done' });
+  expect([phone.disk.values.header, phone.keychain.get('signIn')]).toEqual(
+    Array(2).fill(expect.stringContaining(world.server.url)),
+  );
 });

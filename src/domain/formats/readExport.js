@@ -27,10 +27,11 @@ const ZONED_TIME = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d))$/;
 
 /**
  * An item as we write it, after another program has respelled its times or its choices.
- * @param {unknown} item
+ * @type {(item: unknown) => object}
  */
 const respelled = (item) =>
   mapValues(Object(item), (value, key) => {
+    if (key === 'lost') return respelled(value);
     if (typeof value !== 'string') return value;
     if (key === 'status' || key === 'priority') return keywordIn(value);
     const [, day, clock, hours = '+00', minutes = '00'] =

@@ -113,7 +113,9 @@ export function* gather(state, writes, options) {
       const obstacle = selectDeleteObstacle(state, entity);
       if (obstacle) return () => ({ id: obstacle });
       if (!before) continue;
-      const isUnseen = seen && differingFields(entity, seen(entity, record.id) ?? {}, before).length > 0;
+      // As it was before this batch, which may have unlinked it on the way.
+      const stored = selectRecord(state, entity, record.id) ?? before;
+      const isUnseen = seen && differingFields(entity, seen(entity, record.id) ?? {}, stored).length > 0;
       if (isUnseen) batch.report(lossTo({ entity, lost: before, side: 'elsewhere' }, undefined));
     }
     if (entity === 'task' && !isAsItWas) {
