@@ -58,7 +58,7 @@ export async function tour(person, server, account, visit) {
   await stop('patterns', 'Mood by weekday');
   await tab('Timeline');
   await press(/^Weekly review/);
-  await stop('review', 'Moved forward');
+  await stop('review', /^steps? done$/);
   await back();
   await tab('Tasks');
   await press('Review 20 flashcards', 'checkbox');

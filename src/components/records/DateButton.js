@@ -32,7 +32,7 @@ export function DateButton({ task: { id, title, dueDate }, isIdle }) {
 }
 
 const useStyles = themed((colors) => ({
-  target: { maxWidth: '40%', justifyContent: 'center', paddingLeft: SPACE.sm, paddingRight: SPACE.md },
+  target: { maxWidth: '50%', justifyContent: 'center', paddingLeft: SPACE.sm, paddingRight: SPACE.md },
   pill: {
     minHeight: 30,
     justifyContent: 'center',

@@ -123,7 +123,6 @@ const styles = StyleSheet.create({
   },
   tabActions: {
     flexGrow: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     justifyContent: 'flex-end',
     paddingLeft: SPACE.sm,

@@ -21,6 +21,7 @@ function RepeatRecord({ series }) {
   const styles = useStyles();
   const days = useAppSelector((state) => selectRecentTimes(state, series));
   const total = days.reduce((sum, times) => sum + times, 0);
+  if (total === 0) return null;
   return (
     <>
       <View aria-hidden style={styles.strip}>
@@ -33,7 +34,7 @@ function RepeatRecord({ series }) {
         ))}
       </View>
       <Text type="detail">
-        {total > 0 ? counted(total, 'time') : 'Not yet'} in {RECORD_DAYS / 7} weeks
+        {counted(total, 'time')} in {RECORD_DAYS / 7} weeks
       </Text>
     </>
   );

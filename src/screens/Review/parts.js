@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FocusStar } from '../../components/records/FocusStar';
 import { Card } from '../../components/ui/Card';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
@@ -18,8 +18,11 @@ import { sheetChanged } from '../../redux/statusSlice';
 /** @import { Goal } from '../../domain/types' */
 /** @typedef {ReturnType<typeof import('../../redux/selectors/review').selectReview>} Review */
 
+const TOTAL_WIDTH = 88;
+
 /** @param {{ week: Review['totals'], before: Review['totals'] }} props */
 export function Totals({ week, before }) {
+  const { fontScale } = useWindowDimensions();
   const rating = (/** @type {'mood' | 'energy'} */ measure) => [
     oneDecimal(week[measure]),
     measure,
@@ -49,7 +52,7 @@ export function Totals({ week, before }) {
             accessible
             role="img"
             aria-label={`${name}: ${figure === '–' ? 'none' : figure}. ${earlier} the week before.`}
-            style={styles.total}
+            style={[styles.total, { flexBasis: TOTAL_WIDTH * fontScale }]}
           >
             <Text type="title">{figure}</Text>
             <Text type="control">{name}</Text>
@@ -132,7 +135,7 @@ export const FocusGoal = ({ item: { goal } }) => (
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  total: { flexGrow: 1, flexBasis: 88, gap: 0, padding: SPACE.md },
+  total: { flexGrow: 1, gap: 0, padding: SPACE.md },
   lacking: { paddingTop: SPACE.md },
   still: { gap: SPACE.xs, padding: SPACE.lg, paddingBottom: SPACE.sm },
   focus: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.lg },
