@@ -22,7 +22,7 @@ import { sheetChanged } from '../redux/statusSlice';
 
 /** @import { Goal } from '../domain/types' */
 
-const CARDS_ON_SCREEN = 5;
+const CARDS_ON_SCREEN = 4;
 const WHEN_EMPTY = {
   active: 'Tap + to name something that matters to you.',
   paused: 'Pause a goal in its editor to keep it off the Dashboard for a while.',
