@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { update } from '../../redux/edits/write';
+import { setGoalStatus } from '../../redux/edits/goals';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
-import { goalQuestionChanged, toastChanged } from '../../redux/statusSlice';
+import { goalQuestionChanged } from '../../redux/statusSlice';
 import { useAsk } from '../ui/Dialog';
 
 const QUESTIONS = {
@@ -30,10 +30,7 @@ export function GoalQuestion() {
     if (!question || !title) return;
     const { id, status } = question;
     dispatch(goalQuestionChanged(null));
-    ask(QUESTIONS[status](title)).then((isWanted) => {
-      const errors = isWanted && dispatch(update('goal', id, { status }));
-      if (errors) dispatch(toastChanged({ text: Object.values(errors).join(' ') }));
-    });
+    ask(QUESTIONS[status](title)).then((isWanted) => isWanted && dispatch(setGoalStatus(id, status)));
   }, [ask, dispatch, question, title]);
   return null;
 }

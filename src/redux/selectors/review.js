@@ -26,7 +26,7 @@ const selectHadGoals = createSelector([selectAllGoals, selectReviewWeek], (goals
 );
 
 /** @param {State} state */
-export const selectIsReviewed = (state) =>
+const selectIsReviewed = (state) =>
   (selectRecord(state, 'user', state.workspace.owner?.id)?.reviewedThrough ?? '') >=
   selectReviewWeek(state).last;
 

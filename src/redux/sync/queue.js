@@ -14,7 +14,7 @@ const POSITIONS_PER_PAGE = 50;
 const BATCH_LENGTH = LIMITS.pushBytes / 3 - 1000;
 
 /** @param {number} position */
-export const pageOf = (position) => Math.floor(position / POSITIONS_PER_PAGE);
+const pageOf = (position) => Math.floor(position / POSITIONS_PER_PAGE);
 
 /**
  * @param {Entity} entity

@@ -6,11 +6,11 @@ import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/Segmented';
 import { SPACE } from '../../components/ui/theme';
-import { update } from '../../redux/edits/write';
+import { setGoalStatus } from '../../redux/edits/goals';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectGoalTasks, selectMilestones } from '../../redux/selectors/goals';
 import { selectGoal } from '../../redux/selectors/records';
-import { sheetChanged, toastChanged } from '../../redux/statusSlice';
+import { sheetChanged } from '../../redux/statusSlice';
 import { GoalSummary, GoalWords } from './GoalSummary';
 import { MilestonesTab } from './MilestonesTab';
 import { TasksTab } from './TasksTab';
@@ -50,10 +50,7 @@ export function GoalDetail({ navigation, route }) {
   const isCompleted = goal.status === 'completed';
   function toggleCompleted() {
     const undoable = `${isCompleted ? 'Reopened' : 'Completed'}: ${goal?.title}`;
-    const errors = dispatch(
-      update('goal', id, { status: isCompleted ? 'active' : 'completed' }, { undoable }),
-    );
-    if (errors) dispatch(toastChanged({ text: Object.values(errors).join(' ') }));
+    dispatch(setGoalStatus(id, isCompleted ? 'active' : 'completed', undoable));
   }
   const verb = isCompleted ? 'Reopen' : 'Complete';
   const action = (
