@@ -1,5 +1,4 @@
 import rateLimit from '@fastify/rate-limit';
-import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
 import helmet from 'helmet';
 import { isLoopback } from '../src/domain/addresses.js';
@@ -16,6 +15,7 @@ import { mailedLinkRoutes } from './routes/mailedLinks.js';
 import { oauthRoutes } from './routes/oauth.js';
 import { signInRoutes } from './routes/signIn.js';
 import { syncRoutes } from './routes/sync.js';
+import { serveWebApp } from './routes/webApp.js';
 
 /** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
 
@@ -131,13 +131,7 @@ export async function buildApp({ settings, db, log, webRoot }) {
     for (const routes of [syncRoutes, accountRoutes]) signedIn.register(routes, context);
   });
 
-  if (webRoot) app.register(serveFiles, { root: webRoot });
-  app.setNotFoundHandler((request, reply) => {
-    const isScreen = request.method === 'GET' && !request.url.startsWith('/auth/');
-    if (webRoot && isScreen && request.headers.accept?.includes('text/html'))
-      return reply.sendFile('index.html');
-    throw new ApiError(404, 'not_found', 'There is no such route.');
-  });
+  serveWebApp(app, webRoot);
 
   await cleanUp(db, log);
   const cleaning = setInterval(() => cleanUp(db, log), CLEAN_UP_EVERY_MS);
