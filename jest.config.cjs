@@ -37,7 +37,11 @@ module.exports = {
       // Under React Native's export conditions axios would have no way to make a real request here.
       moduleNameMapper: { '^axios$': require.resolve('axios') },
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeModules.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/__tests__/support/nativeModules.js',
+        '<rootDir>/__tests__/support/testingLibrary.js',
+      ],
     },
   ],
 };

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { mergeLines } from '../../src/domain/lines';
 import { merge } from '../../src/domain/merge';
+import { holdClock } from '../support/clock';
 import { aCheckIn, aGoal, aNote, aTask, done } from '../support/records';
+
+holdClock();
 
 const merging = (entity, base, ours, theirs, winner = 'ours') =>
   merge(entity, { base, ours: { ...base, ...ours }, theirs: { ...base, ...theirs } }, winner);

@@ -4,7 +4,10 @@ import { DESCRIPTORS } from '../../src/domain/entities';
 import { readLine } from '../../src/domain/quickAdd/readLine';
 import { firstFittingDay } from '../../src/domain/recurrence';
 import { fieldErrors } from '../../src/domain/schemas';
+import { holdClock } from '../support/clock';
 import { aGoal, aTask } from '../support/records';
+
+holdClock();
 
 const KINDS = ['when', 'goal', 'priority'];
 const RUNS = { numRuns: 5000 };

@@ -3,17 +3,20 @@ import { addDays, daysBetween, isDay, weekdayOf } from '../../src/domain/days';
 import { localDay, momentOn } from '../../src/domain/localTime';
 import { nextDueDate } from '../../src/domain/recurrence';
 import { nextOccurrence } from '../../src/domain/series';
+import { holdClock } from '../support/clock';
 import { aTask } from '../support/records';
 import { inTimeZone } from '../support/timeZone';
 
+holdClock();
+
 const monthly = (dayOfMonth) => ({ kind: 'monthly', dayOfMonth });
 
-test('case 1: a short month uses its last day', () => {
+test('a short month uses its last day', () => {
   expect(nextDueDate(monthly(30), '2027-01-30')).toBe('2027-02-28');
   expect(nextDueDate(monthly(29), '2028-01-29')).toBe('2028-02-29');
 });
 
-test('case 2: day 31 comes back after a short month', () => {
+test('day 31 comes back after a short month', () => {
   let task = aTask({ dueDate: '2027-01-31', recurrence: monthly(31) });
   expect([1, 2, 3].map(() => (task = nextOccurrence(task)).dueDate)).toEqual([
     '2027-02-28',

@@ -2,7 +2,10 @@ import { safeParse } from 'valibot';
 import { wins } from '../../src/domain/copies';
 import { email, newPassword } from '../../src/domain/credentials';
 import { progressOf } from '../../src/domain/progress';
+import { holdClock } from '../support/clock';
 import { aTask, done } from '../support/records';
+
+holdClock();
 
 const steps = (finished, total) =>
   Array.from({ length: total }, (_, index) => aTask(index < finished ? done() : {}));

@@ -4,7 +4,10 @@ import { addDays } from '../../src/domain/days';
 import { momentOn } from '../../src/domain/localTime';
 import { firstFittingDay, nextDueDate } from '../../src/domain/recurrence';
 import { catchUp, dayAfterSkip, nextOccurrence } from '../../src/domain/series';
+import { holdClock } from '../support/clock';
 import { aTask } from '../support/records';
+
+holdClock();
 
 const day = fc.integer({ min: 0, max: 3000 }).map((offset) => addDays('2023-12-20', offset));
 const upTo = (max) => fc.integer({ min: 1, max });

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { batchOf, find, fold, marked, snippetOf, wordsOf } from '../../src/domain/search';
+import { holdClock } from '../support/clock';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask, dayIn, done, timeIn } from '../support/records';
+
+holdClock();
 
 const goal = aGoal();
 const search = (entity, records, query) =>

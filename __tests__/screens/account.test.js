@@ -1,10 +1,18 @@
 import { waitFor } from '@testing-library/react-native';
-import { endSignIn, expectDeviceWiped, SECRET_TITLE, withSecretTask } from '../support/account';
+import {
+  dropSessions,
+  endSignIn,
+  expectDeviceWiped,
+  savedRefreshToken,
+  SECRET_TITLE,
+  withSecretTask,
+} from '../support/account';
 import {
   control,
   field,
   isShown,
   launch,
+  notBusy,
   onServer,
   openWith,
   press,
@@ -17,6 +25,7 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
   world,
 } from '../support/app';
 import { PASSWORD } from '../support/client';
@@ -25,7 +34,7 @@ import { aGoal, aNote, aTask, dayIn, editOf } from '../support/records';
 
 setUpApp();
 
-test('check 1: a new account is created, verified and signed in to', async () => {
+test('a new account is created, verified and signed in to', async () => {
   launch();
   await press('Create account');
   await type('Email', ' New.Person@Example.com ');
@@ -56,7 +65,7 @@ test('check 1: a new account is created, verified and signed in to', async () =>
   await type('Password', PASSWORD);
   await press('Sign in');
   await control('button', 'Add your first goal');
-  expect(phone.disk.text()).not.toContain(JSON.parse(phone.keychain.get('signIn')).refreshToken);
+  expect(phone.disk.text()).not.toContain(savedRefreshToken());
 });
 
 test('Sign in says what is wrong, and offers no provider that the server lacks', async () => {
@@ -77,6 +86,7 @@ test('a token that the keychain kept through an uninstall is removed, not used',
   phone.keychain.set('signIn', JSON.stringify({ userId: user.id, refreshToken }));
   launch();
   await expectDeviceWiped();
+  await untilIdle();
   expect(phone.network.count('POST /auth/refresh')).toBe(0);
 });
 
@@ -94,7 +104,7 @@ test('a forgotten password is reset through its mail', async () => {
 
 test('signing out syncs first, then clears the device and ends the sign-in', async () => {
   const account = await withSecretTask();
-  const { refreshToken } = JSON.parse(phone.keychain.get('signIn'));
+  const refreshToken = savedRefreshToken();
   await tick(SECRET_TITLE);
   await press('Settings');
   await see(account.user.email);
@@ -127,7 +137,7 @@ test('signing out with unsynced changes or unread notices asks first', async () 
   await expectDeviceWiped();
 });
 
-test('check 12: deleting the account signs out, wipes the device and refuses the next sign-in', async () => {
+test('deleting the account signs out, wipes the device and refuses the next sign-in', async () => {
   const goal = aGoal({ title: SECRET_TITLE });
   const { user } = await openWith([goal, aNote(goal)]);
   await press('Settings');
@@ -186,17 +196,18 @@ test('another account neither sees nor uploads what was left, which goes only af
   await press('Cancel');
   expect(phone.disk.text()).toContain(SECRET_TITLE);
 
-  await waitFor(async () => expect(await control('button', 'Sign in')).not.toBeBusy());
+  await notBusy('Sign in');
   await press('Sign in');
   await press('Remove it and sign in');
   await control('button', 'Add your first goal');
   expect(phone.disk.text()).not.toContain(SECRET_TITLE);
+  await untilIdle();
   expect(await (await world.server.logIn(other.user.email)).copies()).toEqual([]);
 });
 
 test('Sign in offers to remove the data that an ended sign-in left', async () => {
   await withSecretTask();
-  await world.server.db.deleteFrom('sessions').execute();
+  await dropSessions();
   setAppState('background');
   setAppState('active');
   await press('Remove it from this device');

@@ -7,13 +7,12 @@ import {
   isShown,
   listed,
   onServer,
-  openGoal,
+  openNotes,
   openTab,
   openWith,
   press,
   restart,
   see,
-  setClock,
   setUpApp,
   tap,
   tick,
@@ -22,7 +21,6 @@ import {
 import { aGoal, aMilestone, aNote, aTask } from '../support/records';
 
 setUpApp();
-beforeEach(() => setClock(2027, 0, 5, 9));
 
 test('a face and then an energy save a check-in', async () => {
   await openWith();
@@ -134,8 +132,7 @@ test('Tasks has date headings, sorts titles as people read them, and filters tho
 test('a cleared note goes when its editor closes, and a new goal cannot start archived', async () => {
   const goal = aGoal();
   await openWith([goal, aNote(goal, { title: 'Plan', body: 'Run' })]);
-  await openGoal(goal.title);
-  await press('Notes', 'tab');
+  await openNotes(goal.title);
   await tap('Plan');
   await type('Title', '');
   await type('Body', ' ');

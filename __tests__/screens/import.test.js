@@ -1,6 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
-import { control, gone, onServer, openWith, press, see, setOnline, setUpApp } from '../support/app';
+import {
+  control,
+  gone,
+  hasButton,
+  onServer,
+  openWith,
+  press,
+  see,
+  setOnline,
+  setUpApp,
+} from '../support/app';
 import { phone } from '../support/phone';
 
 setUpApp();
@@ -9,7 +18,6 @@ const PROJECT = {
   name: 'Move house [8Kp4].csv',
   content: readFileSync('__tests__/support/samples/Move house [8Kp4].csv'),
 };
-const canImport = () => screen.queryByRole('button', { name: 'Import now' }) !== null;
 
 async function pickFiles(...files) {
   phone.toPick = files;
@@ -34,7 +42,7 @@ test('offline, a project is previewed, written only on Import now, and not added
   await press('Import');
   await pickFiles(PROJECT);
   await see('Nothing to add. 10 records already here will stay unchanged.');
-  expect(canImport()).toBe(false);
+  expect(hasButton('Import now')).toBe(false);
   setOnline(true);
   await onServer({ title: 'Buy boxes', priority: 'high' });
 });
@@ -44,7 +52,7 @@ test('it asks about a date that could be read either way', async () => {
   await press('Import from Todoist or a backup');
   await pickFiles({ name: 'Inbox.csv', content: 'TYPE,CONTENT,DATE\ntask,<b>Fly</b>,3/4/2030\n' });
   await see('Is 3/4/2030 written day first or month first?');
-  expect(canImport()).toBe(false);
+  expect(hasButton('Import now')).toBe(false);
   await press('Month first', 'radio');
   await press('Import now');
   await onServer({ title: '<b>Fly</b>', goalId: null, dueDate: '2030-03-04' });
@@ -70,7 +78,7 @@ test('a file that cannot be read says why, and changes nothing', async () => {
     await pickFiles(file);
     await see(cause);
     await gone('Reading…');
-    expect(canImport()).toBe(false);
+    expect(hasButton('Import now')).toBe(false);
   }
   await press('Back');
   await control('button', 'Add your first goal');

@@ -1,11 +1,20 @@
 // Signing out and deleting the account, when the network does not play along.
-import { screen, waitFor } from '@testing-library/react-native';
-import { endSignIn, expectDeviceWiped, SECRET_TITLE, withSecretTask } from '../support/account';
+import { waitFor } from '@testing-library/react-native';
+import {
+  deleteAccount,
+  dropSessions,
+  endSignIn,
+  expectDeviceWiped,
+  savedRefreshToken,
+  SECRET_TITLE,
+  withSecretTask,
+} from '../support/account';
 import {
   control,
   gone,
+  hasButton,
   isShown,
-  openGoal,
+  openNotes,
   openWith,
   press,
   pressBack,
@@ -24,12 +33,6 @@ import { aGoal, aNote } from '../support/records';
 
 setUpApp();
 
-async function deleteAccount() {
-  await press('Settings');
-  await type('Type DELETE to confirm', 'DELETE');
-  await press('Delete account');
-}
-
 describe('signing out', () => {
   test.each([
     ['Cancel', () => press('Cancel')],
@@ -41,7 +44,7 @@ describe('signing out', () => {
     await press('Sign out');
     const release = await held;
     await see('Signing out…');
-    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+    expect(hasButton('Back')).toBe(false);
 
     await cancel();
     await press('Back');
@@ -53,7 +56,7 @@ describe('signing out', () => {
 
   test('with the server down asks first, and ends the sign-in once it is back', async () => {
     await withSecretTask();
-    const { refreshToken } = JSON.parse(phone.keychain.get('signIn'));
+    const refreshToken = savedRefreshToken();
     phone.network.isOnline = false;
     await press('Settings');
     await press('Sign out');
@@ -72,8 +75,7 @@ describe('signing out', () => {
   test('names a draft that would be lost', async () => {
     const goal = aGoal({ title: 'Write' });
     await openWith([goal, aNote(goal, { title: 'Chapter' })]);
-    await openGoal('Write');
-    await tap('Notes');
+    await openNotes('Write');
     await tap('Chapter');
     await type('Body', 'x'.repeat(20_001));
     await press('Back');
@@ -92,6 +94,7 @@ describe('deleting the account', () => {
         new Promise(resolve).then(() => loseReply(request, send)),
       ),
     );
+    await press('Settings');
     await deleteAccount();
     const proceed = await arrival;
     pressBack();
@@ -107,6 +110,7 @@ describe('deleting the account', () => {
       phone.network.isOnline = false;
       return loseReply(request, send);
     });
+    await press('Settings');
     await deleteAccount();
     await see(/It is not known yet whether your account was deleted/);
     expect(phone.disk.text()).toContain(SECRET_TITLE);
@@ -119,6 +123,7 @@ describe('deleting the account', () => {
   test('says that nothing was deleted when the server fails', async () => {
     await withSecretTask();
     phone.network.once('DELETE /account', (request) => answered(request, 502));
+    await press('Settings');
     await deleteAccount();
     await see(/^Nothing was deleted\. The server answered with error 502/);
     await press('Back');
@@ -131,9 +136,10 @@ describe('deleting the account', () => {
   test('says that nothing was deleted when the sign-in had ended', async () => {
     const { user } = await withSecretTask();
     phone.network.once('DELETE /account', async (_request, send) => {
-      await world.server.db.deleteFrom('sessions').execute();
+      await dropSessions();
       return send();
     });
+    await press('Settings');
     await deleteAccount();
     await control('button', 'Sign in');
     await see('Nothing was deleted.');

@@ -1,12 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { savedRefreshToken } from '../support/account';
 import {
+  arrived,
   control,
+  exportedFile,
   gone,
   isShown,
   launch,
+  notBusy,
   onServer,
   openGoal,
+  openNotes,
   openWith,
+  passTime,
   press,
   restart,
   see,
@@ -16,6 +22,7 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
   world,
 } from '../support/app';
 import { phone } from '../support/phone';
@@ -34,11 +41,10 @@ async function rename(title) {
 async function exported() {
   await press('Settings');
   await press('Export workspace');
-  await waitFor(() => expect(phone.shared).toHaveLength(1));
-  return JSON.parse(phone.shared[0]);
+  return exportedFile();
 }
 
-test('check 10: an offline edit shows the banner, survives a restart and reaches the server', async () => {
+test('an offline edit shows the banner, survives a restart and reaches the server', async () => {
   const goal = aGoal();
   const account = await openWith([goal]);
   setOnline(false);
@@ -89,7 +95,7 @@ test.each([
   await control('button', button);
   await account.push([editOf(record, { [text]: 'Written elsewhere' })]);
   setOnline(true);
-  await waitFor(() => expect(phone.disk.text()).toContain('Written elsewhere'));
+  await arrived('Written elsewhere');
   await press(button);
   await press('Delete');
   await onServer({ id: record.id, deleted: true });
@@ -111,21 +117,20 @@ test('a first sync shows its progress instead of an empty state', async () => {
   await see('Nothing needs attention');
 });
 
-test('check 11: the export has both goals, the note and a schema version', async () => {
+test('the export has both goals, the note and a schema version', async () => {
   const goal = aGoal();
   await openWith([goal, aGoal(), aNote(goal)]);
   const { schemaVersion, goals, notes } = await exported();
   expect([schemaVersion, goals.length, notes.length]).toEqual([1, 2, 1]);
 });
 
-test('case 11: an offline export with Focus on has everything, and no token', async () => {
+test('an offline export with Focus on has everything, and no token', async () => {
   const goals = ['active', 'paused', 'completed', 'archived'].map((status) => aGoal({ status }));
   const tasks = [aTask({ goalId: goals[1].id, ...done() }), aTask()];
   await openWith([...goals, ...tasks, aMilestone(goals[2]), aCheckIn()]);
   await press('Focus', 'switch');
   setOnline(false);
-  await openGoal(goals[0].title);
-  await press('Notes', 'tab');
+  await openNotes(goals[0].title);
   await press('Add note');
   await type('Body', 'Not synced 🌧');
   await press('Back');
@@ -136,7 +141,7 @@ test('case 11: an offline export with Focus on has everything, and no token', as
   expect(['goals', 'tasks', 'milestones', 'checkIns'].map((list) => file[list].length)).toEqual([4, 2, 1, 1]);
   expect(file.notes).toMatchObject([{ body: 'Not synced 🌧' }]);
   expect(phone.shared[0]).not.toMatch(/token/i);
-  expect(phone.shared[0]).not.toContain(JSON.parse(phone.keychain.get('signIn')).refreshToken);
+  expect(phone.shared[0]).not.toContain(savedRefreshToken());
 });
 
 test('a failed export says so, and a cancelled one does not', async () => {
@@ -150,24 +155,25 @@ test('a failed export says so, and a cancelled one does not', async () => {
   phone.share = async ({ failOnCancel = true }) =>
     failOnCancel && Promise.reject(new Error('User did not share'));
   await press('Export workspace');
-  await waitFor(async () => expect(await control('button', 'Export workspace')).not.toBeBusy());
+  await notBusy('Export workspace');
   expect(isShown('Export failed, try again')).toBe(false);
 });
 
-test('case 23: when the store cannot be read the app says so, writes nothing and can try again', async () => {
+test('when the store cannot be read the app says so, writes nothing and can try again', async () => {
   await openWith([aTask({ dueDate: dayIn(0) })]);
   screen.unmount();
   phone.disk.writes.length = 0;
   phone.disk.beforeRead = () => Promise.reject(new Error('I/O error'));
   launch();
   await see('Your workspace could not be opened');
+  await untilIdle();
   expect(phone.disk.writes).toEqual([]);
   phone.disk.beforeRead = async () => {};
   await press('Try again');
   await control('checkbox', 'Easy run');
 });
 
-test('case 24: a full disk is reported, export still works, and the write is retried', async () => {
+test('a full disk is reported, export still works, and the write is retried', async () => {
   await openWith([aTask({ dueDate: dayIn(0) })]);
   setOnline(false);
   phone.disk.beforeWrite = () => Promise.reject(new Error('Disk full'));
@@ -177,6 +183,7 @@ test('case 24: a full disk is reported, export still works, and the write is ret
   expect((await exported()).tasks).toMatchObject([{ status: 'done' }]);
 
   phone.disk.beforeWrite = async () => {};
+  await passTime(3000);
   await gone(/^Changes can’t be stored/);
   expect(phone.disk.text()).toContain('"status":"done"');
 });

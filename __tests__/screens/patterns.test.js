@@ -12,15 +12,14 @@ import {
   openWith,
   press,
   see,
-  setClock,
   setUpApp,
   tick,
+  untilIdle,
   world,
 } from '../support/app';
 import { aCheckIn, aGoal, aMilestone, aTask, deleteOf, doneOn } from '../support/records';
 
 setUpApp();
-beforeEach(() => setClock(2027, 0, 5, 9));
 
 const rated = (date, mood, energy, ...goals) =>
   aCheckIn({ date, mood, energy, goalIds: goals.map(({ id }) => id) });
@@ -129,6 +128,7 @@ test('with no data it says what would fill it, and while covered it works nothin
   await press('Energy 2');
   await tick('Easy run');
   await see(/^Completed/);
+  await untilIdle();
   expect(compare).not.toHaveBeenCalled();
   await openTab('History');
   await see('4.0 on 1 day · no other days');

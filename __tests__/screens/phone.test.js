@@ -1,5 +1,5 @@
 // What a phone does that a browser does not.
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SECRET_TITLE, withSecretTask } from '../support/account';
 import {
@@ -7,12 +7,16 @@ import {
   control,
   field,
   gone,
+  hasButton,
   isShown,
+  kill,
   launch,
   onServer,
   openGoal,
+  openNotes,
   openTab,
   openWith,
+  picker,
   press,
   pressBack,
   restart,
@@ -25,16 +29,14 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
   world,
 } from '../support/app';
-import { createDisk } from '../support/disk';
 import { phone } from '../support/phone';
 import { aGoal, aMilestone, aNote, aTask, dayIn } from '../support/records';
 import { inTimeZone } from '../support/timeZone';
 
 setUpApp();
-
-const picker = () => screen.UNSAFE_getByType('DateTimePicker').props;
 
 describe('the keychain', () => {
   test('with an entry that cannot be decrypted leads to Sign in, and the queue then syncs', async () => {
@@ -86,19 +88,15 @@ test('a note survives the background and being killed, and the app returns to a 
     setClock(2027, 0, 5, 23, 58);
     const goal = aGoal({ title: 'Write' });
     await openWith([goal, aNote(goal, { title: 'Chapter' }), aTask({ dueDate: '2027-01-05' })]);
-    await openGoal('Write');
-    await tap('Notes');
+    await openNotes('Write');
     await tap('Chapter');
     setOnline(false);
     await type('Body', 'The last words before');
     setAppState('background');
     await arrived('The last words before');
 
-    // Killed: whatever the app does as it unmounts reaches no disk.
-    const onDisk = { ...phone.disk.values };
-    screen.unmount();
-    phone.disk = createDisk(onDisk);
-    jest.setSystemTime(new Date(2027, 0, 6, 7));
+    kill();
+    setClock(2027, 0, 6, 7);
     phone.network.isOnline = true;
     launch();
     await see('Wednesday, January 6');
@@ -107,7 +105,7 @@ test('a note survives the background and being killed, and the app returns to a 
     await onServer({ body: 'The last words before' });
 
     setAppState('background');
-    jest.setSystemTime(new Date(2027, 0, 7, 7));
+    setClock(2027, 0, 7, 7);
     setAppState('active');
     await see('Thursday, January 7');
   }));
@@ -135,6 +133,7 @@ test('errors, Undo, dialogs and going offline are spoken, once each', async () =
   await press('Save');
   pressBack();
   await see('Discard changes?');
+  await untilIdle();
   expect(phone.spoken).toEqual([
     `Completed: ${SECRET_TITLE}. Undo is offered.`,
     'Offline – changes saved on this device',
@@ -145,8 +144,6 @@ test('errors, Undo, dialogs and going offline are spoken, once each', async () =
 });
 
 describe('the date picker', () => {
-  afterEach(() => void (Platform.OS = 'ios'));
-
   test('on Android keeps the day it was turned to when the screen redraws', async () => {
     await withSecretTask();
     await tap(SECRET_TITLE);
@@ -158,7 +155,7 @@ describe('the date picker', () => {
     expect(picker().shown).toEqual(turnedTo);
     act(() => picker().onValueChange({}, picker().shown));
     await control('button', /^Due date: .*Apr 18, 2030/);
-    expect(screen.UNSAFE_queryByType('DateTimePicker')).toBeNull();
+    expect(picker()).toBeUndefined();
   });
 
   test('on iOS can choose today, though a tap on it reports nothing', async () => {
@@ -194,7 +191,7 @@ describe('Android’s Back', () => {
     expect(await field(label)).toHaveDisplayValue('Typed');
     pressBack();
     await press('Discard');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+    await waitFor(() => expect(hasButton('Save')).toBe(false));
   });
 
   test('saves a note', async () => {

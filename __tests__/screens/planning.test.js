@@ -11,6 +11,7 @@ import {
   openGoal,
   openTab,
   openWith,
+  percent,
   pickDate,
   press,
   pressBack,
@@ -19,12 +20,12 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
 } from '../support/app';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask, done } from '../support/records';
 
 setUpApp();
 
-const percent = () => screen.getByRole('progressbar').props['aria-valuenow'];
 const milestonesOf = (goal, count) =>
   Array.from({ length: count }, (_, order) => aMilestone(goal, { title: `Step ${order + 1}`, order }));
 
@@ -59,7 +60,7 @@ test('a goal is planned from the empty Dashboard, and reaches the server', async
   await onServer({ title: 'Rent a cello', goalId: goal.id, milestoneId: milestone.id });
 });
 
-test('check 2: two of four milestones done shows 50%', async () => {
+test('two of four milestones done shows 50%', async () => {
   const goal = aGoal();
   const [first, ...rest] = milestonesOf(goal, 4);
   await openWith([goal, { ...first, ...done() }, ...rest]);
@@ -70,12 +71,13 @@ test('check 2: two of four milestones done shows 50%', async () => {
   expect(percent()).toBe(50);
 });
 
-test('check 3: finishing all three tasks shows 100% and asks to complete the goal', async () => {
+test('finishing all three tasks shows 100% and asks to complete the goal', async () => {
   const goal = aGoal();
   await openWith([goal, ...['A', 'B', 'C'].map((title) => aTask({ title, goalId: goal.id }))]);
   await openGoal(goal.title);
   await tick('A');
   await tick('B');
+  await untilIdle();
   expect([percent(), isShown('Mark goal complete?')]).toEqual([67, false]);
   await tick('C');
   await see('Mark goal complete?');
@@ -89,7 +91,7 @@ test('check 3: finishing all three tasks shows 100% and asks to complete the goa
   await onServer({ id: goal.id, status: 'active', completedAt: null });
 });
 
-test('check 4: changing a task’s goal clears its milestone', async () => {
+test('changing a task’s goal clears its milestone', async () => {
   const [a, b] = [aGoal({ title: 'Goal A' }), aGoal({ title: 'Goal B' })];
   const a1 = aMilestone(a, { title: 'A1' });
   const task = aTask({ goalId: a.id, milestoneId: a1.id });
@@ -105,7 +107,7 @@ test('check 4: changing a task’s goal clears its milestone', async () => {
   await onServer({ id: task.id, goalId: b.id, milestoneId: null });
 });
 
-test('case 9: a title counts code points, and a long one stays as typed', async () => {
+test('a title counts code points, and a long one stays as typed', async () => {
   await openWith();
   await press('Add your first goal');
   await press('Save');
@@ -128,6 +130,7 @@ test('a double tap on Save makes one record', async () => {
   const save = await control('button', 'Save');
   act(() => [1, 2].forEach(() => fireEvent.press(save)));
   await onServer({ title: 'Once', version: 1 });
+  await untilIdle();
   expect(await account.copies()).toHaveLength(1);
 });
 

@@ -12,7 +12,6 @@ import {
   press,
   pressBack,
   see,
-  setClock,
   setUpApp,
   tap,
   tick,
@@ -21,7 +20,6 @@ import {
 import { aGoal, aMilestone, aTask, doneOn } from '../support/records';
 
 setUpApp();
-beforeEach(() => setClock(2027, 0, 5, 9));
 
 const tasksOf = (goal, ...all) =>
   all.map((fields, index) => aTask({ goalId: goal.id, title: `Task ${index}`, ...fields }));

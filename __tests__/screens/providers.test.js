@@ -1,7 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { closeBrowser } from '@swan-io/react-native-browser';
-import { control, isShown, launch, press, restart, see, setUpApp, type, world } from '../support/app';
+import { deleteAccount } from '../support/account';
+import { control, isShown, launch, press, restart, see, setUpApp, untilIdle, world } from '../support/app';
 import { PASSWORD } from '../support/client';
 import { phone } from '../support/phone';
 import { startProviders } from '../support/provider';
@@ -61,6 +62,7 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     await press('Create account');
     restart();
     await control('button', `Continue with ${name}`);
+    await untilIdle();
     expect(isShown(/not started here/)).toBe(false);
   });
 
@@ -70,6 +72,7 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     await signInWith(name);
     await waitFor(() => expect(phone.keychain.size).toBe(0));
     await control('button', 'Sign in');
+    await untilIdle();
     expect(isShown(/could not|cannot/)).toBe(false);
   });
 
@@ -123,8 +126,7 @@ describe.each(['Google', 'GitHub'])('%s', (name) => {
     launch();
     await signInWith(name);
     await press('Settings');
-    await type('Type DELETE to confirm', 'DELETE');
-    await press('Delete account');
+    await deleteAccount();
     await signInWith(name);
     await see(/^This account was deleted/);
 

@@ -13,7 +13,6 @@ import {
   press,
   pressBack,
   see,
-  setClock,
   setUpApp,
   type,
   world,
@@ -21,7 +20,6 @@ import {
 import { aGoal, aMilestone, deleteOf } from '../support/records';
 
 setUpApp();
-beforeEach(() => setClock(2027, 0, 5, 9));
 
 const marathon = () => aGoal({ title: 'Run a half marathon' });
 async function enter(line) {
@@ -52,7 +50,6 @@ test('tasks in a row keep the order that they were entered in, and a second Ente
   await openWith();
   await press('New task');
   for (const title of titles) {
-    jest.setSystemTime(Date.now() + 1000);
     await type('Title', title);
     const input = await field('Title');
     act(() => [1, 2].forEach(() => fireEvent(input, 'submitEditing')));

@@ -5,10 +5,12 @@ import {
   field,
   gone,
   isShown,
+  kill,
   launch,
   listed,
   onServer,
   openGoal,
+  openNotes,
   openTab,
   openWith,
   press,
@@ -19,8 +21,9 @@ import {
   setUpApp,
   tap,
   type,
+  untilIdle,
+  untilQuiet,
 } from '../support/app';
-import { createDisk } from '../support/disk';
 import { phone } from '../support/phone';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask, dayIn, done } from '../support/records';
 
@@ -29,12 +32,7 @@ setUpApp();
 const chartSummary = async () => (await screen.findByRole('img')).props['aria-label'];
 const dots = (series) => screen.getByTestId(`${series} dots`).props.d.split('M').slice(1);
 
-async function openNotes(goal) {
-  await openGoal(goal.title);
-  await press('Notes', 'tab');
-}
-
-test('check 9: a check-in clears "Check-in due", and shows in History and on the chart', async () => {
+test('a check-in clears "Check-in due", and shows in History and on the chart', async () => {
   await openWith();
   await openTab('History');
   await see('No history yet');
@@ -112,7 +110,7 @@ test('a check-in is linked to a goal, edited there and deleted', async () => {
 test('a note saves after a pause and on leaving, and an untitled one shows its first line', async () => {
   const goal = aGoal();
   const account = await openWith([goal]);
-  await openNotes(goal);
+  await openNotes(goal.title);
   await press('Add note');
   await press('Back');
   await press('Add note');
@@ -130,24 +128,23 @@ test('a note saves after a pause and on leaving, and an untitled one shows its f
   await press('Delete note');
   await press('Delete');
   await see('No notes yet');
+  await untilIdle();
   expect(isShown('Updated on another device')).toBe(false);
 });
 
-test('case 10: a note typed just before the app is killed in the background is there', async () => {
+test('a note typed just before the app is killed in the background is there', async () => {
   const goal = aGoal();
   await openWith([goal]);
   setOnline(false);
-  await openNotes(goal);
+  await openNotes(goal.title);
   await press('Add note');
   await type('Body', 'Last words');
   setAppState('background');
   // No timer may be needed: Android stops them in the background.
-  for (let turn = 0; turn < 50; turn++) await null;
-  const atTheKill = { ...phone.disk.values };
-  screen.unmount();
-  phone.disk = createDisk(atTheKill);
+  await untilQuiet();
+  kill();
   launch();
-  await openNotes(goal);
+  await openNotes(goal.title);
   await see('Last words');
 });
 
@@ -155,7 +152,7 @@ test('a note too long to save is kept as a draft across a restart, until it fits
   const goal = aGoal();
   const note = aNote(goal);
   await openWith([goal, note]);
-  await openNotes(goal);
+  await openNotes(goal.title);
   await tap(note.title);
   const tooLong = '字'.repeat(20_001);
   await type('Body', tooLong);
@@ -163,7 +160,7 @@ test('a note too long to save is kept as a draft across a restart, until it fits
   await waitFor(() => expect(phone.disk.text().includes(tooLong)).toBe(true));
 
   restart();
-  await openNotes(goal);
+  await openNotes(goal.title);
   await tap(/^Draft on this device/);
   await see('Use at most 20,000 characters. That is 1 too many.');
   expect((await field('Body')).props.value).toBe(tooLong);

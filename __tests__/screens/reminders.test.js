@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { EventType } from 'react-native-notify-kit';
-import { endSignIn } from '../support/account';
+import { deleteAccount, endSignIn } from '../support/account';
 import {
   arrived,
   control,
@@ -10,10 +10,12 @@ import {
   isShown,
   launch,
   onServer,
-  openGoal,
+  openNotes,
   openTab,
   openWith,
   otherDevice,
+  passTime,
+  picker,
   press,
   pressBack,
   restart,
@@ -25,6 +27,8 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
+  untilQuiet,
   world,
 } from '../support/app';
 import { phone } from '../support/phone';
@@ -35,7 +39,6 @@ beforeEach(() => {
   phone.timeZone = 'Europe/London';
   setClock('2027-01-05T07:00:00Z');
 });
-afterEach(() => void (Platform.OS = 'ios'));
 
 const [MORNING, EVENING] = ['morning/2027-01-05', 'evening/2027-01-05'];
 const BLOCKED = /^Reminders cannot be shown\. Allow notifications/;
@@ -46,10 +49,6 @@ const pending = (id) => system().pending.get(id);
 const timeOf = (id) => pending(id) && new Date(pending(id).trigger.timestamp).toISOString().slice(5, 16);
 const until = (read, expected) => waitFor(() => expect(read()).toEqual(expected));
 const untilPending = (count) => until(() => system().pending.size, count);
-const pause = (ms = 600) => new Promise((resolve) => setTimeout(resolve, ms));
-async function withoutTimers() {
-  for (let turn = 0; turn < 100; turn++) await Promise.resolve();
-}
 const dueToday = (title) => aTask({ title, dueDate: '2027-01-05' });
 
 const toggle = (name) => screen.findByLabelText(`${name} reminder`);
@@ -64,12 +63,12 @@ async function withReminders(records = [dueToday('Pack')], names = ['Morning', '
     await flip(name, true);
     await control('button', new RegExp(`^${name} reminder time`));
   }
-  await pause();
+  await untilIdle();
 }
 
 async function pickTime(name, time) {
   await press(new RegExp(`^${name} reminder time`));
-  const { onValueChange, timeZoneName } = screen.UNSAFE_getByType('DateTimePicker').props;
+  const { onValueChange, timeZoneName } = picker();
   expect(timeZoneName).toBe('UTC');
   act(() => onValueChange({}, new Date(`2020-01-01T${time}Z`)));
   if (Platform.OS === 'ios') await press('Done');
@@ -120,7 +119,7 @@ describe('the plan', () => {
     system().calls = [];
     await tick('Pack');
     await onServer({ status: 'done' });
-    await pause();
+    await untilIdle();
     expect(system()).toMatchObject({ calls: [], permission: 'unasked', pending: new Map() });
     await press('Settings');
     expect([await isOn('Morning'), await isOn('Evening')]).toEqual([false, false]);
@@ -157,17 +156,17 @@ describe('the plan', () => {
     await withReminders([dueToday('Pack'), dueToday('Book')], ['Morning']);
     pressBack();
     const box = await control('checkbox', 'Pack');
-    await pause();
+    await untilIdle();
     system().calls = [];
     fireEvent.press(box);
-    await withoutTimers();
+    await untilQuiet();
     expect(system().calls).toEqual([]);
     await until(() => pending(MORNING).body, '1 due today');
 
     await tick('Book');
     // No timer runs in the background.
     setAppState('background');
-    await withoutTimers();
+    await untilQuiet();
     expect(system().pending.size).toBe(0);
   });
 
@@ -176,7 +175,7 @@ describe('the plan', () => {
     system().calls = [];
     (await otherDevice()).save(aTask({ title: 'Some day' }));
     await arrived('Some day');
-    await pause();
+    await untilIdle();
     expect(system().calls).toEqual([]);
   });
 
@@ -191,7 +190,7 @@ describe('the plan', () => {
 
   test('moves on with the day, and follows a change of zone', async () => {
     await withReminders([], ['Evening']);
-    leaveAndReturn(() => jest.setSystemTime(new Date('2027-01-07T21:00:00Z')));
+    leaveAndReturn(() => setClock('2027-01-07T21:00:00Z'));
     await until(
       () => [timeOf('evening/2027-01-07'), timeOf('evening/2027-01-20')],
       [undefined, '01-20T20:00'],
@@ -201,8 +200,9 @@ describe('the plan', () => {
     await untilPending(14);
 
     // With the app in front, as the minute turns.
-    leaveAndReturn(() => jest.setSystemTime(new Date('2027-01-07T21:10:59Z')));
+    leaveAndReturn(() => setClock('2027-01-07T21:10:59Z'));
     phone.timeZone = 'America/Chicago';
+    await passTime(1000);
     await until(() => timeOf('evening/2027-01-07'), '01-08T02:00');
   });
 
@@ -212,7 +212,7 @@ describe('the plan', () => {
     ['forward over its time', '2027-03-13', '2027-03-14', '02:30', ['03-13T07:30', '03-14T07:30']],
   ])('keeps to the clock when that goes %s', async (_way, eve, day, time, expected) => {
     phone.timeZone = 'America/New_York';
-    jest.setSystemTime(new Date(`${eve}T06:00:00Z`));
+    setClock(`${eve}T06:00:00Z`);
     await withReminders([], ['Evening']);
     await pickTime('Evening', time);
     await until(() => [timeOf(`evening/${eve}`), timeOf(`evening/${day}`)], expected);
@@ -222,12 +222,12 @@ describe('the plan', () => {
     await withReminders([], ['Evening']);
     const release = holdUp('createTriggerNotification');
     await pickTime('Evening', '21:00');
-    await pause();
+    await untilIdle();
     system().beforeCall = () => {};
     await pickTime('Evening', '22:15');
-    await pause();
+    await untilIdle();
     release();
-    await pause();
+    await untilIdle();
     expect(timeOf(EVENING)).toBe('01-05T22:15');
     await control('button', /^Evening reminder time: 10:15\sPM/);
   });
@@ -236,11 +236,10 @@ describe('the plan', () => {
     await withReminders();
     screen.unmount();
     system().pending.clear();
-    system().beforeCall = (name) =>
-      name === 'getTriggerNotificationIds' && jest.setSystemTime(new Date('2027-01-05T08:00:01Z'));
+    system().beforeCall = (name) => name === 'getTriggerNotificationIds' && setClock('2027-01-05T08:00:01Z');
     launch();
     await untilPending(27);
-    await pause();
+    await untilIdle();
     expect(isShown(FAILED)).toBe(false);
   });
 
@@ -249,7 +248,7 @@ describe('the plan', () => {
     await withReminders();
     Platform.OS = 'android';
     await pickTime('Morning', '09:30');
-    expect(screen.UNSAFE_queryByType('DateTimePicker')).toBeNull();
+    expect(picker()).toBeUndefined();
     await until(() => timeOf(MORNING), '01-05T09:30');
     const SET_AND_ALLOW_WHILE_IDLE = 1;
     expect(pending(MORNING).trigger.alarmManager).toEqual({ type: SET_AND_ALLOW_WHILE_IDLE });
@@ -267,6 +266,7 @@ describe('a restart', () => {
     system().calls = [];
     restart();
     await untilPending(28);
+    await untilIdle();
     expect(system().calls.join()).not.toContain('cancel');
     await press('Settings');
     expect(await isOn('Morning')).toBe(true);
@@ -277,7 +277,8 @@ describe('a restart', () => {
     screen.unmount();
     phone.disk.values.header = '{';
     launch();
-    await pause();
+    await see(/could not be opened|is damaged/);
+    await untilIdle();
     expect(system().pending.size).toBe(28);
   });
 });
@@ -315,7 +316,7 @@ describe('trouble', () => {
     fail('createTriggerNotification');
     await flip('Evening', true);
     await see(FAILED);
-    await pause();
+    await untilIdle();
     system().beforeCall = () => {};
     await press('Try again');
     await gone(FAILED);
@@ -335,11 +336,11 @@ describe('they go, those shown too,', () => {
     deliver(MORNING);
     const release = holdUp('createTriggerNotification');
     await pickTime('Evening', '21:00');
-    await pause();
+    await untilIdle();
     await press('Sign out');
     await control('button', 'Sign in');
     release();
-    await pause();
+    await untilIdle();
     await expectNone();
     await signIn(world.account.user.email);
     await press('Settings');
@@ -351,7 +352,7 @@ describe('they go, those shown too,', () => {
     fail('cancelAllNotifications');
     await press('Sign out');
     await control('button', 'Sign in');
-    await pause();
+    await untilIdle();
     system().beforeCall = () => {};
     restart();
     await expectNone();
@@ -360,8 +361,7 @@ describe('they go, those shown too,', () => {
   test('when the account is deleted', async () => {
     await withReminders();
     deliver(MORNING);
-    await type('Type DELETE to confirm', 'DELETE');
-    await press('Delete account');
+    await deleteAccount();
     await expectNone();
   });
 
@@ -409,7 +409,7 @@ describe('a tap', () => {
     await see('Tuesday, January 5');
     for (const comeBack of [leaveAndReturn, restart]) {
       comeBack();
-      await pause();
+      await untilIdle();
       expect(isCheckInOpen()).toBe(false);
     }
   });
@@ -434,8 +434,7 @@ describe('a tap', () => {
     const goal = aGoal({ title: 'Write' });
     await withReminders([goal, aNote(goal, { title: 'Chapter' })], ['Evening']);
     pressBack();
-    await openGoal('Write');
-    await tap('Notes');
+    await openNotes('Write');
     await tap('Chapter');
     await type('Body', 'The last words');
     tapInFront(EVENING);
@@ -448,7 +447,7 @@ describe('a tap', () => {
     tapInFront(EVENING);
     await type('Challenges', 'Rain');
     tapInFront('evening/2027-01-06');
-    await pause();
+    await untilIdle();
     expect(isShown('Discard changes?')).toBe(false);
     expect(await field('Challenges')).toHaveDisplayValue('Rain');
   });

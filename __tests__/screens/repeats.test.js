@@ -10,6 +10,7 @@ import {
   openGoal,
   openTab,
   openWith,
+  percent,
   pickDate,
   press,
   see,
@@ -18,15 +19,14 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
   world,
 } from '../support/app';
-import { aGoal, aMilestone, aTask, dayIn, done } from '../support/records';
+import { aDailyTask, aGoal, aMilestone, aTask, dayIn, done } from '../support/records';
 
 setUpApp();
 
-const daily = (fields) => aTask({ dueDate: dayIn(0), recurrence: { kind: 'daily' }, ...fields });
 const openRows = () => screen.queryAllByRole('checkbox', { checked: false });
-const percent = () => screen.getByRole('progressbar').props['aria-valuenow'];
 
 /** Ticks the open occurrence, and waits for the next to take its place. */
 async function tickRepeat(finished) {
@@ -36,7 +36,7 @@ async function tickRepeat(finished) {
 }
 
 test('reopening a repeat takes the next one back, though the finished one has gained a note', async () => {
-  await openWith([daily()]);
+  await openWith([aDailyTask()]);
   await tick('Easy run');
   await openTab('History');
   await tap('Easy run');
@@ -49,7 +49,7 @@ test('reopening a repeat takes the next one back, though the finished one has ga
 });
 
 test('with the second of three finished repeats deleted, reopening and ticking the first leaves one open', async () => {
-  const chain = [daily({ dueDate: dayIn(-3) })];
+  const chain = [aDailyTask({ dueDate: dayIn(-3) })];
   while (chain.length < 4) chain.push(nextOccurrence(chain.at(-1)));
   const [first, second, third, open] = chain.map((task) => ({ ...task, seriesId: chain[0].id }));
   await openWith([
@@ -92,7 +92,7 @@ test('a monthly rule follows the due date until it is set by hand', async () => 
 
 test('a series counts once, in the goal that its open occurrence was moved to', async () => {
   const [goal, other] = [aGoal(), aGoal({ title: 'Other goal' })];
-  await openWith([goal, other, daily({ goalId: goal.id })]);
+  await openWith([goal, other, aDailyTask({ goalId: goal.id })]);
   await openGoal(goal.title);
   await tickRepeat(1);
   await see('0 of 1 task');
@@ -101,6 +101,7 @@ test('a series counts once, in the goal that its open occurrence was moved to', 
   await choose('Goal', other.title);
   await press('Save');
   await see('No steps yet');
+  await untilIdle();
   expect([percent(), isShown('Mark goal complete?')]).toEqual([0, false]);
 });
 
@@ -110,7 +111,7 @@ test('finishing a milestone says what becomes of its repeat, and the completed g
   await openWith([
     goal,
     milestone,
-    daily({ goalId: goal.id, milestoneId: milestone.id, dueDate: dayIn(-3) }),
+    aDailyTask({ goalId: goal.id, milestoneId: milestone.id, dueDate: dayIn(-3) }),
   ]);
   await openGoal(goal.title);
   await tick(milestone.title);
@@ -161,7 +162,7 @@ test('a repeat added to a finished task promises no next one', async () => {
 });
 
 test('undoing a tick from inside the next occurrence’s editor blames no other device', async () => {
-  await openWith([daily()]);
+  await openWith([aDailyTask()]);
   await tick('Easy run');
   await see('Tomorrow');
   await gone('Due today');

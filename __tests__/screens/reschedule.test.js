@@ -2,13 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   choose,
   control,
+  hasButton,
   onServer,
   openTab,
   openWith,
+  picker,
   press,
   pressBack,
   see,
-  setClock,
   setUpApp,
   tap,
   tick,
@@ -18,10 +19,8 @@ import {
 import { aGoal, aMilestone, aTask, editOf } from '../support/records';
 
 setUpApp();
-beforeEach(() => setClock(2027, 0, 5, 9));
 
 const runs = () => aTask({ dueDate: '2026-12-23', recurrence: { kind: 'weekly', weekdays: [1, 3, 6] } });
-const offers = (name) => screen.queryByRole('button', { name }) !== null;
 const serverHas = (expected) =>
   waitFor(async () => {
     const tasks = (await world.account.copies()).filter((copy) => 'recurrence' in copy);
@@ -47,10 +46,9 @@ test('a picked date moves a repeat once it is settled on, and leaves its rule', 
   await openWith([task]);
   await press('Reschedule Easy run');
   await control('button', 'Pick a date');
-  expect(offers('No date')).toBe(false);
+  expect(hasButton('No date')).toBe(false);
   await press('Pick a date');
-  for (const date of [5, 7])
-    act(() => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(2027, 1, date, 12)));
+  for (const date of [5, 7]) act(() => picker().onValueChange({}, new Date(2027, 1, date, 12)));
   await press('Use this date');
   await onServer({ dueDate: '2027-02-07', recurrence: task.recurrence, version: 2 });
 });
@@ -67,9 +65,9 @@ test('Skip and Catch up say where a repeat goes, and complete nothing', async ()
   await serverHas(['open 2027-01-06']);
   await press('Reschedule Easy run');
   await control('button', 'Skip this one');
-  expect(offers('Catch up')).toBe(false);
+  expect(hasButton('Catch up')).toBe(false);
   expect(pressBack()).toBe(true);
-  await waitFor(() => expect(offers('Skip this one')).toBe(false));
+  await waitFor(() => expect(hasButton('Skip this one')).toBe(false));
 });
 
 test('a late tick counts from the due date, and its bar offers to catch up', async () => {

@@ -26,7 +26,6 @@ import {
 import { aCheckIn, aGoal, aMilestone, aTask, deleteOf, doneOn } from '../support/records';
 
 setUpApp();
-beforeEach(() => setClock(2027, 0, 5, 9));
 
 const old = (fields) => aGoal({ createdAt: '2026-11-01T12:00:00.000Z', ...fields });
 const rated = (date, mood, energy) => aCheckIn({ date, mood, energy });
@@ -122,7 +121,7 @@ test('finishing hides the offer until another week has ended, and History keeps 
 
   await openTab('Dashboard');
   setAppState('background');
-  jest.setSystemTime(new Date(2027, 0, 22, 9));
+  setClock(2027, 0, 22, 9);
   setAppState('active');
   await see('Jan 11 – Jan 17');
 });

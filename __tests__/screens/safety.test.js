@@ -2,13 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   arrived,
   control,
+  exportedFile,
+  firstSyncDone,
   gone,
   isInert,
   isShown,
+  kill,
   launch,
   listed,
   onServer,
   openGoal,
+  openNotes,
   openTab,
   openWith,
   pickDate,
@@ -20,9 +24,9 @@ import {
   signIn,
   tap,
   type,
+  untilIdle,
   world,
 } from '../support/app';
-import { createDisk } from '../support/disk';
 import { dropped } from '../support/network';
 import { phone } from '../support/phone';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask, dayIn, done } from '../support/records';
@@ -30,12 +34,8 @@ import { aCheckIn, aGoal, aMilestone, aNote, aTask, dayIn, done } from '../suppo
 setUpApp();
 
 const PARTIAL = 'Only part of your workspace is on this device so far';
+const exportedName = () => [...phone.files.keys()][0];
 const finger = (timestamp) => ({ nativeEvent: { pageX: 40, pageY: 300, timestamp } });
-
-async function exportedFile() {
-  await waitFor(() => expect(phone.shared).toHaveLength(1));
-  return { name: [...phone.files.keys()][0], ...JSON.parse(phone.shared[0]) };
-}
 
 test('a ticked row shows its check before it leaves, and a second tap in the same place does nothing', async () => {
   await openWith(['First', 'Second'].map((title) => aTask({ title, dueDate: dayIn(0) })));
@@ -56,6 +56,7 @@ test('a check-in in the future gets an error beside Date', async () => {
   await pickDate('Date', 2072, 0, 5);
   await press('Save');
   await see('Choose today or an earlier day.');
+  await untilIdle();
   expect(await world.account.copies()).toEqual([]);
 });
 
@@ -101,14 +102,12 @@ test('one Undo brings back a deleted goal with all that was under it', async () 
 test('a note that was being typed when the app was killed is there after a restart', async () => {
   const goal = aGoal();
   await openWith([goal]);
-  await openGoal(goal.title);
-  await press('Notes', 'tab');
+  await openNotes(goal.title);
   await press('Add note');
   await type('Body', 'Mid-sentence');
   phone.disk.beforeWrite = async () => phone.disk.text().includes('Mid-sentence') && new Promise(() => {});
   await arrived('Mid-sentence');
-  screen.unmount();
-  phone.disk = createDisk({ ...phone.disk.values });
+  kill();
   launch();
   await onServer({ body: 'Mid-sentence', goalId: goal.id });
 });
@@ -143,7 +142,7 @@ describe('after a first sync that was cut short', () => {
     mend();
     setOnline(true);
     await gone(PARTIAL);
-    await waitFor(() => expect(phone.disk.values.header).toContain('"hasSynced":true'));
+    await firstSyncDone();
     await press('Delete goal');
     await press('Delete');
     await waitFor(async () =>
@@ -155,11 +154,8 @@ describe('after a first sync that was cut short', () => {
     await press('Settings');
     await press('Export workspace');
     await press('Export this part');
-    expect(await exportedFile()).toMatchObject({
-      name: expect.stringMatching(/-partial\.json$/),
-      partial: true,
-      tasks: { length: 999 },
-    });
+    expect(await exportedFile()).toMatchObject({ partial: true, tasks: { length: 999 } });
+    expect(exportedName()).toMatch(/-partial\.json$/);
   });
 
   test('export fetches the rest first if it can', async () => {
@@ -167,7 +163,7 @@ describe('after a first sync that was cut short', () => {
     mend();
     await press('Export workspace');
     const file = await exportedFile();
-    expect([file.name.includes('partial'), file.partial, file.tasks.length]).toEqual([
+    expect([exportedName().includes('partial'), file.partial, file.tasks.length]).toEqual([
       false,
       undefined,
       1200,
@@ -197,7 +193,7 @@ test('with a damaged page, what can be read is saved to a file, and the rest is 
 
   await press('Fetch the server’s copy');
   await onServer({ focused: true });
-  await waitFor(() => expect(phone.disk.values.header).toContain('"hasSynced":true'));
+  await firstSyncDone();
   restart();
   await control('checkbox', 'Damaged');
 });

@@ -18,6 +18,7 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
   world,
 } from '../support/app';
 import { phone } from '../support/phone';
@@ -167,6 +168,7 @@ test('it does not claim that there are no results until the first sync has finis
   await searchFor('marathon');
   await gone(/^Type a word/);
   await see('Fetching your workspace');
+  await untilIdle();
   expect(isShown('No results')).toBe(false);
   expect(phone.spoken).not.toContain('0 results');
 

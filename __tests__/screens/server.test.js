@@ -2,11 +2,12 @@
 import { createServer } from 'node:http';
 import { screen, waitFor } from '@testing-library/react-native';
 import { device } from '../../src/services/device';
-import { SECRET_TITLE, withSecretTask } from '../support/account';
+import { savedRefreshToken, SECRET_TITLE, withSecretTask } from '../support/account';
 import {
   control,
   field,
   launch,
+  notBusy,
   onServer,
   press,
   restart,
@@ -15,6 +16,7 @@ import {
   signIn,
   tick,
   type,
+  untilIdle,
   world,
 } from '../support/app';
 import { dropped } from '../support/network';
@@ -90,15 +92,16 @@ test('an address that cannot be used gets its cause, and changes nothing', async
 
 test('a workspace and its token reach another server only when the person says so', async () => {
   const { user } = await withSecretTask();
-  const { refreshToken } = JSON.parse(phone.keychain.get('signIn'));
+  const refreshToken = savedRefreshToken();
   world.account = await other.newAccount(user.email);
   await moveTo(other.url);
   await signIn(user.email);
   await see(new RegExp(`Uploading sends all of it to ${other.url}`));
   await press('Cancel');
+  await untilIdle();
   expect(await world.account.copies()).toEqual([]);
 
-  await waitFor(async () => expect(await control('button', 'Sign in')).not.toBeBusy());
+  await notBusy('Sign in');
   await press('Sign in');
   await press('Upload it');
   await onServer({ title: SECRET_TITLE });

@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   choose,
   control,
+  exportedFile,
   field,
-  gone,
   isShown,
   listed,
   onServer,
   openTab,
   openWith,
+  passTime,
   pickDate,
   press,
   see,
@@ -19,7 +20,6 @@ import {
   tick,
   type,
 } from '../support/app';
-import { phone } from '../support/phone';
 import { aCheckIn, aGoal, aTask, dayIn, timeIn } from '../support/records';
 import { inTimeZone } from '../support/timeZone';
 
@@ -33,7 +33,7 @@ async function addRepeatingTask(date, repeat) {
   await choose('Repeat', repeat);
 }
 
-test('check 5: a Monday and Thursday task done on Monday is next due on Thursday', async () => {
+test('a Monday and Thursday task done on Monday is next due on Thursday', async () => {
   setClock(2027, 0, 4, 9);
   await openWith();
   await addRepeatingTask([2027, 0, 4], 'Weekly');
@@ -48,7 +48,7 @@ test('check 5: a Monday and Thursday task done on Monday is next due on Thursday
 test.each([
   [2027, '2027-02-28'],
   [2028, '2028-02-29'],
-])('check 6: day 31 done in January %i is next due on %s', async (year, dueDate) => {
+])('day 31 done in January %i is next due on %s', async (year, dueDate) => {
   await openWith();
   await openTab('Tasks');
   await addRepeatingTask([year, 0, 31], 'Monthly');
@@ -80,7 +80,7 @@ test('a repeat that cannot work says why beside its field', async () => {
   await onServer({ recurrence: { kind: 'interval', intervalDays: 10 } });
 });
 
-test('check 7: the Dashboard sorts tasks into its sections', async () => {
+test('the Dashboard sorts tasks into its sections', async () => {
   const [paused, archived] = ['paused', 'archived'].map((status) => aGoal({ status }));
   await openWith([
     ...[-1, 0, 1, 7, 8].map((days) => aTask({ title: `Task ${days}`, dueDate: dayIn(days) })),
@@ -98,7 +98,7 @@ test('check 7: the Dashboard sorts tasks into its sections', async () => {
   ]);
 });
 
-test('check 8: Focus leaves only the focused goal’s items, and the check-in', async () => {
+test('Focus leaves only the focused goal’s items, and the check-in', async () => {
   const [focused, other] = [aGoal({ focused: true }), aGoal()];
   const quiet = aGoal({ title: 'Quiet goal', updatedAt: timeIn(-30) });
   const due = (title, goal) => aTask({ title, goalId: goal?.id, dueDate: dayIn(0) });
@@ -109,7 +109,7 @@ test('check 8: Focus leaves only the focused goal’s items, and the check-in', 
   expect(isShown('Check-in due')).toBe(true);
 });
 
-test('case 6: late in the evening in Bogotá the day is the same everywhere', () =>
+test('late in the evening in Bogotá the day is the same everywhere', () =>
   inTimeZone('America/Bogota', async () => {
     setClock('2027-01-06T04:30:00Z');
     await openWith([aTask({ dueDate: '2027-01-05' })]);
@@ -122,28 +122,26 @@ test('case 6: late in the evening in Bogotá the day is the same everywhere', ()
     await onServer({ notes: 'Opened and saved', dueDate: '2027-01-05' });
     await press('Settings');
     await press('Export workspace');
-    await control('button', 'Export workspace');
-    await onServer({ dueDate: '2027-01-05' });
-    expect(JSON.parse(phone.shared[0]).tasks[0].dueDate).toBe('2027-01-05');
+    expect((await exportedFile()).tasks[0].dueDate).toBe('2027-01-05');
   }));
 
-test('case 7: at midnight today’s tasks turn overdue and a check-in is due again', async () => {
+test('at midnight today’s tasks turn overdue and a check-in is due again', async () => {
   setClock(2027, 0, 5, 23, 59, 0);
   await openWith([aTask({ dueDate: '2027-01-05' }), aCheckIn({ date: '2027-01-05' })]);
   setAppState('background');
-  jest.setSystemTime(new Date(2027, 0, 5, 23, 59, 58));
+  setClock(2027, 0, 5, 23, 59, 58);
   setAppState('active');
   expect(listed(/^(Due today|Overdue|Check-in due)$/)).toEqual(['Due today']);
-  await see('Overdue');
+  await passTime(2000);
   expect(listed(/^(Due today|Overdue|Check-in due)$/)).toEqual(['Check-in due', 'Overdue']);
 
   setAppState('background');
-  jest.setSystemTime(new Date(2027, 0, 9, 8));
+  setClock(2027, 0, 9, 8);
   setAppState('active');
   await see('Saturday, January 9');
 });
 
-test('case 8: the week start changes only the order of the weekdays', async () => {
+test('the week start changes only the order of the weekdays', async () => {
   const recurrence = { kind: 'weekly', weekdays: [1, 4] };
   await openWith([aTask({ dueDate: dayIn(0), recurrence })]);
   await press('Settings');
@@ -201,7 +199,10 @@ test('a swipe completes or deletes, and Undo takes either back', async () => {
   await onServer({ id: task.id, title: task.title, status: 'open', version: 5 });
 
   const row = await control('button', /^Easy run/);
-  act(() => row.props.onAccessibilityAction({ nativeEvent: { actionName: 'Delete' } }));
+  act(() => void row.props.onAccessibilityAction({ nativeEvent: { actionName: 'Delete' } }));
   await see('Deleted: Easy run');
-  await gone('Undo');
+  await passTime(5000);
+  expect(isShown('Undo')).toBe(true);
+  await passTime(1000);
+  expect(isShown('Undo')).toBe(false);
 });

@@ -1,7 +1,7 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { moveMilestone } from '../../src/redux/edits/milestones';
 import { setTaskDone } from '../../src/redux/edits/tasks';
 import { remove } from '../../src/redux/edits/write';
-import { screen, waitFor } from '@testing-library/react-native';
 import {
   arrived,
   choose,
@@ -10,6 +10,7 @@ import {
   listed,
   onServer,
   openGoal,
+  openNotes,
   openTab,
   openWith,
   otherDevice,
@@ -24,17 +25,15 @@ import {
 } from '../support/app';
 import { answered } from '../support/network';
 import { phone } from '../support/phone';
-import { aGoal, aMilestone, aNote, aTask, dayIn, editOf } from '../support/records';
+import { aDailyTask, aGoal, aMilestone, aNote, aTask, dayIn, editOf } from '../support/records';
 
 setUpApp();
 
 const REVIEW = /Review \d/;
-const daily = (fields) => aTask({ dueDate: dayIn(0), recurrence: { kind: 'daily' }, ...fields });
 const openOnServer = async () => (await world.account.copies()).filter(({ status }) => status === 'open');
 
 async function openNote(goal, note) {
-  await openGoal(goal.title);
-  await press('Notes', 'tab');
+  await openNotes(goal.title);
   await tap(note.title);
 }
 
@@ -72,7 +71,7 @@ test('a milestone ticked offline stays ticked when another device has reordered 
 });
 
 test('a note added offline to a repeat that was ticked elsewhere leaves one open occurrence', async () => {
-  const task = daily();
+  const task = aDailyTask();
   await openWith([task]);
   setOnline(false);
   await tap(task.title);
@@ -87,7 +86,7 @@ test('a note added offline to a repeat that was ticked elsewhere leaves one open
 test.each(['before', 'after'])(
   'a repeat renamed and ticked here keeps its new name when another device ticks it %s',
   async (when) => {
-    const task = daily({ title: 'Take 10 mg' });
+    const task = aDailyTask({ title: 'Take 10 mg' });
     await openWith([task]);
     const other = await otherDevice();
     other.network.isOnline = when === 'before';

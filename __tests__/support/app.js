@@ -1,19 +1,22 @@
 // The whole app on a stand-in phone, talking to the real server over loopback.
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, BackHandler, Linking, StyleSheet } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, BackHandler, Linking, Platform, StyleSheet } from 'react-native';
 import { App } from '../../src/App';
 import { device } from '../../src/services/device';
 import { PASSWORD } from './client';
+import { holdClock } from './clock';
 import { closeDevices, signedInDevice } from './device';
+import { createDisk } from './disk';
 import { phone } from './phone';
 import { startServer } from './server';
 
-configure({ asyncUtilTimeout: 10_000 });
+export { passTime, setClock, untilIdle, untilQuiet } from './clock';
 
 export const world = { server: null, account: null };
 
 /** Call once at the top of a file. */
 export function setUpApp(serverOptions) {
+  holdClock();
   beforeAll(async () => {
     world.server = await startServer(await serverOptions?.());
   });
@@ -24,6 +27,7 @@ export function setUpApp(serverOptions) {
       baseURL: world.server.url,
       adapter: (request) => phone.network.adapter(request),
     });
+    Platform.OS = 'ios';
     AppState.currentState = 'active';
     AppState.addEventListener.mockImplementation(phone.listen);
     Linking.addEventListener.mockImplementation(phone.listen);
@@ -35,7 +39,6 @@ export function setUpApp(serverOptions) {
   });
   afterEach(() => {
     closeDevices();
-    jest.useRealTimers();
     expect(phone.isFrozen).toBe(false);
   });
 }
@@ -45,16 +48,23 @@ export const see = async (text) => (await screen.findAllByText(text))[0];
 export const isShown = (text) => screen.queryAllByText(text).length > 0;
 export const gone = (text) => waitFor(() => expect(isShown(text)).toBe(false));
 export const control = (role, name) => screen.findByRole(role, { name });
+export const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
+export const notBusy = (name) => waitFor(async () => expect(await control('button', name)).not.toBeBusy());
+export const percent = () => screen.getByRole('progressbar').props['aria-valuenow'];
+/** The props of the date or time picker, if one is open. */
+export const picker = () => screen.UNSAFE_queryByType('DateTimePicker')?.props;
 
 /** Whether it has just moved, and so takes no tap. */
 export const isInert = (node) =>
   Boolean(node) && (StyleSheet.flatten(node.props.style)?.pointerEvents === 'none' || isInert(node.parent));
 
 /** Waits, as a person does, until what `find` returns has come to rest. */
-export async function atRest(find) {
-  await waitFor(async () => expect(isInert(await find())).toBe(false));
-  return find();
-}
+export const atRest = (find) =>
+  waitFor(async () => {
+    const node = await find();
+    expect(isInert(node)).toBe(false);
+    return node;
+  });
 
 export const press = async (name, role = 'button') =>
   void fireEvent.press(await atRest(() => control(role, name)));
@@ -75,9 +85,8 @@ export async function choose(label, option) {
 
 export async function pickDate(label, ...localDate) {
   // On iOS the calendar stays open after a choice.
-  const picker = () => screen.UNSAFE_queryByType('DateTimePicker');
   if (!picker()) await press(new RegExp(`^${label}: `));
-  act(() => picker().props.onValueChange({}, new Date(...localDate)));
+  act(() => picker().onValueChange({}, new Date(...localDate)));
 }
 
 export async function signIn(email, password = PASSWORD) {
@@ -86,13 +95,16 @@ export async function signIn(email, password = PASSWORD) {
   await press('Sign in');
 }
 
+export const firstSyncDone = () =>
+  waitFor(() => expect(phone.disk.values.header).toContain('"hasSynced":true'));
+
 /** Starts the app signed in to a new account that holds these records. */
 export async function openWith(records = []) {
   world.account = await world.server.newAccount();
   await world.account.seed(records);
   launch();
   await signIn(world.account.user.email);
-  await waitFor(() => expect(phone.disk.values.header).toContain('"hasSynced":true'));
+  await firstSyncDone();
   await control('button', 'Settings');
   return world.account;
 }
@@ -101,6 +113,24 @@ export async function openGoal(title) {
   await openTab('Goals');
   await tap(title);
   await control('button', 'Edit');
+}
+
+export async function openNotes(goalTitle) {
+  await openGoal(goalTitle);
+  await press('Notes', 'tab');
+}
+
+/** Waits for the export that was asked for, and returns what it holds. */
+export async function exportedFile() {
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  return JSON.parse(phone.shared[0]);
+}
+
+/** Whatever the app still writes, as it unmounts or later, reaches no disk. */
+export function kill() {
+  const onDisk = { ...phone.disk.values };
+  screen.unmount();
+  phone.disk = createDisk(onDisk);
 }
 
 export function restart() {
@@ -143,24 +173,3 @@ export const arrived = (text) => waitFor(() => expect(phone.disk.text()).toConta
 
 /** Another device of the same account: the real store and sync, with no screens. */
 export const otherDevice = () => signedInDevice(world.server, world.account);
-
-/** Sets the date. It keeps running from there, and timers stay real. */
-export function setClock(...localTime) {
-  const timers = [
-    'setTimeout',
-    'setInterval',
-    'setImmediate',
-    'clearTimeout',
-    'clearInterval',
-    'clearImmediate',
-  ];
-  const others = [
-    'nextTick',
-    'queueMicrotask',
-    'hrtime',
-    'performance',
-    'requestAnimationFrame',
-    'cancelAnimationFrame',
-  ];
-  jest.useFakeTimers({ now: new Date(...localTime), advanceTimers: true, doNotFake: [...timers, ...others] });
-}

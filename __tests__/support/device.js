@@ -4,6 +4,7 @@ import { syncNow } from '../../src/redux/lifecycle';
 import { selectLive, selectNotices, selectRecord } from '../../src/redux/selectors/records';
 import { createStore } from '../../src/redux/store';
 import { PASSWORD } from './client';
+import { aMomentLater } from './clock';
 import { createDisk, createKeychain } from './disk';
 import { createNetwork } from './network';
 import { entityOf } from './records';
@@ -51,7 +52,10 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
       if (withPast) device.dispatch(() => {});
       return device;
     },
-    dispatch: (action) => device.store.dispatch(action),
+    dispatch(action) {
+      aMomentLater();
+      return device.store.dispatch(action);
+    },
     state: () => device.store.getState(),
     sync: () => device.dispatch(syncNow()),
     async signIn(email, askAboutData) {

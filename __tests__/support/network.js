@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { inNoTime } from './clock.js';
 
 export const overHttp = axios.getAdapter('http');
 
@@ -36,7 +37,7 @@ export function createNetwork() {
         params: request.params,
         body: request.data && JSON.parse(request.data),
       });
-      const send = () => overHttp(request);
+      const send = () => inNoTime(request, overHttp);
       const index = traps.findIndex((trap) => trap.call === call);
       return index < 0 ? send() : traps.splice(index, 1)[0].handle(request, send);
     },

@@ -16,6 +16,7 @@ export const aMilestone = (goal, fields) => ({
   ...fields,
 });
 export const aTask = (fields) => ({ ...blank('task'), title: 'Easy run', ...fields });
+export const aDailyTask = (fields) => aTask({ dueDate: dayIn(0), recurrence: { kind: 'daily' }, ...fields });
 export const aCheckIn = (fields) => ({
   ...blank('checkIn'),
   date: dayIn(0),

@@ -1,3 +1,8 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { until } from './client';
+import { aMomentLater } from './clock';
 import { closeDevices, signedInDevice } from './device';
 import { startServer } from './server';
 
@@ -20,6 +25,21 @@ export function setUpDevices() {
   afterEach(closeDevices);
   afterAll(() => world.server.stop());
   return world;
+}
+
+/** Returns a function that stops the server, and resolves with one on the same port that runs from the backup. */
+export async function backUp(server) {
+  const file = path.join(server.dataDir, 'backup');
+  await sql`vacuum into ${file}`.execute(server.db);
+  const backup = readFileSync(file);
+  return async () => {
+    await server.stop();
+    aMomentLater();
+    const restored = await startServer({ file: backup, port: server.port });
+    // The first request may take a connection that the old server closed.
+    await until(() => restored.http.get('/health').catch(() => null));
+    return restored;
+  };
 }
 
 export async function syncInTurn(...devices) {

@@ -3,17 +3,18 @@ import { setTaskDone } from '../../src/redux/edits/tasks';
 import { remove } from '../../src/redux/edits/write';
 import { edited } from '../../src/redux/events';
 import { selectMilestones } from '../../src/redux/selectors/goals';
+import { holdClock, setClock } from '../support/clock';
 import { loseReply } from '../support/network';
-import { aCheckIn, aGoal, aMilestone, aNote, aTask, upsert } from '../support/records';
+import { aCheckIn, aDailyTask, aGoal, aMilestone, aNote, aTask, timeIn, upsert } from '../support/records';
 import { setUpDevices, syncInTurn } from '../support/syncWorld';
 
+holdClock();
 const world = setUpDevices();
-const daily = () => aTask({ dueDate: '2027-01-05', recurrence: { kind: 'daily' } });
 const useClock = (now) => jest.spyOn(Date.prototype, 'toISOString').mockReturnValue(now);
 afterEach(() => jest.restoreAllMocks());
 
-test('case 12: two offline devices complete the same daily task', async () => {
-  const task = daily();
+test('two offline devices complete the same daily task', async () => {
+  const task = aDailyTask();
   const [a, b] = await world.devicesWith([task]);
   for (const device of [a, b]) device.dispatch(setTaskDone(task.id, true));
   await syncInTurn(a, b, a);
@@ -29,7 +30,7 @@ test('case 12: two offline devices complete the same daily task', async () => {
 });
 
 test('an unedited repeat that loses to an edited copy of itself raises no notice', async () => {
-  const task = daily();
+  const task = aDailyTask();
   const [a, b] = await world.devicesWith([task]);
   for (const device of [a, b]) device.dispatch(setTaskDone(task.id, true));
   const next = a.all('task').find(({ status }) => status === 'open');
@@ -39,7 +40,7 @@ test('an unedited repeat that loses to an edited copy of itself raises no notice
 });
 
 test('a reopening and a note on the finished task both hold, and leave it the one open occurrence', async () => {
-  const [a, b] = await world.devicesWith([daily()]);
+  const [a, b] = await world.devicesWith([aDailyTask()]);
   const openTask = () => a.all('task').find(({ status }) => status === 'open');
   a.dispatch(setTaskDone(openTask().id, true));
   const second = openTask();
@@ -54,7 +55,7 @@ test('a reopening and a note on the finished task both hold, and leave it the on
   expect([a.notices(), b.notices()]).toEqual([[], []]);
 });
 
-test('case 13: three offline edits beat one, and the winner is shown what it replaced', async () => {
+test('three offline edits beat one, and the winner is shown what it replaced', async () => {
   const goal = aGoal();
   const [a, b] = await world.devicesWith([goal]);
   a.network.isOnline = false;
@@ -71,7 +72,7 @@ test('case 13: three offline edits beat one, and the winner is shown what it rep
   expect(a.notices()).toMatchObject([{ lost: { title: 'B' }, fields: ['title'] }]);
 });
 
-test('case 14: a push whose reply is lost is sent again, with no duplicate and no notice', async () => {
+test('a push whose reply is lost is sent again, with no duplicate and no notice', async () => {
   const [device] = await world.devicesWith([], 1);
   device.network.once('POST /sync', loseReply);
   device.save(aGoal());
@@ -95,14 +96,14 @@ test('two copies with the very same version and time still leave a notice', asyn
   expect(a.notices()).toMatchObject([{ lost: { title: 'B' } }]);
 });
 
-test('case 15: a deleted goal is gone, children and all, on a device that returns after 120 days', async () => {
+test('a deleted goal is gone, children and all, on a device that returns after 120 days', async () => {
   const goal = aGoal();
   const family = [goal, aMilestone(goal), aTask({ goalId: goal.id }), aNote(goal)];
   const [a, b] = await world.devicesWith([...family, aCheckIn({ goalIds: [goal.id] })]);
   a.dispatch(remove('goal', goal.id));
   await a.sync();
 
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 120 * 86_400_000);
+  setClock(timeIn(120));
   await b.sync();
   expect(b.state().workspace.isSignedIn).toBe(false);
   await b.signIn(world.account.user.email);
@@ -112,7 +113,7 @@ test('case 15: a deleted goal is gone, children and all, on a device that return
   }
 });
 
-describe.each(['note', 'goal'])('case 16: A deletes the %s while B adds a paragraph', (deleted) => {
+describe.each(['note', 'goal'])('A deletes the %s while B adds a paragraph', (deleted) => {
   test.each([
     [1, 'A first'],
     [1, 'B first'],
@@ -134,7 +135,7 @@ describe.each(['note', 'goal'])('case 16: A deletes the %s while B adds a paragr
   });
 });
 
-test('case 17: a refused change becomes a notice, and holds up nothing', async () => {
+test('a refused change becomes a notice, and holds up nothing', async () => {
   const [device] = await world.devicesWith([], 1);
   // As a release with looser rules might have queued it.
   const refused = aGoal({ title: 'x'.repeat(121) });
@@ -148,7 +149,7 @@ test('case 17: a refused change becomes a notice, and holds up nothing', async (
   ]);
 });
 
-test('case 18: a reorder made while the first is in flight is the one that stays', async () => {
+test('a reorder made while the first is in flight is the one that stays', async () => {
   const goal = aGoal();
   const milestones = ['one', 'two', 'three'].map((title, order) => aMilestone(goal, { title, order }));
   const [a, b] = await world.devicesWith([goal, ...milestones]);

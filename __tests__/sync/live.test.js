@@ -1,12 +1,13 @@
 import { acceptTokens } from '../../src/redux/account/signIn';
 import { keepUpToDate } from '../../src/redux/lifecycle';
-import { until } from '../support/client';
+import { eventually, holdClock, passTime, untilIdle } from '../support/clock';
 import { closeDevices, createDevice } from '../support/device';
 import { answered, dropped } from '../support/network';
 import { aGoal, editOf } from '../support/records';
 import { setUpDevices } from '../support/syncWorld';
 import { createServer } from './histories/server';
 
+holdClock();
 const world = setUpDevices();
 const WAIT = 'GET /sync/wait';
 const MINUTE_MS = 60_000;
@@ -15,13 +16,13 @@ test('an edit reaches a device that is in front, with no poll, and the open requ
   const goal = aGoal();
   const [a, b] = await world.devicesWith([goal]);
   const stops = [a, b].map((device) => device.dispatch(keepUpToDate()));
-  await until(() => a.network.count(WAIT) && b.network.count(WAIT));
+  await eventually(() => expect([a.network.count(WAIT), b.network.count(WAIT)]).toEqual([1, 1]));
   for (const [from, to, title] of [
     [a, b, 'From A'],
     [b, a, 'From B'],
   ]) {
     from.save(goal, { title });
-    await until(() => to.get(goal).title === title, 1000);
+    await eventually(() => expect(to.get(goal).title).toBe(title));
     expect(to.notices()).toEqual([]);
   }
   stops.forEach((stop) => stop());
@@ -38,13 +39,11 @@ test('in the background no request stays open', async () => {
   stop();
   await world.account.push([editOf(goal, { title: 'Later' })]);
   await device.sync();
+  await untilIdle();
   expect([signal.aborted, device.network.count(WAIT)]).toEqual([true, 1]);
 });
 
 describe('over half an idle hour', () => {
-  beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
-  afterEach(() => void jest.useRealTimers());
-
   test.each([
     ['the server holds each request', undefined],
     ['a proxy cuts each one', (request) => dropped(request)],
@@ -61,10 +60,7 @@ describe('over half an idle hour', () => {
     const stop = device.dispatch(keepUpToDate());
     // The first two minutes are the start, and the time that it takes to back off.
     const idleFrom = Date.now() + 2 * MINUTE_MS;
-    for (let second = 0; second < 32 * 60; second++) {
-      await new Promise(setImmediate);
-      await jest.advanceTimersByTimeAsync(1000);
-    }
+    await passTime(32 * MINUTE_MS);
     stop();
     closeDevices();
     await server.stop();

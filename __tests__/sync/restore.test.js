@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { sql } from 'kysely';
-import { until } from '../support/client';
+import { holdClock } from '../support/clock';
 import { closeDevices, signedInDevice } from '../support/device';
 import { aGoal, editOf, upsert } from '../support/records';
 import { startServer } from '../support/server';
-import { syncInTurn } from '../support/syncWorld';
+import { backUp, syncInTurn } from '../support/syncWorld';
+
+holdClock();
 
 const RESTORED = { cause: 'restored' };
 let server, account, goal, a, b, c, restore;
@@ -17,14 +16,8 @@ beforeEach(async () => {
   goal = aGoal({ title: 'In the backup' });
   await account.seed([goal]);
   [a, b, c] = await Promise.all([1, 2, 3].map(() => signedInDevice(server, account)));
-  const file = path.join(server.dataDir, 'backup');
-  await sql`vacuum into ${file}`.execute(server.db);
-  const backup = readFileSync(file);
-  restore = async () => {
-    await server.stop();
-    server = await startServer({ file: backup, port: server.port });
-    await until(() => server.http.get('/health').catch(() => null));
-  };
+  const fromBackup = await backUp(server);
+  restore = async () => (server = await fromBackup());
   a.save(goal, { title: 'Second' });
   await syncInTurn(a, b);
   a.save(goal, { title: 'Third' });

@@ -3,11 +3,13 @@ import { saveEditor } from '../../src/redux/edits/saveEditor';
 import { setTaskDone } from '../../src/redux/edits/tasks';
 import { undo } from '../../src/redux/edits/undo';
 import { remove } from '../../src/redux/edits/write';
-import { aTask } from '../support/records';
+import { holdClock } from '../support/clock';
+import { aDailyTask } from '../support/records';
 import { setUpDevices, syncInTurn } from '../support/syncWorld';
 
+holdClock();
 const world = setUpDevices();
-const daily = () => aTask({ title: 'Take 10 mg', dueDate: '2027-01-05', recurrence: { kind: 'daily' } });
+const daily = () => aDailyTask({ title: 'Take 10 mg' });
 const openTasks = (device) => device.all('task').filter(({ status }) => status === 'open');
 
 const tick = (device) => device.dispatch(setTaskDone(openTasks(device)[0].id, true));

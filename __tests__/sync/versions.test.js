@@ -1,8 +1,10 @@
 import { setWeekStart } from '../../src/redux/edits/preferences';
+import { holdClock } from '../support/clock';
 import { answered } from '../support/network';
 import { aGoal, editOf, timeIn, upsert } from '../support/records';
 import { setUpDevices, syncInTurn } from '../support/syncWorld';
 
+holdClock();
 const world = setUpDevices();
 
 test('fields from a newer release are kept and sent back, and its entities are passed over', async () => {
