@@ -1,12 +1,12 @@
 import xor from 'lodash/xor';
-import { StyleSheet, View } from 'react-native';
 import { DateField } from '../components/forms/DateField';
 import { EditorScreen } from '../components/forms/EditorScreen';
 import { useEditor } from '../components/forms/useEditor';
 import { Chip, ChipGroup } from '../components/ui/Chip';
 import { Field, TextField } from '../components/ui/Field';
+import { Inline } from '../components/ui/layout';
 import { Text } from '../components/ui/Text';
-import { Tiles } from '../components/ui/Tiles';
+import { ratingOptions, Tiles } from '../components/ui/Tiles';
 import { useAppSelector, useToday } from '../redux/hooks';
 import { selectAllGoals } from '../redux/selectors/goals';
 
@@ -60,20 +60,13 @@ export function CheckInEditor({ navigation, route }) {
 
 /** @param {import('../components/ui/Field').Labelled & { ends: string[], value: unknown, onChange: (value: number) => void }} props */
 function Rating({ label, error, ends, value, onChange }) {
-  const options = [1, 2, 3, 4, 5].map((score) => ({
-    value: score,
-    label: String(score),
-    name: `${label} ${score}`,
-  }));
   return (
     <Field label={label} error={error}>
-      <Tiles label={label} role="radio" options={options} chosen={[value]} onPress={onChange} />
-      <View style={styles.ends}>
+      <Tiles label={label} role="radio" options={ratingOptions(label)} chosen={[value]} onPress={onChange} />
+      <Inline spreads>
         <Text type="detail">{ends[0]}</Text>
         <Text type="detail">{ends[1]}</Text>
-      </View>
+      </Inline>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ ends: { flexDirection: 'row', justifyContent: 'space-between' } });

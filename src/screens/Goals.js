@@ -2,15 +2,15 @@ import { memo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { EmptyState } from '../components/records/EmptyState';
 import { FocusStar } from '../components/records/FocusStar';
-import { GoalFacts } from '../components/records/GoalFacts';
-import { GoalProgress } from '../components/records/GoalProgress';
+import { GoalFacts, GoalProgress } from '../components/records/goalStanding';
 import { GOAL_STATUS_OPTIONS } from '../components/records/labels';
 import { TabScreen } from '../components/shell/Screen';
 import { Card } from '../components/ui/Card';
 import { LIST_PROPS } from '../components/ui/CardList';
-import { Chip, ChipBar } from '../components/ui/Chip';
+import { ChipBar, RadioChips } from '../components/ui/Chip';
 import { Icon } from '../components/ui/Icon';
-import { INERT, useSettling } from '../components/ui/settling';
+import { INERT, ROW } from '../components/ui/layout';
+import { useSettling } from '../components/ui/settling';
 import { Text } from '../components/ui/Text';
 import { RADIUS, SPACE, themed } from '../components/ui/theme';
 import { Touchable } from '../components/ui/Touchable';
@@ -38,15 +38,7 @@ export function Goals() {
   return (
     <TabScreen title="Goals" add={{ label: 'New goal', onPress: () => navigation.navigate('GoalEditor') }}>
       <ChipBar>
-        {GOAL_STATUS_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            isOn={value === status}
-            onPress={() => setStatus(value)}
-          />
-        ))}
+        <RadioChips options={GOAL_STATUS_OPTIONS} value={status} onChange={setStatus} />
       </ChipBar>
       <FlatList
         {...LIST_PROPS}
@@ -118,6 +110,6 @@ const useStyles = themed((colors) => ({
   heading: { gap: 2, paddingRight: 32 },
   star: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
   next: { marginHorizontal: SPACE.lg, borderTopWidth: 1, borderColor: colors.line },
-  step: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.md },
+  step: { ...ROW, gap: SPACE.sm, paddingVertical: SPACE.md },
   stepTitle: { flex: 1, fontSize: 14 },
 }));

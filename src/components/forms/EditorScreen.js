@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { DESCRIPTORS } from '../../domain/entities';
 import { selectDeleteObstacle } from '../../redux/edits/write';
 import { useAppSelector } from '../../redux/hooks';
-import { Absent } from '../records/Absent';
+import { Absent } from '../records/EmptyState';
 import { Form, Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { useAsk, useConfirm } from '../ui/Dialog';
+import { Pinned } from '../ui/layout';
 import { ErrorText } from '../ui/Text';
-import { SPACE } from '../ui/theme';
 
 /**
  * @param {object} props
@@ -20,7 +19,7 @@ import { SPACE } from '../ui/theme';
  * @param {import('react').ReactNode} props.children
  */
 export function EditorScreen({ editor, onSave, deleteWarning, askToDelete, afterDelete, children }) {
-  const { noun } = DESCRIPTORS[editor.entity];
+  const { noun, fields } = DESCRIPTORS[editor.entity];
   const ask = useAsk();
   const confirm = useConfirm();
   const isFocused = useIsFocused();
@@ -41,7 +40,7 @@ export function EditorScreen({ editor, onSave, deleteWarning, askToDelete, after
 
   // The field at fault may be scrolled out of sight, or have no control here.
   const [firstError] = Object.entries(editor.errors);
-  const label = firstError && DESCRIPTORS[editor.entity].fields[firstError[0]]?.label;
+  const label = firstError && fields[firstError[0]]?.label;
   const problem = firstError
     ? `Not saved yet. ${label ? `${label}: ` : ''}${firstError[1]}`
     : editor.isDeleted && isFocused && `This ${noun} has been deleted. Saving brings it back.`;
@@ -52,9 +51,9 @@ export function EditorScreen({ editor, onSave, deleteWarning, askToDelete, after
       action={<Button label="Save" kind="link" onPress={onSave} />}
     >
       {problem && (
-        <View style={styles.summary}>
+        <Pinned>
           <ErrorText>{problem}</ErrorText>
-        </View>
+        </Pinned>
       )}
       <Form>
         {children}
@@ -65,5 +64,3 @@ export function EditorScreen({ editor, onSave, deleteWarning, askToDelete, after
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ summary: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm } });

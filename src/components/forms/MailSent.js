@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Form, Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
@@ -10,22 +9,17 @@ const IF_NONE_COMES = 'If nothing comes, look in your spam folder, or ask whoeve
 
 /** @param {{ text: string, onResend: () => Promise<unknown>, onBack: () => void, onDone: () => void }} props */
 export function MailSent({ text, onResend, onBack, onDone }) {
-  const { run, isBusy, error } = useRequest();
-  const [wasResent, setResent] = useState(false);
+  const { run, isBusy, isDone, error } = useRequest();
+
   return (
     <Screen onBack={onBack}>
       <Form>
         <Message icon="mail" title="Check your inbox" text={`${text} ${IF_NONE_COMES}`}>
           <ErrorText>{error?.message}</ErrorText>
-          <StatusText>{wasResent && !error && !isBusy && 'Asked for another link.'}</StatusText>
+          <StatusText>{isDone && 'Asked for another link.'}</StatusText>
         </Message>
         <Button label="Go to sign in" onPress={onDone} />
-        <Button
-          label="Send again"
-          kind="secondary"
-          isBusy={isBusy}
-          onPress={() => run(() => onResend().then(() => setResent(true)))}
-        />
+        <Button label="Send again" kind="secondary" isBusy={isBusy} onPress={() => run(onResend)} />
       </Form>
     </Screen>
   );

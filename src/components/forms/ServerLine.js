@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { serverName } from '../../domain/addresses';
 import { CAN_CHOOSE_SERVER } from '../../services/serverUrl';
 import { Button } from '../ui/Button';
+import { FILL, ROW } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SPACE } from '../ui/theme';
 
@@ -12,14 +13,11 @@ import { SPACE } from '../ui/theme';
 export const ServerLine = ({ url, onChange }) =>
   CAN_CHOOSE_SERVER && (
     <View style={styles.line}>
-      <Text type="detail" style={styles.name}>
+      <Text type="detail" style={FILL}>
         Server: {serverName(url)}
       </Text>
       <Button label="Change" name="Change server" kind="link" onPress={onChange} />
     </View>
   );
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACE.sm, marginRight: -SPACE.md },
-  name: { flex: 1 },
-});
+const styles = StyleSheet.create({ line: { ...ROW, marginVertical: -SPACE.sm, marginRight: -SPACE.md } });

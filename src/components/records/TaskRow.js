@@ -1,14 +1,19 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { setTaskDone } from '../../redux/edits/tasks';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoal, selectRecord } from '../../redux/selectors/records';
+import { sheetChanged } from '../../redux/statusSlice';
 import { Checkbox } from '../ui/Checkbox';
 import { Detail } from '../ui/Detail';
 import { relativeDay } from '../ui/format';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { DateButton } from './DateButton';
+import { RADIUS, SPACE, themed } from '../ui/theme';
+import { ButtonOver } from '../ui/Touchable';
+import { DueDay } from './DueDay';
 import { capitalised } from './labels';
 
 /**
@@ -61,3 +66,32 @@ function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, bel
 }
 
 export const TaskRow = memo(TaskRowView);
+
+/** @param {{ task: import('../../domain/types').Task, isIdle?: boolean }} props */
+function DateButton({ task: { id, title, dueDate }, isIdle }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  return (
+    <ButtonOver
+      name={`Reschedule ${title}`}
+      onPress={() => isIdle || dispatch(sheetChanged({ reschedule: id }))}
+      style={styles.target}
+    >
+      <View style={styles.pill}>
+        {dueDate ? <DueDay day={dueDate} /> : <Icon name="calendar" size={16} />}
+      </View>
+    </ButtonOver>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  target: { maxWidth: '50%', justifyContent: 'center', paddingLeft: SPACE.sm, paddingRight: SPACE.md },
+  pill: {
+    minHeight: 30,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+}));

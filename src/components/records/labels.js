@@ -5,8 +5,8 @@ import { counted, listed, weekdayName } from '../ui/format';
 /** @param {string} word */
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
-/** @type {<Value extends string>(values: readonly Value[]) => { value: Value, label: string }[]} */
-const optionsFor = (values) => values.map((value) => ({ value, label: capitalised(value) }));
+/** @type {<const Value extends string>(values: readonly Value[]) => { value: Value, label: string }[]} */
+export const optionsFor = (values) => values.map((value) => ({ value, label: capitalised(value) }));
 
 export const PRIORITY_OPTIONS = optionsFor(PRIORITIES);
 export const GOAL_STATUS_OPTIONS = optionsFor(GOAL_STATUSES);

@@ -4,7 +4,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../redux/hooks';
 import { sheetChanged } from '../../redux/statusSlice';
 import { AddButton, IconButton } from '../ui/Button';
-import { INERT, useSettling } from '../ui/settling';
+import { FILL, INERT, Inline, ROW } from '../ui/layout';
+import { useSettling } from '../ui/settling';
 import { Text } from '../ui/Text';
 import { SPACE } from '../ui/theme';
 import { NoticeBanner, PartialBanner, StatusBanner } from './Banners';
@@ -25,21 +26,21 @@ function Frame({ header, hasTabBar, add, children }) {
     paddingRight: right,
   };
   return (
-    <View style={[styles.fill, insets]}>
+    <View style={[FILL, insets]}>
       {header}
       <View onLayout={onLayoutAbove}>
         <StatusBanner />
         <PartialBanner />
         <NoticeBanner />
       </View>
-      <View style={styles.fill}>
+      <View style={FILL}>
         {/* Before the list, so that the keyboard reaches these without crossing every row. */}
         <View style={styles.floating}>
           <Toast name="syncToast" />
           <Toast name="toast" />
           {add && <AddButton {...add} />}
         </View>
-        <View style={[styles.fill, firstMoved === 0 && INERT]}>{children}</View>
+        <View style={[FILL, firstMoved === 0 && INERT]}>{children}</View>
       </View>
     </View>
   );
@@ -59,7 +60,7 @@ export function TabScreen({ title, eyebrow, action, ...props }) {
       : () => dispatch(sheetChanged({ quickAdd: {} }));
   useShortcuts({ n: addTask, '/': search });
   const header = (
-    <View style={styles.tabHeader}>
+    <Inline wraps style={styles.tabHeader}>
       <View>
         {eyebrow && <Text type="detail">{eyebrow}</Text>}
         <Text role="heading" type="title">
@@ -71,7 +72,7 @@ export function TabScreen({ title, eyebrow, action, ...props }) {
         <IconButton label="Search" icon="search" onPress={search} />
         <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
       </View>
-    </View>
+    </Inline>
   );
   return <Frame header={header} hasTabBar {...props} />;
 }
@@ -89,7 +90,7 @@ export function Screen({ title, field, action, onBack, ...props }) {
         <IconButton label="Back" icon="back" color="text" onPress={onBack ?? navigation.goBack} />
       )}
       {field ?? (
-        <Text role={title ? 'heading' : undefined} type="cardTitle" style={styles.fill}>
+        <Text role={title ? 'heading' : undefined} type="cardTitle" style={FILL}>
           {title}
         </Text>
       )}
@@ -97,7 +98,7 @@ export function Screen({ title, field, action, onBack, ...props }) {
     </View>
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
       <Frame header={header} {...props} />
     </KeyboardAvoidingView>
   );
@@ -111,23 +112,9 @@ export const Form = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  tabHeader: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingTop: 20,
-    paddingBottom: SPACE.md,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.xs,
-  },
-  tabActions: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    paddingLeft: SPACE.sm,
-  },
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
+  tabHeader: { paddingTop: 20, paddingBottom: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  tabActions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', paddingLeft: SPACE.sm },
+  header: { ...ROW, minHeight: 60, paddingHorizontal: SPACE.xs },
   floating: {
     position: 'absolute',
     zIndex: 1,

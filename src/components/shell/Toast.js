@@ -5,6 +5,7 @@ import { undo } from '../../redux/edits/undo';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncToastExpired, toastChanged } from '../../redux/statusSlice';
 import { catchUpOne } from '../records/moves';
+import { ROW } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -72,13 +73,7 @@ const Action = ({ label, onPress }) => (
 );
 
 const useStyles = themed((colors) => ({
-  bar: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.text,
-  },
+  bar: { ...ROW, alignSelf: 'stretch', borderRadius: RADIUS.control, backgroundColor: colors.text },
   text: { flex: 1, marginHorizontal: SPACE.lg, marginVertical: SPACE.md },
   action: { minHeight: 48, justifyContent: 'center', marginLeft: -SPACE.lg, paddingHorizontal: SPACE.lg },
 }));

@@ -1,7 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
+import { CENTRED, SHRINK } from './layout';
 import { Text } from './Text';
-import { RADIUS, SPACE, themed, TOUCH_SIZE, useColors } from './theme';
+import { outlined, RADIUS, SPACE, themed, TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { IconName } from './Icon' */
@@ -35,7 +36,7 @@ export function Button({ label, name = label, onPress, kind = 'primary', icon, i
       ) : (
         icon && <Icon name={icon} color={color} />
       )}
-      <Text type="strong" color={color} style={styles.label}>
+      <Text type="strong" color={color} isCentred style={SHRINK}>
         {label}
       </Text>
     </Touchable>
@@ -58,30 +59,25 @@ export const AddButton = ({ label, onPress }) => (
   </Touchable>
 );
 
-const useStyles = themed((colors) => {
-  const outlined = { borderWidth: 1, borderColor: colors.control, backgroundColor: colors.surface };
-  return {
-    button: {
-      minHeight: 48,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACE.sm,
-      paddingHorizontal: SPACE.lg,
-      paddingVertical: SPACE.sm,
-      borderRadius: RADIUS.control,
-    },
-    primary: { backgroundColor: colors.accent },
-    secondary: outlined,
-    danger: { ...outlined, borderColor: colors.line },
-    link: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md },
-    add: {
-      padding: 15,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.accent,
-      boxShadow: '0 4px 12px #00000033',
-    },
-    label: { flexShrink: 1, textAlign: 'center' },
-    icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  };
-});
+const useStyles = themed((colors) => ({
+  button: {
+    minHeight: 48,
+    ...CENTRED,
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  primary: { backgroundColor: colors.accent },
+  secondary: outlined(colors),
+  danger: { ...outlined(colors), borderColor: colors.line },
+  link: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md },
+  add: {
+    padding: 15,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+    boxShadow: '0 4px 12px #00000033',
+  },
+  icon: { ...CENTRED, width: TOUCH_SIZE, height: TOUCH_SIZE },
+}));

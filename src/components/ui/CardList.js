@@ -1,10 +1,11 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Folding, HoldContext, useHeld } from './holding';
 import { Icon } from './Icon';
+import { FILL, INERT, ROW, SHRINK } from './layout';
 import { CardSlice } from './Row';
-import { INERT, useSettling } from './settling';
+import { useSettling } from './settling';
 import { Text } from './Text';
 import { FLOATING_CLEARANCE, SPACE, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
@@ -20,28 +21,10 @@ import { Touchable } from './Touchable';
  * @property {import('./theme').Color} [color]
  * @property {ReactElement | false} [action]
  * @property {{ isFolded: boolean, toggle: () => void }} [fold]
- * @property {{ label: string, onPress: () => void } | false} [more] A last row, which shows the items that were left out.
+ * @property {{ label: string, onPress: () => void }} [more] A last row, which shows the items that were left out.
  * @property {Item[]} items
  * @property {import('react').ComponentType<{ item: Item }>} Item
  */
-
-/**
- * Returns a function that cuts a long section down to its first few, with a row that shows the rest.
- * @param {number} few
- */
-export function useShortened(few) {
-  const [whole, setWhole] = useState(/** @type {string[]} */ ([]));
-  return (/** @type {Section<any>} */ section) => {
-    const { key, items } = section;
-    // Hiding one or two would save no room.
-    if (whole.includes(key) || items.length <= few + 2) return { count: items.length, ...section };
-    const more = {
-      label: `Show ${(items.length - few).toLocaleString()} more`,
-      onPress: () => setWhole([...whole, key]),
-    };
-    return { count: items.length, ...section, items: items.slice(0, few), more };
-  };
-}
 
 /** What every list shares: a screenful first, and little beyond it kept mounted. */
 export const LIST_PROPS = {
@@ -54,7 +37,7 @@ export const LIST_PROPS = {
 
 /**
  * Sections of rows, each drawn as one card.
- * @param {{ sections: Section<any>[], header?: ReactElement | null, footer?: ReactElement, empty: ReactElement | null, onEndReached?: () => void }} props
+ * @param {{ sections: Section<any>[], header?: ReactElement | null, footer?: ReactElement, empty?: ReactElement | null, onEndReached?: () => void }} props
  */
 export function CardList({ sections, header, footer, empty, onEndReached }) {
   const { shown, hold, isFolding } = useHeld(sections);
@@ -138,7 +121,7 @@ function Heading({ section: { title, count, color, action, fold }, isInert }) {
         aria-level={fold ? undefined : 2}
         type="strong"
         color={color}
-        style={styles.title}
+        style={SHRINK}
       >
         {title}
       </Text>
@@ -148,14 +131,14 @@ function Heading({ section: { title, count, color, action, fold }, isInert }) {
   return (
     <View style={[styles.line, styles.heading, isInert && INERT]}>
       {fold ? (
-        <View role="heading" aria-level={2} style={styles.fill}>
+        <View role="heading" aria-level={2} style={FILL}>
           <Touchable aria-expanded={!fold.isFolded} onPress={fold.toggle} style={styles.line}>
             {words}
             <Icon name={fold.isFolded ? 'forward' : 'down'} size={16} />
           </Touchable>
         </View>
       ) : (
-        <View style={[styles.line, styles.fill]}>{words}</View>
+        <View style={[styles.line, FILL]}>{words}</View>
       )}
       {action}
     </View>
@@ -163,8 +146,6 @@ function Heading({ section: { title, count, color, action, fold }, isInert }) {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  line: { ...ROW, minHeight: TOUCH_SIZE, gap: SPACE.sm },
   heading: { paddingTop: SPACE.sm },
-  fill: { flex: 1 },
-  title: { flexShrink: 1 },
 });

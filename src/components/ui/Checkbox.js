@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 import { HoldContext } from './holding';
 import { Icon } from './Icon';
+import { CENTRED } from './layout';
 import { RADIUS, themed } from './theme';
 import { Touchable } from './Touchable';
 
@@ -28,12 +29,11 @@ export function Checkbox({ label, isChecked, onChange }) {
 }
 
 const useStyles = themed((colors) => ({
-  target: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  target: { ...CENTRED, flexGrow: 1, alignSelf: 'stretch' },
   ring: {
+    ...CENTRED,
     width: 24,
     height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.control,

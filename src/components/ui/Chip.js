@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Icon } from './Icon';
+import { Inline, ROW, SHRINK } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
@@ -9,7 +10,7 @@ import { Touchable } from './Touchable';
  * @param {string} props.label
  * @param {string} [props.name] spoken in place of the label
  * @param {'radio' | 'checkbox' | 'switch' | 'button'} props.role
- * @param {boolean} props.isOn
+ * @param {boolean} [props.isOn]
  * @param {() => void} props.onPress
  * @param {import('./Icon').IconName} [props.icon]
  * @param {import('./Icon').IconName} [props.endIcon] says what a tap does
@@ -22,7 +23,7 @@ export function Chip({ label, name = label, role, isOn, onPress, icon, endIcon }
     <Touchable role={role} aria-label={name} aria-checked={checked} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isOn && styles.on]}>
         {icon && <Icon name={icon} size={16} color={color} isFilled={isOn && icon === 'star'} />}
-        <Text type="control" color={color} style={[styles.label, !isOn && styles.quiet]}>
+        <Text type="control" color={color} style={[SHRINK, !isOn && styles.quiet]}>
           {label}
         </Text>
         {endIcon && <Icon name={endIcon} size={16} color={color} />}
@@ -31,8 +32,17 @@ export function Chip({ label, name = label, role, isOn, onPress, icon, endIcon }
   );
 }
 
+/**
+ * @template Value
+ * @param {Omit<import('./Field').Choice<Value>, 'label'>} props
+ */
+export const RadioChips = ({ options, value: chosen, onChange }) =>
+  options.map(({ value, label }) => (
+    <Chip key={label} role="radio" label={label} isOn={value === chosen} onPress={() => onChange(value)} />
+  ));
+
 /** @param {import('react').PropsWithChildren} props */
-export const ChipGroup = ({ children }) => <View style={useStyles().group}>{children}</View>;
+export const ChipGroup = (props) => <Inline wraps gap="sm" {...props} />;
 
 /**
  * Filters in one line above a list.
@@ -61,9 +71,9 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.pill,
   },
   chip: {
+    ...ROW,
     minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
+
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
@@ -73,9 +83,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
   on: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
-  label: { flexShrink: 1 },
   quiet: { fontWeight: '500' },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   bar: { flexGrow: 0, flexShrink: 0 },
   line: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 }));

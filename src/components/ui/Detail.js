@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { SHRINK } from './layout';
 import { Text } from './Text';
 import { RADIUS, themed } from './theme';
 
@@ -15,7 +16,7 @@ export function Detail({ text, lines, priority, repeats }) {
         <View role="img" aria-label={`${priority} priority`} style={[styles.dot, styles[priority]]} />
       )}
       {!!text && (
-        <Text type="detail" numberOfLines={lines} style={styles.text}>
+        <Text type="detail" numberOfLines={lines} style={SHRINK}>
           {text}
         </Text>
       )}
@@ -31,7 +32,7 @@ export function Detail({ text, lines, priority, repeats }) {
 const useStyles = themed((colors) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   repeat: { marginVertical: 2.5 },
-  text: { flexShrink: 1 },
+
   dot: { width: 8, height: 8, marginVertical: 5, borderRadius: RADIUS.pill },
   high: { backgroundColor: colors.danger, borderRadius: 2, transform: [{ rotate: '45deg' }] },
   medium: { backgroundColor: colors.info },

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
+import { FILL, Inline } from './layout';
 import { ErrorText, Text, TYPE } from './Text';
-import { RADIUS, SPACE, themed, useColors } from './theme';
+import { outlined, SPACE, themed, useColors } from './theme';
 
 /** @typedef {{ label: string, error?: string | null }} Labelled */
 /**
@@ -75,34 +76,22 @@ export const TitleField = ({ onChange, ...props }) => (
 
 /**
  * The look of a field whose value is picked rather than typed.
- * @param {{ text: string, isEmpty: boolean, icon: import('./Icon').IconName }} props
+ * @param {{ text: string, isEmpty?: boolean, icon: import('./Icon').IconName }} props
  */
-export function PickedValue({ text, isEmpty, icon }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.box, styles.picked]}>
-      <Text color={isEmpty ? 'muted' : 'text'} style={styles.pickedText}>
-        {text}
-      </Text>
-      <Icon name={icon} size={18} />
-    </View>
-  );
-}
+export const PickedValue = ({ text, isEmpty, icon }) => (
+  <Inline gap="sm" style={useStyles().box}>
+    <Text color={isEmpty ? 'muted' : 'text'} style={FILL}>
+      {text}
+    </Text>
+    <Icon name={icon} size={18} />
+  </Inline>
+);
 
 const useStyles = themed((colors) => ({
   field: { gap: 6 },
-  box: {
-    minHeight: 48,
-    padding: SPACE.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.control,
-    backgroundColor: colors.surface,
-  },
+  box: { ...outlined(colors), minHeight: 48, padding: SPACE.md },
   text: { fontSize: TYPE.body.fontSize, color: colors.text },
   tall: { minHeight: 96, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
   wrong: { borderColor: colors.danger },
-  picked: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  pickedText: { flex: 1 },
 }));

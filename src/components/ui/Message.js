@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { CENTRED } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 
@@ -16,10 +17,10 @@ export function Message({ icon, title, text, children }) {
       <View style={styles.badge}>
         <Icon name={icon} color="accent" size={28} />
       </View>
-      <Text role="heading" aria-level={2} type="cardTitle" style={styles.centred}>
+      <Text role="heading" aria-level={2} type="cardTitle" isCentred>
         {title}
       </Text>
-      <Text color="muted" style={[styles.centred, styles.text]}>
+      <Text color="muted" isCentred style={styles.text}>
         {text}
       </Text>
       {children}
@@ -28,13 +29,12 @@ export function Message({ icon, title, text, children }) {
 }
 
 const useStyles = themed((colors) => ({
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.xl },
+  message: { ...CENTRED, flexGrow: 1, gap: SPACE.sm, padding: SPACE.xl },
   badge: {
     marginBottom: SPACE.sm,
     padding: 18,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentSoft,
   },
-  centred: { textAlign: 'center' },
   text: { maxWidth: 320, marginBottom: SPACE.sm },
 }));

@@ -56,14 +56,11 @@ export function Overlay({ children, ...props }) {
  * A panel that slides up from the bottom, or from the keyboard. Its title is only spoken.
  * @param {LayerProps} props
  */
-export function Sheet({ children, ...props }) {
-  const styles = useStyles();
-  return (
-    <Scrim {...props} style={styles.atBottom}>
-      <Panel>{children}</Panel>
-    </Scrim>
-  );
-}
+export const Sheet = ({ children, ...props }) => (
+  <Scrim {...props} style={useStyles().atBottom}>
+    <Panel>{children}</Panel>
+  </Scrim>
+);
 
 /** @param {import('react').PropsWithChildren} props */
 function Panel({ children }) {

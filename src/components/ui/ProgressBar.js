@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { FILL, Inline } from './layout';
 import { Text } from './Text';
-import { RADIUS, SPACE, themed } from './theme';
+import { RADIUS, themed } from './theme';
 
-/** @param {{ percent: number, palePercent: number, caption: string }} props */
-export function ProgressBar({ percent, palePercent, caption }) {
+/** @param {{ percent: number, palePercent?: number, caption: string }} props */
+export function ProgressBar({ percent, palePercent = 0, caption }) {
   const styles = useStyles();
   return (
     <View style={styles.progress}>
@@ -19,12 +20,12 @@ export function ProgressBar({ percent, palePercent, caption }) {
         <View style={[styles.fill, { width: `${percent}%` }]} />
         <View testID="under way" style={[styles.fill, styles.pale, { width: `${palePercent}%` }]} />
       </View>
-      <View style={styles.caption}>
-        <Text type="detail" style={styles.words}>
+      <Inline spreads gap="sm">
+        <Text type="detail" style={FILL}>
           {caption}
         </Text>
         <Text type="strong">{percent}%</Text>
-      </View>
+      </Inline>
     </View>
   );
 }
@@ -40,11 +41,4 @@ const useStyles = themed((colors) => ({
   },
   fill: { backgroundColor: colors.accent },
   pale: { opacity: 0.4 },
-  words: { flex: 1 },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
-  },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { INERT } from './settling';
+import { Detail } from './Detail';
+import { CENTRED, INERT, ROW, SHRINK } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 import { Touchable } from './Touchable';
@@ -23,7 +24,7 @@ export function CardSlice({ isFirst, isLast, isInert, children }) {
  * @typedef {object} RowProps
  * @property {ReactNode} title
  * @property {ReactNode} leading
- * @property {ReactNode} [detail]
+ * @property {ReactNode} [detail] Words are set as the usual small line.
  * @property {ReactNode} [marks] small signs after the title
  * @property {ReactNode} [aside]
  * @property {ReactNode} [trailing] a control of its own
@@ -61,12 +62,12 @@ export function Row({
       >
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines} style={styles.title}>
+            <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines} style={SHRINK}>
               {title}
             </Text>
             {marks}
           </View>
-          {detail}
+          {typeof detail === 'string' ? <Detail text={detail} /> : detail}
         </View>
         {aside}
       </Touchable>
@@ -86,10 +87,9 @@ const useStyles = themed((colors) => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   row: { minHeight: 60, flexDirection: 'row' },
-  leading: { width: 52, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 10 },
+  leading: { ...CENTRED, width: 52 },
+  body: { ...ROW, flex: 1, gap: SPACE.sm, paddingVertical: 10 },
   toEdge: { paddingRight: SPACE.lg },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flexShrink: 1 },
+  titleLine: { ...ROW, gap: SPACE.sm },
   texts: { flex: 1, gap: 1 },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Field } from './Field';
+import { CENTRED } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
@@ -50,10 +51,9 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.line,
   },
   segment: {
+    ...CENTRED,
     flexGrow: 1,
     minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: 3,

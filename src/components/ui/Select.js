@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { Chip } from './Chip';
 import { Field, PickedValue } from './Field';
 import { Icon } from './Icon';
+import { FILL, ROW } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
@@ -60,7 +61,7 @@ export function Select({ label, options, value, onChange, error, isChip }) {
                   if (item !== chosen) onChange(item.value);
                 }}
               >
-                <Text color={item === chosen ? 'accent' : 'text'} style={styles.optionText}>
+                <Text color={item === chosen ? 'accent' : 'text'} style={FILL}>
                   {item.label}
                 </Text>
                 {item === chosen && <Icon name="check" color="accent" />}
@@ -77,14 +78,13 @@ export function Select({ label, options, value, onChange, error, isChip }) {
 const useStyles = themed((colors) => ({
   field: { borderRadius: RADIUS.control },
   option: {
+    ...ROW,
     minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
+
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  optionText: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -12,11 +12,12 @@ export const TYPE = StyleSheet.create({
   detail: { fontSize: 13, lineHeight: 18 },
 });
 
-/** @param {import('react-native').TextProps & { type?: keyof typeof TYPE, color?: import('./theme').Color }} props */
-export function Text({ type = 'body', color, style, ...props }) {
+/** @param {import('react-native').TextProps & { type?: keyof typeof TYPE, color?: import('./theme').Color, isCentred?: boolean }} props */
+export function Text({ type = 'body', color, isCentred, style, ...props }) {
   const colors = useColors();
   const usual = type === 'detail' || type === 'label' ? 'muted' : 'text';
-  return <NativeText style={[TYPE[type], { color: colors[color ?? usual] }, style]} {...props} />;
+  const ink = { color: colors[color ?? usual] };
+  return <NativeText style={[TYPE[type], ink, isCentred && styles.centred, style]} {...props} />;
 }
 
 /** @param {{ children: string | null | undefined | false, isError?: boolean }} props */
@@ -31,3 +32,5 @@ export function StatusText({ children, isError }) {
 
 /** @param {{ children: string | null | undefined | false }} props */
 export const ErrorText = (props) => <StatusText isError {...props} />;
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

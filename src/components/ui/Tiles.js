@@ -1,7 +1,12 @@
 import { View } from 'react-native';
+import { CENTRED } from './layout';
 import { Text } from './Text';
-import { RADIUS, SPACE, themed } from './theme';
+import { outlined, SPACE, themed } from './theme';
 import { Touchable } from './Touchable';
+
+/** The tiles of a rating. @param {string} measure */
+export const ratingOptions = (measure) =>
+  [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value), name: `${measure} ${value}` }));
 
 /**
  * A row of equal buttons for a rating or for weekdays.
@@ -40,15 +45,6 @@ export function Tiles({ label, role, options, chosen, onPress }) {
 
 const useStyles = themed((colors) => ({
   row: { flexDirection: 'row', gap: 6 },
-  tile: {
-    flex: 1,
-    minHeight: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.control,
-    backgroundColor: colors.surface,
-  },
+  tile: { ...CENTRED, ...outlined(colors), flex: 1, minHeight: 48 },
   on: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

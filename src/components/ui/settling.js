@@ -1,10 +1,7 @@
 // What has just moved takes no tap for a moment: the finger was aimed at what was there before.
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { SETTLE_MS } from './TapGuard';
 import { useFleeting } from './useFleeting';
-
-export const { INERT } = StyleSheet.create({ INERT: { pointerEvents: 'none' } });
 
 /**
  * `firstMoved` is the index from which rows have just moved. Give `onLayoutAbove` to whatever lies above them.

@@ -55,6 +55,14 @@ export const useIsWide = () => useWindowDimensions().width >= COLUMN_WIDTH + RAI
 
 export const useColors = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
 
+/** The box of a field or a button. @param {typeof LIGHT} colors */
+export const outlined = (colors) => ({
+  borderRadius: RADIUS.control,
+  borderWidth: 1,
+  borderColor: colors.control,
+  backgroundColor: colors.surface,
+});
+
 /**
  * Makes a hook that returns the styles for the current colour scheme.
  * @template {StyleSheet.NamedStyles<Styles>} Styles

@@ -2,24 +2,24 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 /** Runs something that waits on the outside world, one at a time, and keeps why it failed. Leaving aborts its signal. */
 export function useRequest() {
-  const [isBusy, setBusy] = useState(false);
-  const [error, setError] = useState(/** @type {Error & { code?: string } | null} */ (null));
+  const [state, setState] = useState(
+    /** @type {{ isBusy?: boolean, isDone?: boolean, error?: Error & { code?: string } }} */ ({}),
+  );
   const running = useRef(/** @type {AbortController | null} */ (null));
   useEffect(() => () => running.current?.abort(), []);
 
   const run = useCallback(async (/** @type {(signal: AbortSignal) => Promise<unknown>} */ work) => {
     if (running.current) return;
     running.current = new AbortController();
-    setBusy(true);
-    setError(null);
+    setState({ isBusy: true });
     try {
       await work(running.current.signal);
-    } catch (failure) {
-      setError(/** @type {Error} */ (failure));
+      setState({ isDone: true });
+    } catch (error) {
+      setState({ error: /** @type {Error} */ (error) });
     }
     running.current = null;
-    setBusy(false);
   }, []);
 
-  return { run, isBusy, error };
+  return { run, ...state };
 }

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Face } from '../../components/ui/Face';
+import { Inline } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { RADIUS, SPACE, themed } from '../../components/ui/theme';
-import { Tiles } from '../../components/ui/Tiles';
+import { ratingOptions, Tiles } from '../../components/ui/Tiles';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useAppNavigation } from '../../navigation/routes';
@@ -12,8 +13,6 @@ import { checkInNow } from '../../redux/edits/checkIns';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectIsCheckInDue } from '../../redux/selectors/dashboard';
 
-const RATINGS = [1, 2, 3, 4, 5];
-const ENERGIES = RATINGS.map((value) => ({ value, label: String(value), name: `Energy ${value}` }));
 const ASK_ENERGY = 'And your energy? 1 is drained, 5 is full.';
 
 /** A face chosen yesterday is not today's. */
@@ -30,16 +29,16 @@ function TwoTaps() {
   useAnnouncement(mood > 0 && ASK_ENERGY);
   return (
     <View style={styles.card}>
-      <View style={styles.heading}>
+      <Inline wraps spreads style={styles.heading}>
         <Text type="strong">Check-in due</Text>
         <Button
           label="Check in"
           kind="link"
           onPress={() => navigation.navigate('CheckInEditor', mood ? { mood } : undefined)}
         />
-      </View>
+      </Inline>
       <View role="group" aria-label="Mood" style={styles.faces}>
-        {RATINGS.map((rating) => (
+        {[1, 2, 3, 4, 5].map((rating) => (
           <Touchable
             key={rating}
             aria-label={`Mood ${rating}${rating === mood ? ', chosen' : ''}`}
@@ -58,7 +57,7 @@ function TwoTaps() {
           <Tiles
             label="Energy"
             role="button"
-            options={ENERGIES}
+            options={ratingOptions('Energy')}
             chosen={[]}
             onPress={(energy) => dispatch(checkInNow({ mood, energy }))}
           />
@@ -70,14 +69,7 @@ function TwoTaps() {
 
 const useStyles = themed((colors) => ({
   card: { paddingBottom: SPACE.sm, borderRadius: RADIUS.card, backgroundColor: colors.accentSoft },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.xs,
-  },
+  heading: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   faces: { flexDirection: 'row', justifyContent: 'space-around', paddingHorizontal: SPACE.md },
   face: { padding: 3, borderWidth: 2, borderColor: colors.accentSoft, borderRadius: RADIUS.pill },
   chosen: { borderColor: colors.accent },

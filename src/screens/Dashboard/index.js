@@ -1,15 +1,15 @@
 import xor from 'lodash/xor';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/records/EmptyState';
 import { RescheduleAll } from '../../components/records/RescheduleAll';
 import { ReviewLink } from '../../components/records/ReviewLink';
 import { TabScreen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
-import { CardList, useShortened } from '../../components/ui/CardList';
+import { CardList } from '../../components/ui/CardList';
 import { Chip } from '../../components/ui/Chip';
 import { counted, longDay } from '../../components/ui/format';
+import { Stack } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
-import { SPACE } from '../../components/ui/theme';
+import { useShortened } from '../../components/ui/useShortened';
 import { useAppNavigation } from '../../navigation/routes';
 import { preferencesChanged } from '../../redux/events';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
@@ -42,14 +42,14 @@ function useSections(doneToday) {
 
   /** @type {Section[]} */
   const sections = [
-    shortened({
-      key: 'overdue',
+    {
+      ...shortened('overdue', overdue),
       title: 'Overdue',
       color: 'danger',
       action: overdueTasks.length > 0 && <RescheduleAll tasks={overdueTasks} />,
-      items: overdue,
+      count: overdue.length,
       Item: Step,
-    }),
+    },
     {
       key: 'today',
       title: 'Due today',
@@ -106,10 +106,10 @@ export function Dashboard() {
     >
       <CardList
         header={
-          <View style={styles.offers}>
+          <Stack gap="sm">
             <CheckInDue />
             {isReviewDue && <ReviewLink />}
-          </View>
+          </Stack>
         }
         sections={sections}
         empty={
@@ -138,5 +138,3 @@ export function Dashboard() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ offers: { gap: SPACE.sm } });

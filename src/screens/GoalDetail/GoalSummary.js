@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GoalFacts } from '../../components/records/GoalFacts';
-import { GoalProgress } from '../../components/records/GoalProgress';
+import { GoalFacts, GoalProgress } from '../../components/records/goalStanding';
 import { Button } from '../../components/ui/Button';
 import { partOfMonth } from '../../components/ui/format';
+import { Stack } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
 import { useAppSelector, useToday } from '../../redux/hooks';
@@ -25,12 +25,12 @@ export function GoalSummary({ goal }) {
     finish && (finish <= (targetDate ?? '') ? 'On pace' : `At this rate: ${partOfMonth(finish, today)}`);
   return (
     <View style={styles.summary}>
-      <View style={styles.heading}>
+      <Stack gap="xs">
         <Text role="heading" type={title.length > LONG.title ? 'cardTitle' : 'title'}>
           {title}
         </Text>
         <GoalFacts goal={goal} hasStanding />
-      </View>
+      </Stack>
       <GoalProgress goalId={id} pace={pace} />
     </View>
   );
@@ -70,7 +70,6 @@ export function GoalWords({ goal: { why, description } }) {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.md, paddingBottom: SPACE.md },
-  heading: { gap: SPACE.xs },
   words: { gap: SPACE.xs, paddingBottom: SPACE.md },
   more: { alignSelf: 'flex-start', margin: -SPACE.md, marginTop: -SPACE.sm },
 });

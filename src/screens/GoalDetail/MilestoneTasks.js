@@ -1,9 +1,10 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { HoldContext, useHeld } from '../../components/ui/holding';
-import { INERT, useSettling } from '../../components/ui/settling';
+import { INERT, Inline } from '../../components/ui/layout';
+import { useSettling } from '../../components/ui/settling';
 import { SPACE, themed } from '../../components/ui/theme';
+import { useShortened } from '../../components/ui/useShortened';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../redux/hooks';
 import { sheetChanged } from '../../redux/statusSlice';
@@ -17,10 +18,10 @@ export function MilestoneTasks({ milestone: { id, goalId }, tasks }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [count, setCount] = useState(AT_A_TIME);
-  const { shown, hold } = useHeld(tasks.slice(0, count));
+  const { items, more } = useShortened(AT_A_TIME, { slack: 0, step: AT_A_TIME })(id, tasks);
+  const { shown, hold } = useHeld(items);
   const { firstMoved } = useSettling(shown.map((task) => task.id));
-  const more = Math.min(AT_A_TIME, tasks.length - count);
+
   return (
     <HoldContext value={hold}>
       {shown.map((task, index) => (
@@ -28,10 +29,8 @@ export function MilestoneTasks({ milestone: { id, goalId }, tasks }) {
           <GoalTask item={task} />
         </View>
       ))}
-      <View style={[styles.inside, styles.buttons]}>
-        {more > 0 && (
-          <Button label={`Show ${more} more`} kind="link" onPress={() => setCount(count + more)} />
-        )}
+      <Inline wraps spreads style={[styles.inside, styles.buttons]}>
+        {more && <Button kind="link" {...more} />}
         <Button
           label="Add a task"
           icon="plus"
@@ -43,7 +42,7 @@ export function MilestoneTasks({ milestone: { id, goalId }, tasks }) {
           kind="link"
           onPress={() => navigation.navigate('MilestoneEditor', { id, goalId })}
         />
-      </View>
+      </Inline>
     </HoldContext>
   );
 }
@@ -55,10 +54,5 @@ const useStyles = themed((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.background,
   },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingVertical: SPACE.xs,
-  },
+  buttons: { paddingVertical: SPACE.xs },
 }));

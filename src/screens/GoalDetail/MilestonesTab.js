@@ -3,17 +3,17 @@ import xor from 'lodash/xor';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { DueDay } from '../../components/records/DueDay';
 import { EmptyState } from '../../components/records/EmptyState';
 import { describeProgress } from '../../components/records/labels';
-import { useAskAboutTasks } from '../../components/records/useAskAboutTasks';
+import { useAskAboutTasks } from '../../components/records/questions';
 import { LIST_PROPS } from '../../components/ui/CardList';
 import { Checkbox } from '../../components/ui/Checkbox';
-import { Detail } from '../../components/ui/Detail';
-import { relativeDay, shortDay } from '../../components/ui/format';
+import { shortDay } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
+import { CENTRED, FILL } from '../../components/ui/layout';
 import { CardSlice, Row } from '../../components/ui/Row';
 import { useSettling } from '../../components/ui/settling';
-import { Text } from '../../components/ui/Text';
 import { TOUCH_SIZE } from '../../components/ui/theme';
 import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
@@ -39,8 +39,8 @@ export function MilestonesTab({ goalId, header }) {
   return (
     <DraggableFlatList
       {...LIST_PROPS}
-      containerStyle={styles.list}
-      style={[styles.list, IN_BROWSER.scroller]}
+      containerStyle={FILL}
+      style={[FILL, IN_BROWSER.scroller]}
       activationDistance={DRAG_START_DISTANCE}
       {...IN_BROWSER.list}
       animationConfig={QUICK_SPRING}
@@ -94,18 +94,8 @@ function MilestoneRow({ milestone, firstMoved, isOpen, onToggle, onDrag }) {
         title={title}
         isDone={isDone}
         leading={<Checkbox label={title} isChecked={isDone} onChange={toggle} />}
-        detail={
-          <Detail text={isDone ? `Done ${shortDay(localDay(completionTime(milestone)), today)}` : tasks} />
-        }
-        aside={
-          !isDone &&
-          !!dueDate && (
-            <Text type="detail" color={dueDate < today ? 'danger' : 'muted'}>
-              {dueDate < today && 'Late · '}
-              {relativeDay(dueDate, today)}
-            </Text>
-          )
-        }
+        detail={isDone ? `Done ${shortDay(localDay(completionTime(milestone)), today)}` : tasks}
+        aside={!isDone && !!dueDate && <DueDay day={dueDate} late="Late" />}
         trailing={
           // Screen readers get the row's actions, and keyboards the editor's Order field.
           <Pressable
@@ -140,7 +130,4 @@ const IN_BROWSER = Platform.select({
   },
 });
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  handle: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ handle: { ...CENTRED, width: TOUCH_SIZE } });

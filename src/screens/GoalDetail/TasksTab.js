@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { EmptyState } from '../../components/records/EmptyState';
 import { IconButton } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
+import { useShortened } from '../../components/ui/useShortened';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectTaskGroups } from '../../redux/selectors/goals';
 import { sheetChanged } from '../../redux/statusSlice';
@@ -14,25 +14,19 @@ const DONE_SHOWN = 5;
 export function TasksTab({ goalId, header }) {
   const dispatch = useAppDispatch();
   const groups = useAppSelector((state) => selectTaskGroups(state, goalId));
-  const [unfolded, setUnfolded] = useState(/** @type {string[]} */ ([]));
+  const shortened = useShortened(DONE_SHOWN, { slack: 0, what: 'more completed' });
 
   const sections = groups
     .filter(({ milestone, open, done }) => milestone?.status === 'open' || open.length + done.length > 0)
     .map(({ milestone, open, done }) => {
-      const key = milestone?.id ?? 'unassigned';
+      const { key, items, more } = shortened(milestone?.id ?? 'unassigned', done);
       const title = milestone?.title ?? 'Unassigned';
-      const shown = unfolded.includes(key) ? done : done.slice(0, DONE_SHOWN);
-      const hidden = done.length - shown.length;
-      const more = hidden > 0 && {
-        label: `Show ${hidden.toLocaleString()} more completed`,
-        onPress: () => setUnfolded([...unfolded, key]),
-      };
       const add = () => dispatch(sheetChanged({ quickAdd: { goalId, milestoneId: milestone?.id } }));
       return {
         key,
         title,
         action: <IconButton label={`Add task to ${title}`} icon="plus" color="accent" onPress={add} />,
-        items: [...open, ...shown],
+        items: [...open, ...items],
         more,
         Item: GoalTask,
       };

@@ -1,14 +1,13 @@
 // What has been written about a goal: its notes and the check-ins that name it.
 import { CheckInRow } from '../../components/records/CheckInRow';
 import { EmptyState } from '../../components/records/EmptyState';
+import { RecordRow } from '../../components/records/RecordRow';
 import { CardList } from '../../components/ui/CardList';
 import { Detail } from '../../components/ui/Detail';
 import { dotted, relativeDay } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
-import { Row } from '../../components/ui/Row';
 import { firstLine, noteTitle } from '../../domain/content';
 import { localDay } from '../../domain/localTime';
-import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoalCheckIns, selectGoalNotes } from '../../redux/selectors/goals';
 
@@ -27,17 +26,18 @@ export function NotesTab({ goalId, header }) {
 
 /** @param {{ item: import('../../domain/types').Note }} props */
 function NoteRow({ item: note }) {
-  const navigation = useAppNavigation();
   const today = useToday();
   const isDraft = 'opened' in note;
   const when = isDraft ? 'Draft on this device' : relativeDay(localDay(note.updatedAt), today);
   return (
-    <Row
+    <RecordRow
+      entity="note"
+      id={note.id}
+      goalId={note.goalId}
       title={noteTitle(note)}
       lines={2}
       leading={<Icon name={isDraft ? 'alert' : 'note'} color={isDraft ? 'warning' : 'muted'} />}
       detail={<Detail lines={2} text={dotted(when, !!note.title && firstLine(note.body))} />}
-      onPress={() => navigation.navigate('NoteEditor', { id: note.id, goalId: note.goalId })}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Absent } from '../../components/records/Absent';
+import { Absent } from '../../components/records/EmptyState';
 import { FocusStar } from '../../components/records/FocusStar';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';

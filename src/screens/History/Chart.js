@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { daySpan, dotted, fullDay, oneDecimal } from '../../components/ui/format';
+import { ROW } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../components/ui/theme';
 import { addDays, daysBetween } from '../../domain/days';
@@ -134,5 +135,5 @@ const styles = StyleSheet.create({
   chart: { height: HEIGHT, flexDirection: 'row' },
   scale: { width: 16, justifyContent: 'space-around' },
   plot: { flex: 1, pointerEvents: 'box-only', overflow: 'hidden' },
-  sample: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  sample: { ...ROW, gap: 6 },
 });

@@ -27,7 +27,7 @@ export function ChartCard({ goalId, span, onSpanChange }) {
     <Card>
       <Segmented label="Chart period" options={SPANS} value={span} onChange={onSpanChange} />
       {points.length === 0 ? (
-        <Text color="muted" style={styles.empty}>
+        <Text color="muted" isCentred style={styles.empty}>
           No check-ins in these {span} days. Check in to chart your mood and energy.
         </Text>
       ) : (
@@ -54,7 +54,7 @@ export function ChartCard({ goalId, span, onSpanChange }) {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingVertical: SPACE.lg, textAlign: 'center' },
+  empty: { paddingVertical: SPACE.lg },
   figure: { gap: SPACE.xs },
   axis: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingLeft: SPACE.lg },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, marginTop: SPACE.xs },

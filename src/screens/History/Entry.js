@@ -1,36 +1,24 @@
 import { CheckInRow } from '../../components/records/CheckInRow';
-import { Detail } from '../../components/ui/Detail';
+import { RecordRow } from '../../components/records/RecordRow';
 import { counted, dotted } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
-import { Row } from '../../components/ui/Row';
-import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
 
 /** @param {{ item: import('../../redux/selectors/history').Entry }} props */
-export const Entry = ({ item }) =>
-  item.entity === 'checkIn' ? (
-    <CheckInRow checkIn={item.record} />
-  ) : (
-    <FinishedStep step={item.record} isMilestone={item.entity === 'milestone'} times={item.times} />
-  );
-
-/** @param {{ step: import('../../domain/types').Task | import('../../domain/types').Milestone, isMilestone: boolean, times?: number }} props */
-function FinishedStep({ step: { id, title, goalId }, isMilestone, times }) {
-  const navigation = useAppNavigation();
-  const goal = useAppSelector((state) => selectGoal(state, goalId));
+export function Entry({ item: { entity, record, times } }) {
+  const goal = useAppSelector((state) => entity !== 'checkIn' && selectGoal(state, record.goalId)?.title);
+  if (entity === 'checkIn') return <CheckInRow checkIn={record} />;
+  const isMilestone = entity === 'milestone';
   return (
-    <Row
-      title={title}
+    <RecordRow
+      entity={entity}
+      id={record.id}
+      title={record.title}
       leading={
         <Icon name={isMilestone ? 'milestone' : 'done'} color={isMilestone ? 'warning' : 'muted'} size={22} />
       }
-      detail={
-        <Detail text={dotted(isMilestone && 'Milestone', !!times && counted(times, 'time'), goal?.title)} />
-      }
-      onPress={() =>
-        navigation.navigate(isMilestone ? 'MilestoneEditor' : 'TaskEditor', { id, goalId: goal?.id })
-      }
+      detail={dotted(isMilestone && 'Milestone', !!times && counted(times, 'time'), goal)}
     />
   );
 }

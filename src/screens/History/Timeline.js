@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/records/EmptyState';
 import { ReviewLink } from '../../components/records/ReviewLink';
 import { CardList } from '../../components/ui/CardList';
 import { fullDay, relativeDay } from '../../components/ui/format';
-import { SPACE } from '../../components/ui/theme';
+import { Stack } from '../../components/ui/layout';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectTimeline } from '../../redux/selectors/history';
 import { ChartCard } from './ChartCard';
@@ -29,10 +28,10 @@ export function Timeline(props) {
     <CardList
       key={goalId}
       header={
-        <View style={styles.header}>
+        <Stack gap="sm">
           {days.length > 0 && <ChartCard {...props} />}
           <ReviewLink />
-        </View>
+        </Stack>
       }
       sections={sections}
       onEndReached={() => hasMore && setCount(count + PAGE_SIZE)}
@@ -40,5 +39,3 @@ export function Timeline(props) {
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACE.sm } });

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { GoalSelect } from '../../components/forms/GoalSelect';
 import { TabScreen } from '../../components/shell/Screen';
 import { ChipBar } from '../../components/ui/Chip';
+import { Pinned } from '../../components/ui/layout';
 import { Segmented } from '../../components/ui/Segmented';
-import { SPACE } from '../../components/ui/theme';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
@@ -35,9 +34,9 @@ export function History() {
       add={{ label: 'Check in', onPress: () => navigation.navigate('CheckInEditor') }}
     >
       {goalId && <ChipBar>{filter}</ChipBar>}
-      <View style={styles.views}>
+      <Pinned>
         <Segmented isTabs label="History views" options={VIEWS} value={view} onChange={setView} />
-      </View>
+      </Pinned>
       <List
         goalId={goalId}
         span={spans[view]}
@@ -46,5 +45,3 @@ export function History() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ views: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm } });

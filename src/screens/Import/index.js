@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
-import { CardList, useShortened } from '../../components/ui/CardList';
+import { CardList } from '../../components/ui/CardList';
 import { counted } from '../../components/ui/format';
 import { Message } from '../../components/ui/Message';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { SegmentedField } from '../../components/ui/Segmented';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
+import { useShortened } from '../../components/ui/useShortened';
 import { describeAdded, useImport } from './useImport';
 
 /** @typedef {{ id: string, text: string, place?: string, isError?: boolean }} Line */
@@ -53,15 +54,10 @@ export function Import({ navigation }) {
     navigation.popTo('Tabs', { screen: 'Goals' }),
   );
   const shortened = useShortened(LINES_AT_FIRST);
-  const sections = files.map((file, key) =>
-    shortened({
-      key: String(key),
-      title: file.name,
-      count: undefined,
-      items: linesOf(file).map((line, at) => ({ ...line, id: `${key} ${at}` })),
-      Item: PreviewLine,
-    }),
-  );
+  const sections = files.map((file, key) => {
+    const lines = linesOf(file).map((line, at) => ({ ...line, id: `${key} ${at}` }));
+    return { ...shortened(String(key), lines), title: file.name, Item: PreviewLine };
+  });
   const ambiguousDate = files.find(({ reading }) => reading?.ambiguousDate)?.reading?.ambiguousDate;
   const canImport =
     describeAdded(files.flatMap(({ plan }) => plan ?? [])) !== '' &&
@@ -71,12 +67,12 @@ export function Import({ navigation }) {
     <Screen title="Import">
       <CardList
         sections={sections}
-        empty={<Message icon="import" title="Bring your work in" text={ABOUT} />}
+        empty={<Message icon="importing" title="Bring your work in" text={ABOUT} />}
       />
       <View style={styles.controls}>
         <ErrorText>{error?.message}</ErrorText>
         {progress ? (
-          <ProgressBar percent={progress.percent} palePercent={0} caption={progress.doing} />
+          <ProgressBar percent={progress.percent} caption={progress.doing} />
         ) : (
           <>
             {!!ambiguousDate && (

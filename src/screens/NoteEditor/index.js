@@ -1,9 +1,10 @@
 import { TextInput, View } from 'react-native';
 import { GoalSelect } from '../../components/forms/GoalSelect';
-import { Absent } from '../../components/records/Absent';
+import { Absent } from '../../components/records/EmptyState';
 import { Screen } from '../../components/shell/Screen';
 import { IconButton } from '../../components/ui/Button';
 import { useConfirm } from '../../components/ui/Dialog';
+import { Inline } from '../../components/ui/layout';
 import { ErrorText, Text, TYPE } from '../../components/ui/Text';
 import { SPACE, themed, useColors } from '../../components/ui/theme';
 import { useAppSelector } from '../../redux/hooks';
@@ -37,9 +38,9 @@ export function NoteEditor({ route: { params = {} } }) {
   return (
     <Screen title="Note" action={action}>
       <View style={styles.heading}>
-        <View style={styles.goal}>
+        <Inline>
           <GoalSelect isChip value={values.goalId} onChange={(goalId) => goalId && change({ goalId })} />
-        </View>
+        </Inline>
         <ErrorText>{problem}</ErrorText>
         <TextInput
           aria-label="Title"
@@ -71,7 +72,6 @@ const BORDERLESS = /** @type {const} */ ({ outlineStyle: 'solid', outlineWidth: 
 
 const useStyles = themed((colors) => ({
   heading: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
-  goal: { flexDirection: 'row' },
   title: { ...BORDERLESS, minHeight: 48, padding: 0, fontSize: 22, fontWeight: '700', color: colors.text },
   body: {
     ...BORDERLESS,

@@ -60,14 +60,12 @@ export function LostValue({ label, isLong, text, now }) {
       <Text type="label">{label}</Text>
       {isCompared ? <MarkedLines text={text} other={now} /> : <Text selectable>{text}</Text>}
       {now !== undefined && (
-        <Text type="label" style={styles.now}>
-          Now
-        </Text>
-      )}
-      {isCompared ? (
-        <MarkedLines text={now} other={text} />
-      ) : (
-        now !== undefined && <Text color="muted">{now}</Text>
+        <>
+          <Text type="label" style={styles.now}>
+            Now
+          </Text>
+          {isLong ? <MarkedLines text={now} other={text} /> : <Text color="muted">{now}</Text>}
+        </>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { NOTICE_HEADINGS } from '../../components/records/labels';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { dotted, relativeDay, timeOfDay } from '../../components/ui/format';
-import { INERT } from '../../components/ui/settling';
+import { INERT, Inline } from '../../components/ui/layout';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
 import { useRequest } from '../../components/ui/useRequest';
@@ -26,12 +26,12 @@ export function NoticeCard({ notice, isInert }) {
   const dismiss = <Button label="Dismiss" kind="link" onPress={() => dispatch(dismissNotices([notice]))} />;
   return (
     <Card style={[styles.card, isInert && INERT]}>
-      <View style={styles.top}>
+      <Inline wraps spreads gap="sm">
         <Text type="label" color="accent">
           {NOTICE_HEADINGS[notice.cause]}
         </Text>
         <Text type="detail">{dotted(relativeDay(localDay(notice.at), today), timeOfDay(notice.at))}</Text>
-      </View>
+      </Inline>
       {'lost' in notice ? (
         <Loss notice={notice}>{dismiss}</Loss>
       ) : (
@@ -40,7 +40,9 @@ export function NoticeCard({ notice, isInert }) {
             This device sends it everything that it holds. Work that is only on your other devices returns
             when they sync.
           </Text>
-          <View style={styles.actions}>{dismiss}</View>
+          <Inline wraps style={styles.actions}>
+            {dismiss}
+          </Inline>
         </>
       )}
     </Card>
@@ -57,7 +59,6 @@ function Loss({ notice, children }) {
   const [goalId, setGoalId] = useState(/** @type {string | null} */ (null));
   const [problem, setProblem] = useState('');
   const copying = useRequest();
-  const [wasCopied, setCopied] = useState(false);
 
   function restore() {
     if (needsGoal && !goalId) return setProblem('Choose a goal to put it under.');
@@ -84,29 +85,22 @@ function Loss({ notice, children }) {
         {problem || (copying.error && 'It could not be copied. Select the text instead.')}
       </ErrorText>
       {values.length > 0 && <Button label="Use this version" kind="secondary" onPress={restore} />}
-      <View style={styles.actions}>
+      <Inline wraps style={styles.actions}>
         {values.length > 0 && (
           <Button
-            label={wasCopied ? 'Copied' : 'Copy'}
+            label={copying.isDone ? 'Copied' : 'Copy'}
             kind="link"
-            onPress={() => copying.run(() => copyText(whole).then(() => setCopied(true)))}
+            onPress={() => copying.run(() => copyText(whole))}
           />
         )}
         {children}
-      </View>
+      </Inline>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACE.md, paddingBottom: SPACE.sm },
-  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
   heading: { gap: 2, marginTop: -SPACE.xs },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    marginTop: -SPACE.xs,
-    marginRight: -SPACE.sm,
-  },
+  actions: { justifyContent: 'flex-end', marginTop: -SPACE.xs, marginRight: -SPACE.sm },
 });

@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { FILL } from '../../components/ui/layout';
 import { Message } from '../../components/ui/Message';
 import { useColors } from '../../components/ui/theme';
 
@@ -19,7 +20,7 @@ const PROBLEMS = {
 };
 
 export const Loading = () => (
-  <ActivityIndicator aria-label="Opening your workspace" color={useColors().accent} style={styles.fill} />
+  <ActivityIndicator aria-label="Opening your workspace" color={useColors().accent} style={FILL} />
 );
 
 /** @param {{ state: 'loading' | keyof typeof PROBLEMS, onRetry: () => void }} props */
@@ -31,5 +32,3 @@ export function Opening({ state, onRetry }) {
     </Message>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

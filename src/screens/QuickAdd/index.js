@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/Chip';
 import { TextField } from '../../components/ui/Field';
 import { counted, dotted } from '../../components/ui/format';
+import { Inline } from '../../components/ui/layout';
 import { Sheet } from '../../components/ui/Overlay';
 import { StatusText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
@@ -12,7 +14,7 @@ import { fieldErrors } from '../../domain/schemas';
 import { addTasks } from '../../redux/edits/tasks';
 import { useAppDispatch, useAppStore } from '../../redux/hooks';
 import { askBeforeClosing } from '../../services/window';
-import { describePart, PartChips } from './PartChips';
+import { describePart, PartChip } from './PartChip';
 import { useReading } from './useReading';
 
 /** @import { Task } from '../../domain/types' */
@@ -109,29 +111,26 @@ function QuickAddForm({ start, unsent, onMoreOptions, onClose }) {
         {readings.map(({ task, parts }, line) => (
           <View key={line}>
             {isPaste && <Text>{task.title}</Text>}
-            <PartChips parts={parts} onRemoved={focus} />
+            <ChipGroup>
+              {parts.map((part) => (
+                <PartChip key={part.kind} part={part} onRemoved={focus} />
+              ))}
+            </ChipGroup>
           </View>
         ))}
       </ScrollView>
-      <View style={styles.buttons}>
+      <Inline wraps style={styles.buttons}>
         {!isPaste && <Button label="More options" kind="link" onPress={openEditor} />}
         <View style={styles.add}>
           <Button label={isPaste ? `Add ${counted(count, 'task')}` : 'Add'} onPress={add} />
         </View>
-      </View>
+      </Inline>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: SPACE.sm, padding: SPACE.lg, paddingBottom: 0 },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    padding: SPACE.lg,
-    paddingTop: SPACE.sm,
-    paddingLeft: SPACE.xs,
-  },
+  buttons: { padding: SPACE.lg, paddingTop: SPACE.sm, paddingLeft: SPACE.xs },
   add: { marginLeft: 'auto' },
 });

@@ -2,7 +2,8 @@
 import { useState } from 'react';
 import { isDayFirst } from '../../components/ui/format';
 import { LIMITS } from '../../domain/limits';
-import { readLine, splitLines } from '../../domain/quickAdd/readLine';
+import { readLine } from '../../domain/quickAdd/readLine';
+import { splitLines } from '../../domain/quickAdd/splitLines';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoals } from '../../redux/selectors/goals';
 import { selectGoal, selectRecord, selectWeekStart } from '../../redux/selectors/records';

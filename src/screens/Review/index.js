@@ -5,10 +5,11 @@ import { TaskRow } from '../../components/records/TaskRow';
 import { Screen } from '../../components/shell/Screen';
 import { useFocusedSelector } from '../../components/shell/useFocusedSelector';
 import { Button } from '../../components/ui/Button';
-import { CardList, useShortened } from '../../components/ui/CardList';
+import { CardList } from '../../components/ui/CardList';
 import { daySpan } from '../../components/ui/format';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
+import { useShortened } from '../../components/ui/useShortened';
 import { finishReview } from '../../redux/edits/preferences';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectGoals } from '../../redux/selectors/goals';
@@ -34,6 +35,7 @@ export function Review({ navigation }) {
   const toDecide = still
     .filter(({ id }) => !keptIds.includes(id))
     .map((goal) => ({ id: `still ${goal.id}`, goal, onKeep: () => setKeptIds([...keptIds, goal.id]) }));
+  /** @type {import('../../components/ui/CardList').Section<any>[]} */
   const sections = [
     { key: 'moved', title: 'Moved forward', items: moved, Item: MovedGoal },
     { key: 'still', title: 'Stood still', items: toDecide, Item: StillGoal },
@@ -51,6 +53,13 @@ export function Review({ navigation }) {
       Item: FocusGoal,
     },
   ];
+  const shown = sections
+    .filter(({ items }) => items.length > 0)
+    .map((section) => ({
+      ...section,
+      count: section.items.length,
+      ...shortened(section.key, section.items),
+    }));
 
   function finish() {
     dispatch(finishReview(last));
@@ -69,13 +78,12 @@ export function Review({ navigation }) {
     >
       <CardList
         header={<Totals week={totals} before={totalsBefore} />}
-        sections={sections.filter(({ items }) => items.length > 0).map(shortened)}
+        sections={shown}
         footer={
           <View style={styles.finish}>
             <Button label="Finish review" onPress={finish} />
           </View>
         }
-        empty={null}
       />
     </Screen>
   );

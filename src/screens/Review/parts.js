@@ -1,14 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FocusStar } from '../../components/records/FocusStar';
+import { RecordRow } from '../../components/records/RecordRow';
 import { Card } from '../../components/ui/Card';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
-import { Detail } from '../../components/ui/Detail';
 import { counted, dotted, oneDecimal } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
-import { Row } from '../../components/ui/Row';
+import { FILL, ROW } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
-import { useAppNavigation } from '../../navigation/routes';
 import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectNextStep } from '../../redux/selectors/goals';
@@ -71,35 +70,27 @@ export function Totals({ week, before }) {
 
 /** @param {{ item: Review['moved'][number] }} props */
 export function MovedGoal({ item: { goal, tasks, milestones } }) {
-  const navigation = useAppNavigation();
   const [from, to] = useAppSelector((state) => selectWeeksProgress(state, goal.id));
   return (
-    <Row
+    <RecordRow
+      entity="goal"
+      id={goal.id}
       title={goal.title}
       leading={
         <Icon name={milestones > 0 ? 'milestone' : 'goal'} color={milestones > 0 ? 'warning' : 'muted'} />
       }
-      detail={
-        <Detail
-          text={dotted(
-            milestones > 0 && counted(milestones, 'milestone'),
-            tasks > 0 && counted(tasks, 'task'),
-            from !== to && `${from}% → ${to}%`,
-          )}
-        />
-      }
-      onPress={() => navigation.navigate('GoalDetail', { id: goal.id })}
+      detail={dotted(
+        milestones > 0 && counted(milestones, 'milestone'),
+        tasks > 0 && counted(tasks, 'task'),
+        from !== to && `${from}% → ${to}%`,
+      )}
     />
   );
 }
 
 /** @param {{ item: { goal: Goal, onKeep: () => void } }} props */
-export function StillGoal({
-  item: {
-    goal: { id, title, why },
-    onKeep,
-  },
-}) {
+export function StillGoal({ item: { goal, onKeep } }) {
+  const { id, title, why } = goal;
   const dispatch = useAppDispatch();
   const next = useAppSelector((state) => selectNextStep(state, id)?.title);
   const answers = {
@@ -118,7 +109,7 @@ export function StillGoal({
       {!!next && <Text type="detail">Next step: {next}</Text>}
       <ChipGroup>
         {Object.entries(answers).map(([label, onPress]) => (
-          <Chip key={label} role="button" label={label} isOn={false} onPress={onPress} />
+          <Chip key={label} role="button" label={label} onPress={onPress} />
         ))}
       </ChipGroup>
     </View>
@@ -128,7 +119,7 @@ export function StillGoal({
 /** @param {{ item: { goal: Goal } }} props */
 export const FocusGoal = ({ item: { goal } }) => (
   <View style={styles.focus}>
-    <Text style={styles.fill}>{goal.title}</Text>
+    <Text style={FILL}>{goal.title}</Text>
     <FocusStar goal={goal} />
   </View>
 );
@@ -138,6 +129,5 @@ const styles = StyleSheet.create({
   total: { flexGrow: 1, gap: 0, padding: SPACE.md },
   lacking: { paddingTop: SPACE.md },
   still: { gap: SPACE.xs, padding: SPACE.lg, paddingBottom: SPACE.sm },
-  focus: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.lg },
-  fill: { flex: 1 },
+  focus: { ...ROW, padding: SPACE.xs, paddingLeft: SPACE.lg },
 });

@@ -1,29 +1,21 @@
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { capitalised } from '../../components/records/labels';
+import { RecordRow } from '../../components/records/RecordRow';
 import { TaskRow } from '../../components/records/TaskRow';
 import { Detail } from '../../components/ui/Detail';
 import { Face } from '../../components/ui/Face';
 import { dotted, relativeDay } from '../../components/ui/format';
 import { Icon } from '../../components/ui/Icon';
-import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { themed } from '../../components/ui/theme';
 import { localDay } from '../../domain/localTime';
 import { marked, snippetOf } from '../../domain/search';
-import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
 
 /** @import { Entry, Piece } from '../../domain/search' */
 /** @typedef {{ id: string, kind: import('../../redux/selectors/search').Kind, entry: Entry, words: string[] }} Result */
-
-const ROUTES = /** @type {const} */ ({
-  goal: 'GoalDetail',
-  milestone: 'MilestoneEditor',
-  note: 'NoteEditor',
-  checkIn: 'CheckInEditor',
-});
 
 /** @param {{ pieces: Piece[] }} props */
 function Marked({ pieces }) {
@@ -55,7 +47,6 @@ function useSummary({ goalId, status, completedAt, mood, energy, opened }) {
 
 /** @param {Result} props */
 function ResultRowView({ id, kind, entry, words }) {
-  const navigation = useAppNavigation();
   const today = useToday();
   const { record } = entry;
   const summary = useSummary(record);
@@ -67,13 +58,14 @@ function ResultRowView({ id, kind, entry, words }) {
   if (kind === 'task') return <TaskRow task={/** @type {any} */ (record)} title={title} detail={detail} />;
 
   return (
-    <Row
+    <RecordRow
+      entity={kind}
+      id={id}
       title={title}
       isDone={record.status === 'done'}
       leading={kind === 'checkIn' ? <Face rating={record.mood} /> : <Icon name={kind} />}
       detail={detail && <Detail text={detail} />}
       aside={record.date && <Text type="detail">{relativeDay(record.date, today)}</Text>}
-      onPress={() => navigation.navigate(ROUTES[kind], { id })}
     />
   );
 }

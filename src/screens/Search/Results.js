@@ -1,9 +1,10 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { EmptyState } from '../../components/records/EmptyState';
 import { CardList } from '../../components/ui/CardList';
 import { counted } from '../../components/ui/format';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { useShortened } from '../../components/ui/useShortened';
 import { wordsOf } from '../../domain/search';
 import { useAppSelector } from '../../redux/hooks';
 import { SEARCHED } from '../../redux/selectors/search';
@@ -27,22 +28,15 @@ function ResultsView({ searcher, query }) {
   const words = useMemo(() => wordsOf(query), [query]);
   const groups = useAppSelector((state) => searcher.selectResults(state, words), shallowEqual);
   const hasSynced = useAppSelector((state) => state.workspace.hasSynced);
-  const [limits, setLimits] = useState(/** @type {Record<string, number>} */ ({}));
+  const shortened = useShortened(SHOWN_AT_FIRST, { slack: 1, step: MOST_ADDED });
   const total = groups.reduce((sum, entries) => sum + entries.length, 0);
   useAnnouncement((total > 0 || hasSynced) && counted(total, 'result'));
 
   const sections = SEARCHED.flatMap((kind, at) => {
     const entries = groups[at];
     if (entries.length === 0) return [];
-    // "Show 1 more" would take as much room as the row that it hides.
-    const wanted = limits[kind] ?? SHOWN_AT_FIRST;
-    const limit = entries.length > wanted + 1 ? wanted : entries.length;
-    const count = Math.min(MOST_ADDED, entries.length - limit);
-    const more = count > 0 && {
-      label: `Show ${count} more`,
-      onPress: () => setLimits({ ...limits, [kind]: limit + count }),
-    };
-    const items = entries.slice(0, limit).map((entry) => ({ id: entry.id, kind, entry, words }));
+    const { items: shown, more } = shortened(kind, entries);
+    const items = shown.map((entry) => ({ id: entry.id, kind, entry, words }));
     return { key: kind, title: HEADINGS[kind], count: entries.length, items, Item, more };
   });
   const empty = (

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { TYPE } from '../../components/ui/Text';
-import { RADIUS, SPACE, themed, TOUCH_SIZE, useColors } from '../../components/ui/theme';
+import { outlined, SPACE, themed, TOUCH_SIZE, useColors } from '../../components/ui/theme';
 
 /** @param {{ value: string, onChange: (text: string) => void }} props */
 export function SearchField({ value, onChange }) {
@@ -40,13 +40,11 @@ export function SearchField({ value, onChange }) {
 const useStyles = themed((colors) => ({
   field: { flex: 1, justifyContent: 'center', marginLeft: SPACE.xs, marginRight: SPACE.md },
   input: {
+    ...outlined(colors),
     minHeight: TOUCH_SIZE,
     paddingLeft: 38,
     paddingRight: TOUCH_SIZE,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.control,
-    backgroundColor: colors.surface,
+
     fontSize: TYPE.body.fontSize,
     color: colors.text,
   },

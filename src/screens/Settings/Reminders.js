@@ -3,6 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useStore } from 'react-redux';
 import app from '../../../app.json';
 import { Button } from '../../components/ui/Button';
+import { FILL, ROW, Stack } from '../../components/ui/layout';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { SPACE, TOUCH_SIZE, useColors } from '../../components/ui/theme';
 import { useRequest } from '../../components/ui/useRequest';
@@ -28,9 +29,9 @@ export function Reminders({ notifications }) {
   return (
     <Section title="Reminders">
       {KINDS.map(({ kind, label, detail, usual }) => (
-        <View key={kind} style={styles.reminder}>
+        <Stack key={kind} gap="sm">
           <View style={styles.row}>
-            <View style={styles.words}>
+            <View style={FILL}>
               <Text>{label}</Text>
               <Text type="detail">{detail}</Text>
             </View>
@@ -51,7 +52,7 @@ export function Reminders({ notifications }) {
               onChange={(time) => reminders.setTime(kind, time)}
             />
           )}
-        </View>
+        </Stack>
       ))}
       <ErrorText>{problem && (problem === 'blocked' ? BLOCKED : NOT_UPDATED)}</ErrorText>
       {problem === 'failed' && <Button label="Try again" kind="secondary" onPress={reminders.refresh} />}
@@ -67,8 +68,4 @@ export function Reminders({ notifications }) {
   );
 }
 
-const styles = StyleSheet.create({
-  reminder: { gap: SPACE.sm },
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { ...ROW, minHeight: TOUCH_SIZE, gap: SPACE.md } });

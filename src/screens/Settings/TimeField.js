@@ -30,7 +30,7 @@ export function TimeField({ label, value, onChange }) {
   return (
     <>
       <Touchable aria-label={`${label}: ${text}`} onPress={() => setOpen(!isOpen)}>
-        <PickedValue text={text} isEmpty={false} icon="down" />
+        <PickedValue text={text} icon="down" />
       </Touchable>
       {isOpen && (
         <DateTimePicker

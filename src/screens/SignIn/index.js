@@ -8,6 +8,7 @@ import { DeletionOutcome } from '../../components/shell/DeletionOutcome';
 import { Form, Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
+import { Inline } from '../../components/ui/layout';
 import { ErrorText, Text } from '../../components/ui/Text';
 import { RADIUS, SPACE, themed } from '../../components/ui/theme';
 import { useRequest } from '../../components/ui/useRequest';
@@ -101,10 +102,10 @@ function SignInForm({ serverUrl }) {
           />
         )}
         <ProviderButtons />
-        <View style={styles.links}>
+        <Inline wraps spreads style={styles.links}>
           <Button label="Create account" kind="link" onPress={() => navigation.navigate('CreateAccount')} />
           <Button label="Forgot password" kind="link" onPress={() => navigation.navigate('ForgotPassword')} />
-        </View>
+        </Inline>
       </Form>
     </Screen>
   );
@@ -118,10 +119,5 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.accent,
   },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    marginHorizontal: -SPACE.md,
-  },
+  links: { marginHorizontal: -SPACE.md },
 }));

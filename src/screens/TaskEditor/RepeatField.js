@@ -1,13 +1,12 @@
 import omit from 'lodash/omit';
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { TextField } from '../../components/ui/Field';
 import { fullDay, weekdayName, weekdaysFrom } from '../../components/ui/format';
+import { Stack } from '../../components/ui/layout';
 import { Select } from '../../components/ui/Select';
 import { ErrorText, Text } from '../../components/ui/Text';
-import { SPACE } from '../../components/ui/theme';
 import { Tiles } from '../../components/ui/Tiles';
 import { isFromCompletion, nextDateIfAny, ruleFitting } from '../../domain/recurrence';
 import { useAppSelector, useToday } from '../../redux/hooks';
@@ -51,7 +50,7 @@ export function RepeatField({ value: rule, nextAfter, error, day, onChange }) {
       false,
     );
   return (
-    <View style={styles.field}>
+    <Stack gap="sm">
       <Select
         label="Repeat"
         options={KINDS}
@@ -113,7 +112,7 @@ export function RepeatField({ value: rule, nextAfter, error, day, onChange }) {
           Next{isFromCompletion(rule) && ', if completed today'}: {fullDay(next, today)}
         </Text>
       )}
-    </View>
+    </Stack>
   );
 }
 
@@ -139,5 +138,3 @@ function NumberField({ label, value, onChange }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

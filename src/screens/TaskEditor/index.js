@@ -5,7 +5,7 @@ import { GoalSelect } from '../../components/forms/GoalSelect';
 import { useEditor } from '../../components/forms/useEditor';
 import { PRIORITY_OPTIONS, STEP_STATUS_OPTIONS } from '../../components/records/labels';
 import { skipOne } from '../../components/records/moves';
-import { useEndOrSkip } from '../../components/records/useEndOrSkip';
+import { useEndOrSkip } from '../../components/records/questions';
 import { TextField, TitleField } from '../../components/ui/Field';
 import { SegmentedField } from '../../components/ui/Segmented';
 import { Select } from '../../components/ui/Select';

@@ -2,9 +2,10 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { skipOne } from '../../components/records/moves';
+import { useEndOrSkip } from '../../components/records/questions';
 import { TaskRow } from '../../components/records/TaskRow';
-import { useEndOrSkip } from '../../components/records/useEndOrSkip';
 import { Icon } from '../../components/ui/Icon';
+import { ROW } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { SPACE, themed } from '../../components/ui/theme';
 import { setTaskDone } from '../../redux/edits/tasks';
@@ -72,13 +73,7 @@ const Behind = ({ label, icon, style }) => (
 
 const useStyles = themed((colors) => ({
   // Both sides are drawn at once, so each keeps to its half.
-  behind: {
-    width: '50%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-  },
+  behind: { ...ROW, width: '50%', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   front: { backgroundColor: colors.surface },
   complete: { backgroundColor: colors.accent },
   delete: { justifyContent: 'flex-end', backgroundColor: colors.danger },

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { GoalSelect } from '../../components/forms/GoalSelect';
 import { EmptyState } from '../../components/records/EmptyState';
 import { capitalised, PRIORITY_OPTIONS } from '../../components/records/labels';
@@ -9,9 +8,9 @@ import { Button, IconButton } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { fullDay, relativeDay } from '../../components/ui/format';
+import { Pinned } from '../../components/ui/layout';
 import { Segmented } from '../../components/ui/Segmented';
 import { Select } from '../../components/ui/Select';
-import { SPACE } from '../../components/ui/theme';
 import { addDays, isDay } from '../../domain/days';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectGoal } from '../../redux/selectors/records';
@@ -69,9 +68,9 @@ export function Tasks() {
 
   return (
     <TabScreen title="Tasks" add={{ label: 'New task', onPress: () => add() }}>
-      <View style={styles.sort}>
+      <Pinned>
         <Segmented label="Sort" options={SORTS} value={view.sort} onChange={(sort) => change({ sort })} />
-      </View>
+      </Pinned>
       <ChipBar>
         <GoalSelect
           isChip
@@ -98,5 +97,3 @@ export function Tasks() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ sort: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm } });

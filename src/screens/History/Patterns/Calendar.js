@@ -4,6 +4,7 @@ import { useFocusedSelector } from '../../../components/shell/useFocusedSelector
 import { IconButton } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { daySpan, longDay, oneDecimal, weekdayName, weekdaysFrom } from '../../../components/ui/format';
+import { Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { RATING_COLORS, RATING_INK, SPACE, themed, TOUCH_SIZE } from '../../../components/ui/theme';
 import { ButtonOver } from '../../../components/ui/Touchable';
@@ -50,7 +51,7 @@ export function Calendar({ goalId, measure, chosen, onChoose }) {
         <Text aria-hidden color="muted" maxFontSizeMultiplier={1.5} style={[styles.date, ink]}>
           {Number(day.slice(8))}
         </Text>
-        <Text aria-hidden type="control" maxFontSizeMultiplier={1.3} style={[styles.centred, ink]}>
+        <Text aria-hidden type="control" maxFontSizeMultiplier={1.3} isCentred style={ink}>
           {shown}
         </Text>
       </ButtonOver>
@@ -59,9 +60,9 @@ export function Calendar({ goalId, measure, chosen, onChoose }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <Inline>
         <IconButton label="Earlier weeks" icon="back" onPress={() => setPagesBack(pagesBack + 1)} />
-        <Text type="strong" style={[styles.column, styles.centred]}>
+        <Text type="strong" isCentred style={styles.column}>
           {daySpan(first, last)}
           {last.slice(0, 4) !== today.slice(0, 4) && ` ${last.slice(0, 4)}`}
         </Text>
@@ -70,10 +71,10 @@ export function Calendar({ goalId, measure, chosen, onChoose }) {
             <IconButton label="Later weeks" icon="forward" onPress={() => setPagesBack(pagesBack - 1)} />
           )}
         </View>
-      </View>
+      </Inline>
       <View aria-hidden style={styles.week}>
         {weekdaysFrom(weekStart).map((weekday) => (
-          <Text key={weekday} type="detail" style={[styles.column, styles.centred]}>
+          <Text key={weekday} type="detail" isCentred style={styles.column}>
             {weekdayName(weekday, 'narrow')}
           </Text>
         ))}
@@ -89,12 +90,10 @@ export function Calendar({ goalId, measure, chosen, onChoose }) {
 
 const useStyles = themed((colors) => ({
   card: { gap: 3, marginTop: SPACE.xs, padding: SPACE.md, paddingTop: SPACE.xs },
-  heading: { flexDirection: 'row', alignItems: 'center' },
   later: { width: TOUCH_SIZE },
   week: { flexDirection: 'row', gap: 3 },
   // Every cell has the border, or the empty ones would be narrower.
   column: { flex: 1, borderWidth: 2, borderColor: 'transparent' },
-  centred: { textAlign: 'center' },
   day: { minHeight: TOUCH_SIZE, borderRadius: SPACE.sm },
   unrated: { backgroundColor: colors.background },
   chosen: { borderColor: colors.text },

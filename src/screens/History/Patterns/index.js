@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { capitalised } from '../../../components/records/labels';
+import { capitalised, optionsFor } from '../../../components/records/labels';
 import { useFocusedSelector } from '../../../components/shell/useFocusedSelector';
 import { CardList } from '../../../components/ui/CardList';
-import { Chip, ChipGroup } from '../../../components/ui/Chip';
+import { ChipGroup, RadioChips } from '../../../components/ui/Chip';
 import { fullDay } from '../../../components/ui/format';
 import { Select } from '../../../components/ui/Select';
 import { Text } from '../../../components/ui/Text';
@@ -18,10 +18,7 @@ import { Entry } from '../Entry';
 import { Calendar } from './Calendar';
 import { GoalPattern, WeekdayMeans } from './rows';
 
-/** @import { Measure } from '../../../domain/patterns' */
-
-/** @type {Measure[]} */
-const MEASURES = ['mood', 'energy'];
+const MEASURES = optionsFor(['mood', 'energy']);
 const ABOUT_GOALS =
   `A goal’s day is one on which you finished a step of it, or named it in a check-in. Comparing takes check-ins on ${FEWEST_DAYS} ` +
   `of its days and ${FEWEST_DAYS} others. A difference does not show which is the cause.`;
@@ -40,7 +37,7 @@ const orHint = (section, text) =>
 /** @param {import('..').ViewProps} props */
 export function Patterns({ goalId, span, onSpanChange }) {
   const today = useToday();
-  const [measure, setMeasure] = useState(MEASURES[0]);
+  const [measure, setMeasure] = useState(MEASURES[0].value);
   const [day, setDay] = useState(/** @type {string | null} */ (null));
   const view = /** @type {const} */ ([addDays(today, 1 - span), today, goalId, measure]);
   const means = useFocusedSelector((state) => selectWeekdayMeans(state, ...view));
@@ -75,15 +72,7 @@ export function Patterns({ goalId, span, onSpanChange }) {
   const header = (
     <>
       <ChipGroup>
-        {MEASURES.map((each) => (
-          <Chip
-            key={each}
-            role="radio"
-            label={capitalised(each)}
-            isOn={each === measure}
-            onPress={() => setMeasure(each)}
-          />
-        ))}
+        <RadioChips options={MEASURES} value={measure} onChange={setMeasure} />
         <View style={styles.period}>
           <Select isChip label="Period" options={SPANS} value={span} onChange={onSpanChange} />
         </View>
@@ -100,7 +89,6 @@ export function Patterns({ goalId, span, onSpanChange }) {
           {ABOUT_GOALS}
         </Text>
       }
-      empty={null}
     />
   );
 }

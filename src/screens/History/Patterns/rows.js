@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { counted, oneDecimal, weekdayName, weekdaysFrom } from '../../../components/ui/format';
+import { FILL } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { RADIUS, RATING_COLORS, SPACE, themed } from '../../../components/ui/theme';
 import { useAppSelector } from '../../../redux/hooks';
@@ -51,7 +52,7 @@ export function GoalPattern({ item: { goal, own, others, hasEnough, verdict } })
   return (
     <View accessible style={styles.goal}>
       <View style={styles.titleLine}>
-        <Text style={styles.title}>{goal.title}</Text>
+        <Text style={FILL}>{goal.title}</Text>
         {verdict && (
           <Text
             type="label"
@@ -82,7 +83,6 @@ const useStyles = themed((colors) => ({
   bar: { width: 20, borderRadius: SPACE.xs },
   goal: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
-  title: { flex: 1 },
   verdict: {
     overflow: 'hidden',
     paddingHorizontal: SPACE.sm,

@@ -1,5 +1,5 @@
 import { capitalised, describeRule } from '../../components/records/labels';
-import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { Chip } from '../../components/ui/Chip';
 import { fullDay, relativeDay, shortDay } from '../../components/ui/format';
 import { addDays } from '../../domain/days';
 import { useAppSelector } from '../../redux/hooks';
@@ -28,7 +28,7 @@ export function describePart(
 }
 
 /** @param {{ part: Part, onRemoved: () => void }} props */
-function PartChip({ part, onRemoved }) {
+export function PartChip({ part, onRemoved }) {
   const label = useAppSelector((state) => describePart(state, part));
   const icon = part.fields.recurrence ? 'repeat' : ICONS[part.kind];
   function remove() {
@@ -47,12 +47,3 @@ function PartChip({ part, onRemoved }) {
     />
   );
 }
-
-/** @param {{ parts: Part[], onRemoved: () => void }} props */
-export const PartChips = ({ parts, onRemoved }) => (
-  <ChipGroup>
-    {parts.map((part) => (
-      <PartChip key={part.kind} part={part} onRemoved={onRemoved} />
-    ))}
-  </ChipGroup>
-);

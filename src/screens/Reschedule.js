@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { DayPicker } from '../../components/forms/DateInput';
-import { describeRule } from '../../components/records/labels';
-import { catchUpOne, moveOverdue, moveTo, skipOne } from '../../components/records/moves';
-import { counted, dotted, fullDay, relativeDay, weekdayName } from '../../components/ui/format';
-import { Sheet } from '../../components/ui/Overlay';
-import { Text } from '../../components/ui/Text';
-import { SPACE } from '../../components/ui/theme';
-import { addDays, startOfWeek, weekdayOf } from '../../domain/days';
-import { catchUp, dayAfterSkip } from '../../domain/series';
-import { selectStillOpen } from '../../redux/edits/reschedule';
-import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
-import { selectWeekStart } from '../../redux/selectors/records';
-import { Option } from './Option';
+import { DayPicker } from '../components/forms/DateInput';
+import { describeRule } from '../components/records/labels';
+import { catchUpOne, moveOverdue, moveTo, skipOne } from '../components/records/moves';
+import { counted, dotted, fullDay, relativeDay, weekdayName } from '../components/ui/format';
+import { Icon } from '../components/ui/Icon';
+import { ROW } from '../components/ui/layout';
+import { Sheet } from '../components/ui/Overlay';
+import { Text } from '../components/ui/Text';
+import { SPACE } from '../components/ui/theme';
+import { ButtonOver } from '../components/ui/Touchable';
+import { addDays, startOfWeek, weekdayOf } from '../domain/days';
+import { catchUp, dayAfterSkip } from '../domain/series';
+import { selectStillOpen } from '../redux/edits/reschedule';
+import { useAppDispatch, useAppSelector, useToday } from '../redux/hooks';
+import { selectWeekStart } from '../redux/selectors/records';
 
-/** @import { Task } from '../../domain/types' */
-/** @import { Thunk } from '../../redux/store' */
+/** @import { Task } from '../domain/types' */
+/** @import { Thunk } from '../redux/store' */
 
 /**
  * @param {Task[]} tasks
@@ -121,7 +123,27 @@ function RepeatOptions({ task, today, onChoose }) {
   );
 }
 
+/** @param {{ icon: import('../components/ui/Icon').IconName, label: string, hint?: string, onPress: () => void }} props */
+const Option = ({ icon, label, hint, onPress }) => (
+  <ButtonOver name={label} onPress={onPress} style={styles.option}>
+    <Icon name={icon} />
+    <Text aria-hidden style={styles.label}>
+      {label}
+    </Text>
+    <Text type="detail">{hint}</Text>
+  </ButtonOver>
+);
+
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.md },
+  option: {
+    ...ROW,
+    minHeight: 50,
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: 14,
+  },
+  label: { flexGrow: 1 },
   heading: { gap: SPACE.xs, padding: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -1,11 +1,13 @@
+// How a goal stands, on its card and on its own screen.
 import { daysBetween } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { useAppSelector, useToday } from '../../redux/hooks';
-import { selectLateMilestoneCount } from '../../redux/selectors/goals';
+import { selectLateMilestoneCount, selectProgress, selectUnderWay } from '../../redux/selectors/goals';
 import { Detail } from '../ui/Detail';
 import { counted, dotted, shortDay } from '../ui/format';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { capitalised } from './labels';
+import { capitalised, describeProgress } from './labels';
 
 /** @import { Goal } from '../../domain/types' */
 
@@ -53,4 +55,16 @@ export function GoalFacts({ goal, hasStanding }) {
     facts
   );
   return <Detail text={text} priority={priority} />;
+}
+
+/** @param {{ goalId: string, pace?: string | null }} props */
+export function GoalProgress({ goalId, pace }) {
+  const progress = useAppSelector((state) => selectProgress(state, goalId));
+  const underWay = useAppSelector((state) => selectUnderWay(state, goalId));
+  const caption = dotted(
+    describeProgress(progress),
+    underWay.done > 0 && describeProgress({ ...underWay, unit: 'task' }),
+    pace,
+  );
+  return <ProgressBar percent={progress.percent} palePercent={underWay.percent} caption={caption} />;
 }
