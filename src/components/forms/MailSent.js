@@ -10,7 +10,6 @@ const IF_NONE_COMES = 'If nothing comes, look in your spam folder, or ask whoeve
 /** @param {{ text: string, onResend: () => Promise<unknown>, onBack: () => void, onDone: () => void }} props */
 export function MailSent({ text, onResend, onBack, onDone }) {
   const { run, isBusy, isDone, error } = useRequest();
-
   return (
     <Screen onBack={onBack}>
       <Form>

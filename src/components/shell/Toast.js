@@ -13,38 +13,29 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 const WITH_UNDO_MS = 6000;
 const PLAIN_MS = 4000;
-const TOAST_EXPIRED = toastChanged(null);
-const SYNC_TOAST_EXPIRED = syncToastExpired();
+const EXPIRED = { toast: toastChanged(null), syncToast: syncToastExpired() };
 
-/**
- * @param {'toast' | 'syncToast'} name
- * @param {import('redux').UnknownAction} expired
- */
-function useExpiry(name, expired) {
+/** @param {keyof typeof EXPIRED} name */
+function useExpiry(name) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.status[name]);
-  useAnnouncement(
-    toast &&
-      (toast.undo
-        ? `${toast.text}. ${toast.catchUpId ? 'Catch up and Undo are' : 'Undo is'} offered.`
-        : toast.text),
-    toast,
-  );
+  const offer = toast?.undo ? `. ${toast.catchUpId ? 'Catch up and Undo are' : 'Undo is'} offered.` : '';
+  useAnnouncement(toast && toast.text + offer, toast);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => dispatch(expired), toast.undo ? WITH_UNDO_MS : PLAIN_MS);
+    const timer = setTimeout(() => dispatch(EXPIRED[name]), toast.undo ? WITH_UNDO_MS : PLAIN_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, expired, toast]);
+  }, [dispatch, name, toast]);
 }
 
 /** Every screen draws the toasts, but they are timed and spoken once, here, so that they last across a change of screen. */
 export function ToastTimers() {
-  useExpiry('toast', TOAST_EXPIRED);
-  useExpiry('syncToast', SYNC_TOAST_EXPIRED);
+  useExpiry('toast');
+  useExpiry('syncToast');
   return null;
 }
 
-/** @param {{ name: 'toast' | 'syncToast' }} props */
+/** @param {{ name: keyof typeof EXPIRED }} props */
 export function Toast({ name }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();

@@ -73,7 +73,6 @@ const useStyles = themed((colors) => ({
   chip: {
     ...ROW,
     minHeight: 36,
-
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,

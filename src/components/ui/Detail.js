@@ -32,7 +32,6 @@ export function Detail({ text, lines, priority, repeats }) {
 const useStyles = themed((colors) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   repeat: { marginVertical: 2.5 },
-
   dot: { width: 8, height: 8, marginVertical: 5, borderRadius: RADIUS.pill },
   high: { backgroundColor: colors.danger, borderRadius: 2, transform: [{ rotate: '45deg' }] },
   medium: { backgroundColor: colors.info },

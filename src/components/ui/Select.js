@@ -80,7 +80,6 @@ const useStyles = themed((colors) => ({
   option: {
     ...ROW,
     minHeight: 48,
-
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,

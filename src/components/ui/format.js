@@ -51,7 +51,11 @@ export const partOfMonth = (day, today) =>
 /** A mean rating, or a dash where there is none. @param {number | null} mean */
 export const oneDecimal = (mean) => (mean === null ? '–' : (Math.round(mean * 10) / 10).toFixed(1));
 
-const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+export const CLOCK = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
 /** "14:05", in the device's time zone. @param {string} time */
 export const timeOfDay = (time) => CLOCK.format(wallClock(time));
 

@@ -1,41 +1,27 @@
+import mapValues from 'lodash/mapValues';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-const LIGHT = {
-  background: '#F6F5F1',
-  surface: '#FFFFFF',
-  text: '#1B1F1D',
-  muted: '#5C6560',
-  line: '#E3E1DA',
-  control: '#7C857F',
-  accent: '#176B52',
-  onAccent: '#FFFFFF',
-  accentSoft: '#E1F0E9',
-  danger: '#B3321F',
-  info: '#2B5FB4',
-  warning: '#8A5A00',
-  warningSoft: '#FBF0D5',
-  scrim: '#11151380',
+/** Light, then dark. */
+const PALETTE = {
+  background: ['#F6F5F1', '#111513'],
+  surface: ['#FFFFFF', '#1B211E'],
+  text: ['#1B1F1D', '#ECEFEC'],
+  muted: ['#5C6560', '#A0AAA4'],
+  line: ['#E3E1DA', '#2C3430'],
+  control: ['#7C857F', '#7F8A84'],
+  accent: ['#176B52', '#63D0A7'],
+  onAccent: ['#FFFFFF', '#0B1F18'],
+  accentSoft: ['#E1F0E9', '#1C3A2F'],
+  danger: ['#B3321F', '#FF8F7D'],
+  info: ['#2B5FB4', '#8DB4FA'],
+  warning: ['#8A5A00', '#F0BE5C'],
+  warningSoft: ['#FBF0D5', '#3A2F14'],
+  scrim: ['#11151380', '#000000B3'],
 };
 
-/** @type {typeof LIGHT} */
-const DARK = {
-  background: '#111513',
-  surface: '#1B211E',
-  text: '#ECEFEC',
-  muted: '#A0AAA4',
-  line: '#2C3430',
-  control: '#7F8A84',
-  accent: '#63D0A7',
-  onAccent: '#0B1F18',
-  accentSoft: '#1C3A2F',
-  danger: '#FF8F7D',
-  info: '#8DB4FA',
-  warning: '#F0BE5C',
-  warningSoft: '#3A2F14',
-  scrim: '#000000B3',
-};
+/** @typedef {keyof typeof PALETTE} Color */
 
-/** @typedef {keyof typeof LIGHT} Color */
+const [LIGHT, DARK] = [0, 1].map((scheme) => mapValues(PALETTE, (pair) => pair[scheme]));
 
 /** Ratings 1 to 5, in both themes, under dark ink. */
 export const RATING_COLORS = ['#E8907E', '#F0B879', '#E6D68A', '#A5D3A0', '#5FC29A'];

@@ -1,12 +1,16 @@
 import xor from 'lodash/xor';
+import { DueDay } from '../../components/records/DueDay';
 import { EmptyState } from '../../components/records/EmptyState';
+import { RecordRow } from '../../components/records/RecordRow';
 import { RescheduleAll } from '../../components/records/RescheduleAll';
 import { ReviewLink } from '../../components/records/ReviewLink';
+import { TaskRow } from '../../components/records/TaskRow';
 import { TabScreen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { Chip } from '../../components/ui/Chip';
-import { counted, longDay } from '../../components/ui/format';
+import { counted, dotted, longDay } from '../../components/ui/format';
+import { Icon } from '../../components/ui/Icon';
 import { Stack } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { useShortened } from '../../components/ui/useShortened';
@@ -20,12 +24,13 @@ import {
   selectQuietGoals,
 } from '../../redux/selectors/dashboard';
 import { selectGoalsByStatus } from '../../redux/selectors/goals';
+import { selectGoal } from '../../redux/selectors/records';
 import { selectIsReviewDue } from '../../redux/selectors/review';
 import { sheetChanged } from '../../redux/statusSlice';
 import { CheckInDue } from './CheckInDue';
-import { isMilestone, QuietGoal, Step } from './rows';
 
-/** @typedef {import('../../components/ui/CardList').Section<any>} Section */
+/** @import { Section } from '../../components/ui/CardList' */
+/** @import { Goal, Milestone, Task } from '../../domain/types' */
 
 /** After a bad fortnight, Overdue must not push today off the screen. */
 const OVERDUE_SHOWN = 3;
@@ -40,7 +45,7 @@ function useSections(doneToday) {
   const shortened = useShortened(OVERDUE_SHOWN);
   const overdueTasks = overdue.filter((step) => !isMilestone(step));
 
-  /** @type {Section[]} */
+  /** @type {Section<any>[]} */
   const sections = [
     {
       ...shortened('overdue', overdue),
@@ -138,3 +143,36 @@ export function Dashboard() {
     </TabScreen>
   );
 }
+
+/** @type {(step: Task | Milestone) => step is Milestone} */
+const isMilestone = (step) => 'order' in step;
+
+/** @param {{ item: Task | Milestone }} props */
+const Step = ({ item }) => (isMilestone(item) ? <MilestoneRow milestone={item} /> : <TaskRow task={item} />);
+
+/** @param {{ milestone: Milestone }} props */
+function MilestoneRow({ milestone: { id, goalId, title, dueDate } }) {
+  const goalTitle = useAppSelector((state) => selectGoal(state, goalId)?.title);
+  return (
+    <RecordRow
+      entity="milestone"
+      id={id}
+      title={title}
+      leading={<Icon name="milestone" color="warning" size={22} />}
+      detail={dotted('Milestone', goalTitle)}
+      aside={!!dueDate && <DueDay day={dueDate} />}
+    />
+  );
+}
+
+/** @param {{ item: { goal: Goal, quietDays: number } }} props */
+const QuietGoal = ({ item: { goal, quietDays } }) => (
+  <RecordRow
+    entity="goal"
+    id={goal.id}
+    title={goal.title}
+    leading={<Icon name="goal" />}
+    detail={`Last touched ${counted(quietDays, 'day')} ago`}
+    aside={<Icon name="forward" size={18} />}
+  />
+);

@@ -21,7 +21,7 @@ import { finishMilestone, moveMilestone } from '../../redux/edits/milestones';
 import { update } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
 import { selectMilestones, selectTaskGroups } from '../../redux/selectors/goals';
-import { MilestoneTasks } from './MilestoneTasks';
+import { MilestoneTasks } from './tasks';
 
 /** @import { Milestone } from '../../domain/types' */
 

@@ -13,7 +13,7 @@ import { selectGoal } from '../../redux/selectors/records';
 import { sheetChanged } from '../../redux/statusSlice';
 import { GoalSummary, GoalWords } from './GoalSummary';
 import { MilestonesTab } from './MilestonesTab';
-import { TasksTab } from './TasksTab';
+import { TasksTab } from './tasks';
 import { CheckInsTab, NotesTab } from './WritingTabs';
 
 /** @typedef {{ goalId: string, header: import('react').ReactElement }} TabProps */

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { daySpan, dotted, fullDay, oneDecimal } from '../../components/ui/format';
 import { ROW } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
@@ -23,7 +23,6 @@ const MOST_DOTS = 12;
 /** A line is broken where this share of the period passed with no check-in. */
 const GAP_SHARE = 1 / 8;
 
-// Energy is drawn first and larger, so that both show where they are equal.
 const SERIES = /** @type {const} */ ({
   energy: { color: 'info', dashes: '5 4', dotSize: 8 },
   mood: { color: 'accent', dashes: undefined, dotSize: 5.5 },
@@ -52,23 +51,18 @@ export function Chart({ points, span, today }) {
   const hasDot = (/** @type {number} */ index) =>
     span <= 31 || plotted.length <= MOST_DOTS || !(joinsPrevious(index) || joinsPrevious(index + 1));
 
-  const lines = /** @type {(keyof typeof SERIES)[]} */ (Object.keys(SERIES)).flatMap((name) => {
+  // Energy is drawn first and larger, so that both show where they are equal.
+  const lines = /** @type {const} */ (['energy', 'mood']).map((name) => {
     const { color, dashes, dotSize } = SERIES[name];
     const places = plotted.map((point) => `${x(point.daysAgo).toFixed(1)} ${y(point[name]).toFixed(1)}`);
     const line = places.map((place, index) => `${joinsPrevious(index) ? 'L' : 'M'}${place}`).join('');
     const dots = places.map((place, index) => (hasDot(index) ? `M${place}h0.01` : '')).join('');
-    const pen = { stroke: colors[color], fill: 'none' };
-    return [
-      <Path key={name} d={line} {...pen} strokeWidth={2} strokeDasharray={dashes} strokeLinejoin="round" />,
-      <Path
-        key={`${name} dots`}
-        testID={`${name} dots`}
-        d={dots}
-        {...pen}
-        strokeWidth={dotSize}
-        strokeLinecap="round"
-      />,
-    ];
+    return (
+      <G key={name} stroke={colors[color]} fill="none">
+        <Path d={line} strokeWidth={2} strokeDasharray={dashes} strokeLinejoin="round" />
+        <Path testID={`${name} dots`} d={dots} strokeWidth={dotSize} strokeLinecap="round" />
+      </G>
+    );
   });
 
   const tapped = plotted.find(({ daysAgo }) => daysAgo === tappedDaysAgo);

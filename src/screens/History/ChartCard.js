@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { counted, oneDecimal, shortDay, shortMonth } from '../../components/ui/format';
+import { Inline } from '../../components/ui/layout';
 import { Segmented } from '../../components/ui/Segmented';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
@@ -33,7 +34,7 @@ export function ChartCard({ goalId, span, onSpanChange }) {
       ) : (
         <View accessible role="img" aria-label={summary} style={styles.figure}>
           <Chart key={span} points={points} span={span} today={today} />
-          <View style={styles.axis}>
+          <Inline wraps spreads style={styles.axis}>
             {[1, 2 / 3, 1 / 3, 0]
               .map((share) => addDays(today, Math.round(share * (1 - span))))
               .map((day) => (
@@ -41,12 +42,12 @@ export function ChartCard({ goalId, span, onSpanChange }) {
                   {span > 90 ? shortMonth(day) : shortDay(day, day)}
                 </Text>
               ))}
-          </View>
-          <View style={styles.legend}>
+          </Inline>
+          <Inline wraps gap="lg" style={styles.legend}>
             <LineSample series="mood" label={`Mood ${mood}`} />
             <LineSample series="energy" label={`Energy ${energy}`} />
             {step > 1 && <Text type="detail">Averages of {step} days</Text>}
-          </View>
+          </Inline>
         </View>
       )}
     </Card>
@@ -56,6 +57,6 @@ export function ChartCard({ goalId, span, onSpanChange }) {
 const styles = StyleSheet.create({
   empty: { paddingVertical: SPACE.lg },
   figure: { gap: SPACE.xs },
-  axis: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingLeft: SPACE.lg },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, marginTop: SPACE.xs },
+  axis: { paddingLeft: SPACE.lg },
+  legend: { marginTop: SPACE.xs },
 });

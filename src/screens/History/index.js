@@ -1,14 +1,20 @@
 import { useState } from 'react';
 import { GoalSelect } from '../../components/forms/GoalSelect';
+import { EmptyState } from '../../components/records/EmptyState';
+import { ReviewLink } from '../../components/records/ReviewLink';
 import { TabScreen } from '../../components/shell/Screen';
+import { CardList } from '../../components/ui/CardList';
 import { ChipBar } from '../../components/ui/Chip';
-import { Pinned } from '../../components/ui/layout';
+import { fullDay, relativeDay } from '../../components/ui/format';
+import { Pinned, Stack } from '../../components/ui/layout';
 import { Segmented } from '../../components/ui/Segmented';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectTimeline } from '../../redux/selectors/history';
 import { selectGoal } from '../../redux/selectors/records';
+import { ChartCard } from './ChartCard';
+import { Entry } from './Entry';
 import { Patterns } from './Patterns';
-import { Timeline } from './Timeline';
 
 /** @typedef {{ goalId: string | null, span: number, onSpanChange: (span: number) => void }} ViewProps */
 
@@ -43,5 +49,36 @@ export function History() {
         onSpanChange={(span) => setSpans(spans.map((old, at) => (at === view ? span : old)))}
       />
     </TabScreen>
+  );
+}
+
+const PAGE_SIZE = 40;
+
+/** @param {ViewProps} props */
+function Timeline(props) {
+  const { goalId } = props;
+  const today = useToday();
+  const [count, setCount] = useState(PAGE_SIZE);
+  const { days, hasMore } = useAppSelector((state) => selectTimeline(state, goalId, count));
+  const sections = days.map((items) => {
+    const [{ day }] = items;
+    return { key: day, title: relativeDay(day, today, fullDay), items, Item: Entry };
+  });
+  const hint = goalId
+    ? 'Finish one of this goal’s tasks, or name it in a check-in.'
+    : 'Check in, or finish a task.';
+  return (
+    <CardList
+      key={goalId}
+      header={
+        <Stack gap="sm">
+          {days.length > 0 && <ChartCard {...props} />}
+          <ReviewLink />
+        </Stack>
+      }
+      sections={sections}
+      onEndReached={() => hasMore && setCount(count + PAGE_SIZE)}
+      empty={<EmptyState icon="chart" title="No history yet" text={hint} />}
+    />
   );
 }

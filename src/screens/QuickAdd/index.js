@@ -1,23 +1,26 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { capitalised, describeRule } from '../../components/records/labels';
 import { Button } from '../../components/ui/Button';
-import { ChipGroup } from '../../components/ui/Chip';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { TextField } from '../../components/ui/Field';
-import { counted, dotted } from '../../components/ui/format';
+import { counted, dotted, fullDay, relativeDay, shortDay } from '../../components/ui/format';
 import { Inline } from '../../components/ui/layout';
 import { Sheet } from '../../components/ui/Overlay';
 import { StatusText, Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
+import { addDays } from '../../domain/days';
 import { DESCRIPTORS } from '../../domain/entities';
 import { LIMITS } from '../../domain/limits';
 import { fieldErrors } from '../../domain/schemas';
 import { addTasks } from '../../redux/edits/tasks';
-import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectRecord } from '../../redux/selectors/records';
 import { askBeforeClosing } from '../../services/window';
-import { describePart, PartChip } from './PartChip';
 import { useReading } from './useReading';
 
 /** @import { Task } from '../../domain/types' */
+/** @import { Part } from './useReading' */
 /**
  * @typedef {object} Props
  * @property {Partial<Task>} start
@@ -126,6 +129,44 @@ function QuickAddForm({ start, unsent, onMoreOptions, onClose }) {
         </View>
       </Inline>
     </>
+  );
+}
+
+const ICONS = /** @type {const} */ ({
+  when: 'calendar',
+  goal: 'goal',
+  milestone: 'milestone',
+  priority: undefined,
+});
+
+/** @type {(state: import('../../redux/store').State, part: Part) => string} */
+function describePart(state, { kind, fields: { dueDate, recurrence, priority, goalId, milestoneId } }) {
+  const { today } = state.status;
+  if (kind === 'goal' || kind === 'milestone')
+    return selectRecord(state, kind, goalId ?? milestoneId)?.title ?? '';
+  if (!dueDate) return capitalised(priority ?? 'medium');
+  if (recurrence) return `${describeRule(recurrence)}, from ${shortDay(dueDate, today)}`;
+  return dueDate <= addDays(today, 1) ? relativeDay(dueDate, today, fullDay) : fullDay(dueDate, today);
+}
+
+/** @param {{ part: Part, onRemoved: () => void }} props */
+function PartChip({ part, onRemoved }) {
+  const label = useAppSelector((state) => describePart(state, part));
+  const icon = part.fields.recurrence ? 'repeat' : ICONS[part.kind];
+  function remove() {
+    part.remove();
+    onRemoved();
+  }
+  return (
+    <Chip
+      role="button"
+      isOn
+      label={label}
+      name={`Remove ${label}`}
+      icon={icon}
+      endIcon="close"
+      onPress={remove}
+    />
   );
 }
 

@@ -1,14 +1,27 @@
 import { memo, useMemo } from 'react';
+import { Text as NativeText } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { EmptyState } from '../../components/records/EmptyState';
+import { capitalised } from '../../components/records/labels';
+import { RecordRow } from '../../components/records/RecordRow';
+import { TaskRow } from '../../components/records/TaskRow';
 import { CardList } from '../../components/ui/CardList';
-import { counted } from '../../components/ui/format';
+import { Detail } from '../../components/ui/Detail';
+import { Face } from '../../components/ui/Face';
+import { counted, dotted, relativeDay } from '../../components/ui/format';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { themed } from '../../components/ui/theme';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useShortened } from '../../components/ui/useShortened';
-import { wordsOf } from '../../domain/search';
-import { useAppSelector } from '../../redux/hooks';
+import { localDay } from '../../domain/localTime';
+import { marked, snippetOf, wordsOf } from '../../domain/search';
+import { useAppSelector, useToday } from '../../redux/hooks';
+import { selectGoal } from '../../redux/selectors/records';
 import { SEARCHED } from '../../redux/selectors/search';
-import { ResultRow } from './ResultRow';
+
+/** @import { Entry, Piece } from '../../domain/search' */
+/** @typedef {{ id: string, kind: import('../../redux/selectors/search').Kind, entry: Entry, words: string[] }} Result */
 
 const HEADINGS = {
   goal: 'Goals',
@@ -20,7 +33,7 @@ const HEADINGS = {
 const SHOWN_AT_FIRST = 4;
 const MOST_ADDED = 50;
 
-/** @param {{ item: import('./ResultRow').Result }} props */
+/** @param {{ item: Result }} props */
 const Item = ({ item }) => <ResultRow {...item} />;
 
 /** @param {{ searcher: import('../../redux/selectors/search').Searcher, query: string }} props */
@@ -46,3 +59,62 @@ function ResultsView({ searcher, query }) {
 }
 
 export const Results = memo(ResultsView);
+
+/** @param {{ pieces: Piece[] }} props */
+function Marked({ pieces }) {
+  const { match } = useStyles();
+  return pieces.map(({ text, isMatch }, at) =>
+    isMatch ? (
+      <NativeText key={at} style={match}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+}
+
+/**
+ * Where a record belongs and how it stands, less whatever is only a default.
+ * @param {Entry['record']} record
+ */
+function useSummary({ goalId, status, completedAt, mood, energy, opened }) {
+  const today = useToday();
+  const goal = useAppSelector((state) => selectGoal(state, goalId)?.title);
+  if (mood) return dotted(`Mood ${mood}`, `Energy ${energy}`);
+  if (opened) return dotted(goal, 'Draft on this device');
+  if (!status || status === 'open' || status === 'active') return goal;
+  const when = completedAt && status !== 'archived' ? ` ${relativeDay(localDay(completedAt), today)}` : '';
+  return dotted(goal, capitalised(status) + when);
+}
+
+/** @param {Result} props */
+function ResultRowView({ id, kind, entry, words }) {
+  const today = useToday();
+  const { record } = entry;
+  const summary = useSummary(record);
+  const pieces = snippetOf(kind, entry, words);
+  const snippet = pieces && <Marked pieces={pieces} />;
+  const hasTitle = /\S/.test(entry.title);
+  const title = hasTitle ? <Marked pieces={marked(record.title, words)} /> : snippet;
+  const detail = (hasTitle && snippet) || summary;
+  if (kind === 'task') return <TaskRow task={/** @type {any} */ (record)} title={title} detail={detail} />;
+
+  return (
+    <RecordRow
+      entity={kind}
+      id={id}
+      title={title}
+      isDone={record.status === 'done'}
+      leading={kind === 'checkIn' ? <Face rating={record.mood} /> : <Icon name={kind} />}
+      detail={detail && <Detail text={detail} />}
+      aside={record.date && <Text type="detail">{relativeDay(record.date, today)}</Text>}
+    />
+  );
+}
+
+const ResultRow = memo(ResultRowView);
+
+const useStyles = themed((colors) => ({
+  match: { fontWeight: '700', color: colors.accent, backgroundColor: colors.accentSoft, borderRadius: 3 },
+}));

@@ -3,10 +3,8 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { PickedValue } from '../../components/ui/Field';
+import { CLOCK } from '../../components/ui/format';
 import { Touchable } from '../../components/ui/Touchable';
-
-// A time of day has no zone, so it is shown and picked in one whose clock never changes.
-const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
 
 /**
  * The system's time picker: a dialog on Android, and wheels under the field on iOS.
@@ -15,6 +13,7 @@ const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-d
 export function TimeField({ label, value, onChange }) {
   const [isOpen, setOpen] = useState(false);
   const isIos = Platform.OS === 'ios';
+  // A time of day has no zone, so it is shown and picked in one whose clock never changes.
   const moment = new Date(`2020-01-01T${value}Z`);
   const text = CLOCK.format(moment);
 

@@ -1,0 +1,142 @@
+// A goal's tasks: in their own tab, and inside an open milestone.
+import { View } from 'react-native';
+import { EmptyState } from '../../components/records/EmptyState';
+import { TaskRow } from '../../components/records/TaskRow';
+import { Button, IconButton } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
+import { counted } from '../../components/ui/format';
+import { HoldContext, useHeld } from '../../components/ui/holding';
+import { INERT, Inline } from '../../components/ui/layout';
+import { useSettling } from '../../components/ui/settling';
+import { Text } from '../../components/ui/Text';
+import { SPACE, themed } from '../../components/ui/theme';
+import { useShortened } from '../../components/ui/useShortened';
+import { seriesOf } from '../../domain/series';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectTaskGroups } from '../../redux/selectors/goals';
+import { RECORD_DAYS, selectRecentTimes } from '../../redux/selectors/series';
+import { sheetChanged } from '../../redux/statusSlice';
+
+/** @import { Milestone, Task } from '../../domain/types' */
+
+/** Years of finished tasks would otherwise bury the next group. */
+const DONE_SHOWN = 5;
+
+/** @param {import('.').TabProps} props */
+export function TasksTab({ goalId, header }) {
+  const dispatch = useAppDispatch();
+  const groups = useAppSelector((state) => selectTaskGroups(state, goalId));
+  const shortened = useShortened(DONE_SHOWN, { slack: 0, what: 'more completed' });
+
+  const sections = groups
+    .filter(({ milestone, open, done }) => milestone?.status === 'open' || open.length + done.length > 0)
+    .map(({ milestone, open, done }) => {
+      const { key, items, more } = shortened(milestone?.id ?? 'unassigned', done);
+      const title = milestone?.title ?? 'Unassigned';
+      const add = () => dispatch(sheetChanged({ quickAdd: { goalId, milestoneId: milestone?.id } }));
+      return {
+        key,
+        title,
+        action: <IconButton label={`Add task to ${title}`} icon="plus" color="accent" onPress={add} />,
+        items: [...open, ...items],
+        more,
+        Item: GoalTask,
+      };
+    });
+
+  const empty = (
+    <EmptyState icon="tasks" title="No tasks yet" text="Add the next thing that you can do for this goal." />
+  );
+  return <CardList header={header} sections={sections} empty={empty} />;
+}
+
+/**
+ * A task in its goal. A repeat is one row, with its record.
+ * @param {{ item: Task }} props
+ */
+function GoalTask({ item }) {
+  const series = seriesOf(item);
+  return <TaskRow task={item} isUnderGoal below={series && <RepeatRecord series={series} />} />;
+}
+
+/** @param {{ series: string }} props */
+function RepeatRecord({ series }) {
+  const styles = useStyles();
+  const days = useAppSelector((state) => selectRecentTimes(state, series));
+  const total = days.reduce((sum, times) => sum + times, 0);
+  if (total === 0) return null;
+  return (
+    <>
+      <View aria-hidden style={styles.strip}>
+        {days.map((times, day) => (
+          <View
+            key={day}
+            testID={times > 0 ? `done on day ${day + 1}` : undefined}
+            style={[styles.day, times > 0 && styles.done]}
+          />
+        ))}
+      </View>
+      <Text type="detail">
+        {counted(total, 'time')} in {RECORD_DAYS / 7} weeks
+      </Text>
+    </>
+  );
+}
+
+/** These rows are not virtualised. */
+const AT_A_TIME = 10;
+
+/** @param {{ milestone: Milestone, tasks: Task[] }} props */
+export function MilestoneTasks({ milestone: { id, goalId }, tasks }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { items, more } = useShortened(AT_A_TIME, { slack: 0, step: AT_A_TIME })(id, tasks);
+  const { shown, hold } = useHeld(items);
+  const { firstMoved } = useSettling(shown.map((task) => task.id));
+
+  return (
+    <HoldContext value={hold}>
+      {shown.map((task, index) => (
+        <View key={task.id} style={[styles.inside, index >= firstMoved && INERT]}>
+          <GoalTask item={task} />
+        </View>
+      ))}
+      <Inline wraps spreads style={[styles.inside, styles.buttons]}>
+        {more && <Button kind="link" {...more} />}
+        <Button
+          label="Add a task"
+          icon="plus"
+          kind="link"
+          onPress={() => dispatch(sheetChanged({ quickAdd: { goalId, milestoneId: id } }))}
+        />
+        <Button
+          label="Edit milestone"
+          kind="link"
+          onPress={() => navigation.navigate('MilestoneEditor', { id, goalId })}
+        />
+      </Inline>
+    </HoldContext>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  inside: {
+    paddingLeft: SPACE.xl,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+  buttons: { paddingVertical: SPACE.xs },
+  strip: {
+    maxWidth: 220,
+    height: 10,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 2,
+    marginVertical: SPACE.xs,
+  },
+  day: { flex: 1, height: 5, borderRadius: 2, backgroundColor: colors.line },
+  done: { height: 10, backgroundColor: colors.accent },
+}));

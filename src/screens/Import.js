@@ -1,0 +1,153 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../components/shell/Screen';
+import { Button } from '../components/ui/Button';
+import { CardList } from '../components/ui/CardList';
+import { counted, listed } from '../components/ui/format';
+import { Message } from '../components/ui/Message';
+import { ProgressBar } from '../components/ui/ProgressBar';
+import { SegmentedField } from '../components/ui/Segmented';
+import { ErrorText, Text } from '../components/ui/Text';
+import { SPACE } from '../components/ui/theme';
+import { useRequest } from '../components/ui/useRequest';
+import { useShortened } from '../components/ui/useShortened';
+import { useAppDispatch } from '../redux/hooks';
+import { loadFile, previewImport, runImport } from '../redux/importing';
+import { withPickedFiles } from '../services/pickFiles';
+
+/** @import { LoadedFile, PreviewedFile, Watcher } from '../redux/importing' */
+/** @typedef {{ id: string, text: string, place?: string, isError?: boolean }} Line */
+
+const LINES_AT_FIRST = 6;
+const ABOUT =
+  'Choose an export from this app, or Todoist projects saved as CSV. You will see what they hold before anything is added, and nothing here is overwritten.';
+/** @type {{ value: boolean | undefined, label: string }[]} */
+const ORDERS = [
+  { value: true, label: 'Day first' },
+  { value: false, label: 'Month first' },
+];
+
+/** @type {(file: PreviewedFile) => Omit<Line, 'id'>[]} */
+function linesOf({ error, plan }) {
+  if (!plan) return [{ text: `Not imported. ${error}`, isError: true }];
+  const added = describeAdded([plan]);
+  const present =
+    plan.present > 0 ? ` ${counted(plan.present, 'record')} already here will stay unchanged.` : '';
+  return [{ text: `${added ? `Adds ${added}.` : 'Nothing to add.'}${present}` }, ...plan.remarks];
+}
+
+/** @param {{ item: Line }} props */
+const PreviewLine = ({ item: { place, text, isError } }) => (
+  <View style={styles.line}>
+    {!!place && (
+      <Text type="label" color="warning">
+        {place}
+      </Text>
+    )}
+    <Text type={place ? 'detail' : 'body'} color={isError ? 'danger' : 'text'}>
+      {text}
+    </Text>
+  </View>
+);
+
+/** @param {import('../navigation/routes').ScreenProps<'Import'>} props */
+export function Import({ navigation }) {
+  const { files, isDayFirst, progress, error, choose, answerOrder, importNow } = useImport(() =>
+    navigation.popTo('Tabs', { screen: 'Goals' }),
+  );
+  const shortened = useShortened(LINES_AT_FIRST);
+  const sections = files.map((file, key) => {
+    const lines = linesOf(file).map((line, at) => ({ ...line, id: `${key} ${at}` }));
+    return { ...shortened(String(key), lines), title: file.name, Item: PreviewLine };
+  });
+  const ambiguousDate = files.find(({ reading }) => reading?.ambiguousDate)?.reading?.ambiguousDate;
+  const canImport =
+    describeAdded(files.flatMap(({ plan }) => plan ?? [])) !== '' &&
+    (!ambiguousDate || isDayFirst !== undefined);
+
+  return (
+    <Screen title="Import">
+      <CardList
+        sections={sections}
+        empty={<Message icon="importing" title="Bring your work in" text={ABOUT} />}
+      />
+      <View style={styles.controls}>
+        <ErrorText>{error?.message}</ErrorText>
+        {progress ? (
+          <ProgressBar percent={progress.percent} caption={progress.doing} />
+        ) : (
+          <>
+            {!!ambiguousDate && (
+              <SegmentedField
+                label={`Is ${ambiguousDate} written day first or month first?`}
+                options={ORDERS}
+                value={isDayFirst}
+                onChange={answerOrder}
+              />
+            )}
+            {canImport && <Button label="Import now" onPress={importNow} />}
+            <Button
+              label={files.length > 0 ? 'Choose other files' : 'Choose files'}
+              kind={files.length > 0 ? 'secondary' : 'primary'}
+              onPress={choose}
+            />
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+/** "1 goal, 2 milestones and 8 tasks" @param {{ added: Record<string, number> }[]} plans */
+function describeAdded(plans) {
+  const nouns = ['goal', 'milestone', 'task', 'note', 'check-in', 'draft', 'notice', 'setting'];
+  const counts = nouns.map((noun) => plans.reduce((sum, { added }) => sum + (added[noun] ?? 0), 0));
+  return listed(nouns.flatMap((noun, at) => (counts[at] > 0 ? counted(counts[at], noun) : [])));
+}
+
+/** @param {() => void} onImported */
+function useImport(onImported) {
+  const dispatch = useAppDispatch();
+  const { run, error } = useRequest();
+  const [preview, setPreview] = useState(
+    /** @type {{ files: PreviewedFile[], isDayFirst?: boolean }} */ ({ files: [] }),
+  );
+  const [progress, setProgress] = useState(/** @type {{ doing: string, percent: number } | null} */ (null));
+
+  /** @type {(doing: string, signal: AbortSignal, work: (watcher: Watcher) => Promise<void>) => Promise<void>} */
+  function showing(doing, signal, work) {
+    const onProgress = (/** @type {number} */ share) =>
+      setProgress({ doing, percent: Math.floor(100 * share) });
+    onProgress(0);
+    return work({ signal, onProgress }).finally(() => setProgress(null));
+  }
+
+  /** @type {(signal: AbortSignal, loading: Promise<LoadedFile[]> | LoadedFile[], isDayFirst?: boolean) => Promise<void>} */
+  const read = (signal, loading, isDayFirst) =>
+    showing('Reading…', signal, async (watcher) =>
+      setPreview({ files: await dispatch(previewImport(await loading, isDayFirst, watcher)), isDayFirst }),
+    );
+
+  return {
+    ...preview,
+    progress,
+    error,
+    choose: () => run((signal) => withPickedFiles((files) => read(signal, Promise.all(files.map(loadFile))))),
+    /** @param {boolean | undefined} isDayFirst */
+    answerOrder: (isDayFirst) => run((signal) => read(signal, preview.files, isDayFirst)),
+    importNow: () =>
+      run((signal) =>
+        showing('Importing…', signal, async (watcher) => {
+          await dispatch(
+            runImport(preview.files, (plans) => `Imported ${describeAdded(plans) || 'nothing new'}`, watcher),
+          );
+          if (!signal.aborted) onImported();
+        }),
+      ),
+  };
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  controls: { gap: SPACE.sm, padding: SPACE.lg },
+});
