@@ -23,7 +23,7 @@ export const dayFrom = (year, month, date) => `${year}-${twoDigits(month)}-${two
  * @param {number} year
  * @param {number} month 1 to 12
  */
-export const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
+const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
 
 /**
  * Whether the text names a real day between the years 1000 and 9999.
@@ -40,6 +40,18 @@ export function isDay(text) {
  * @param {number} count
  */
 export const addDays = (day, count) => new Date((dayNumber(day) + count) * DAY_MS).toISOString().slice(0, 10);
+
+/**
+ * That date of the month `later` months from this day's. A month that is too short gives its last day.
+ * @param {string} day
+ * @param {number} later
+ */
+export function dayInMonth(day, later, date = partsOf(day)[2]) {
+  const [year, month] = partsOf(day);
+  const months = year * 12 + month - 1 + later;
+  const [y, m] = [Math.floor(months / 12), (months % 12) + 1];
+  return dayFrom(y, m, Math.min(date, daysInMonth(y, m)));
+}
 
 /**
  * @param {string} from

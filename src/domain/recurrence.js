@@ -1,15 +1,6 @@
 // When a repeating task is next due.
 import isEqual from 'lodash/isEqual.js';
-import {
-  addDays,
-  dayFrom,
-  daysBetween,
-  daysInMonth,
-  isDay,
-  partsOf,
-  startOfWeek,
-  weekdayOf,
-} from './days.js';
+import { addDays, dayInMonth, daysBetween, isDay, partsOf, startOfWeek, weekdayOf } from './days.js';
 import { fieldErrors, recurrence } from './schemas.js';
 
 /** @import { Recurrence, Task } from './types.js' */
@@ -24,14 +15,9 @@ const MONDAY = 1;
  * @param {number} later
  */
 function daysInPeriod(rule, day, later) {
-  if (rule.kind === 'weekly') {
-    const monday = addDays(startOfWeek(day, MONDAY), 7 * later);
-    return rule.weekdays.map((weekday) => addDays(monday, (weekday + 6) % 7)).sort();
-  }
-  const [year, month] = partsOf(day);
-  const months = year * 12 + month - 1 + later;
-  const [y, m] = [Math.floor(months / 12), (months % 12) + 1];
-  return [dayFrom(y, m, Math.min(rule.dayOfMonth, daysInMonth(y, m)))];
+  if (rule.kind === 'monthly') return [dayInMonth(day, later, rule.dayOfMonth)];
+  const monday = addDays(startOfWeek(day, MONDAY), 7 * later);
+  return rule.weekdays.map((weekday) => addDays(monday, (weekday + 6) % 7)).sort();
 }
 
 /**

@@ -1,34 +1,11 @@
 // One day, from a plain phrase.
-import { addDays, dayFrom, daysInMonth, isDay, partsOf, startOfWeek, weekdayOf } from '../days.js';
+import { addDays, dayFrom, dayInMonth, isDay, partsOf, startOfWeek, weekdayOf } from '../days.js';
 import { countOf, monthNamed, weekdayNamed } from './words.js';
 
 /** @typedef {{ today: string, weekStart: number, isDayFirst: boolean }} Calendar */
 
 /** The longest wait for a 29 February. */
 const YEARS_AHEAD = [0, 1, 2, 3, 4, 5, 6, 7, 8];
-
-/**
- * @param {string} day
- * @param {number} weekday
- */
-const weekdayFrom = (day, weekday) => addDays(day, (weekday - weekdayOf(day) + 7) % 7);
-
-/**
- * @param {string} day
- * @param {number} count
- * @returns {[year: number, month: number]}
- */
-function monthAfter(day, count) {
-  const [year, month] = partsOf(day);
-  const months = year * 12 + month - 1 + count;
-  return [Math.floor(months / 12), (months % 12) + 1];
-}
-
-/**
- * @param {string[]} days Some may not exist.
- * @param {string} today
- */
-const firstToCome = (days, today) => days.find((day) => isDay(day) && day >= today);
 
 /**
  * Year, month and date as they were written. The year is NaN where there is none.
@@ -56,28 +33,17 @@ function writtenParts(phrase, isDayFirst) {
  * @param {Calendar} calendar
  */
 export function readCalendarDate(phrase, { today, isDayFirst }) {
-  const inAnyMonth = phrase.match(/^the (\d\d?)(st|nd|rd|th)$/);
+  const inAnyMonth = Number(phrase.match(/^the (\d\d?)(st|nd|rd|th)$/)?.[1]);
   if (inAnyMonth) {
-    const days = [0, 1, 2].map((later) => dayFrom(...monthAfter(today, later), Number(inAnyMonth[1])));
-    return firstToCome(days, today);
+    const days = [0, 1, 2].map((later) => dayInMonth(today, later, inAnyMonth));
+    return days.find((day) => partsOf(day)[2] === inAnyMonth && day >= today);
   }
   const parts = writtenParts(phrase, isDayFirst);
   if (!parts) return undefined;
   const [year, month, date] = parts;
   if (!Number.isNaN(year)) return [dayFrom(year, month, date)].find(isDay);
   const days = YEARS_AHEAD.map((later) => dayFrom(partsOf(today)[0] + later, month, date));
-  return firstToCome(days, today);
-}
-
-/**
- * @param {string} today
- * @param {number} count
- * @param {string} unit
- */
-function dayIn(today, count, unit) {
-  if (unit === 'day' || unit === 'week') return addDays(today, unit === 'week' ? 7 * count : count);
-  const month = monthAfter(today, unit === 'year' ? 12 * count : count);
-  return dayFrom(...month, Math.min(partsOf(today)[2], daysInMonth(...month)));
+  return days.find((day) => isDay(day) && day >= today);
 }
 
 /**
@@ -90,15 +56,21 @@ export function readDate(phrase, calendar) {
   if (phrase === 'today') return today;
   if (phrase === 'tomorrow' || phrase === 'tmrw') return addDays(today, 1);
   if (phrase === 'next week') return nextWeek();
-  if (phrase === 'next month') return dayFrom(...monthAfter(today, 1), 1);
+  if (phrase === 'next month') return dayInMonth(today, 1, 1);
 
-  const span = phrase.match(/^in (\w+) (day|week|month|year)s?$/);
-  if (span) return countOf(span[1]) > 0 ? dayIn(today, countOf(span[1]), span[2]) : undefined;
+  const [, amount, unit] = phrase.match(/^in (\w+) (day|week|month|year)s?$/) ?? [];
+  if (unit) {
+    const count = countOf(amount);
+    if (!count) return undefined;
+    if (unit === 'day' || unit === 'week') return addDays(today, unit === 'week' ? 7 * count : count);
+    return dayInMonth(today, unit === 'year' ? 12 * count : count);
+  }
 
   const [, which, name = '', rest] = phrase.match(/^(?:(this|next) )?(\S+)(?: (.+))?$/) ?? [];
   const weekday = weekdayNamed(name);
   if (Number.isNaN(weekday)) return readCalendarDate(phrase, calendar);
-  if (!rest) return weekdayFrom(which === 'next' ? nextWeek() : today, weekday);
+  const from = which === 'next' ? nextWeek() : today;
+  if (!rest) return addDays(from, (weekday - weekdayOf(from) + 7) % 7);
   const day = readCalendarDate(rest, calendar);
   return day && weekdayOf(day) === weekday ? day : undefined;
 }

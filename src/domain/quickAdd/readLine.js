@@ -1,13 +1,14 @@
 // Quick add's line, as a title and the parts that were read out of it.
-import { findGoal } from './findGoal.js';
+import { PRIORITIES } from '../entities/fields.js';
+import { fold } from '../search.js';
 import { findWhen } from './findWhen.js';
 import { plain, withoutClosingMark } from './words.js';
 
 export { splitLines } from './splitLines.js';
 
-/** @import { Priority, Task } from '../types.js' */
-/** @import { NamedGoal } from './findGoal.js' */
+/** @import { Task } from '../types.js' */
 /** @import { Calendar } from './readDate.js' */
+/** @typedef {{ id: string, title: string }} NamedGoal */
 /** @typedef {'when' | 'goal' | 'priority'} PartKind */
 /** @typedef {Partial<Pick<Task, 'dueDate' | 'recurrence' | 'goalId' | 'priority'>>} PartFields */
 /** @typedef {{ kind: PartKind, words: string, fields: PartFields }} Part */
@@ -17,8 +18,33 @@ export { splitLines } from './splitLines.js';
 /** Far more than a title and its parts can hold, so a longer paste is not worth the time. */
 const LONGEST_LINE = 1000;
 
-/** @type {Priority[]} */
-const PRIORITIES = ['high', 'medium', 'low'];
+/**
+ * With a space before each word, so that one search finds a word's start, also after a hyphen or a bracket.
+ * @param {string} text
+ */
+const searchable = (text) => ` ${fold(plain(text))}`.replace(/[^\p{L}\p{M}\p{N} ]/gu, '$& ');
+
+/** @type {WeakMap<NamedGoal, string>} The same goals are searched at every key. */
+const searchableTitles = new WeakMap();
+
+/** @param {NamedGoal} goal */
+function searchableTitle(goal) {
+  const title = searchableTitles.get(goal) ?? searchable(goal.title);
+  searchableTitles.set(goal, title);
+  return title;
+}
+
+/**
+ * The one goal with a word that starts so. A number such as "12" names none.
+ * @param {string} start
+ * @param {NamedGoal[]} goals
+ */
+function findGoal(start, goals) {
+  if (!/\p{L}/u.test(start)) return null;
+  const sought = searchable(start);
+  const found = goals.filter((goal) => searchableTitle(goal).includes(sought));
+  return found.length === 1 ? found[0] : null;
+}
 
 /**
  * The first goal and the first priority.
@@ -45,10 +71,8 @@ function tagSpans(words, goals) {
  * @returns {Span[]}
  */
 function whenSpans(words, calendar) {
-  const when = findWhen(
-    words.map((word) => word.plain),
-    calendar,
-  );
+  const plainWords = words.map((word) => word.plain);
+  const when = findWhen(plainWords, calendar);
   if (!when) return [];
   // The mark in "Taxes - friday" or "Taxes, friday" goes with the date. A tag takes its own comma.
   const before = words[when.start - 1];

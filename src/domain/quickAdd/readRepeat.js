@@ -7,7 +7,6 @@ import { countOf, weekdayNamed } from './words.js';
 
 /** @import { Recurrence } from '../types.js' */
 /** @import { Calendar } from './readDate.js' */
-/** @typedef {{ rule: Recurrence, from?: string }} Repeat `from` places a yearly rule in its month. */
 
 const REPEAT = /^every(!)? (.+?)( (?:after|from) completion)?$/;
 const PERIOD = /^(?:(\w+) )?(day|week|month|year)s?(?: on (.+))?$/;
@@ -45,7 +44,7 @@ function periodOf(words) {
  * @param {{ count: number, unit: string, on?: string }} period
  * @param {boolean} fromCompletion
  * @param {Calendar} calendar
- * @returns {Repeat | null}
+ * @returns {{ rule: Recurrence, from?: string } | null} `from` places a yearly rule in its month
  */
 function repeatOf({ count, unit, on }, fromCompletion, calendar) {
   if (fromCompletion) {

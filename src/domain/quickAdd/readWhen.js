@@ -4,9 +4,7 @@ import { readDate } from './readDate.js';
 import { readRepeat } from './readRepeat.js';
 import { CLOSING_TIME, plain, withoutClosingMark } from './words.js';
 
-/** @import { Recurrence } from '../types.js' */
 /** @import { Calendar } from './readDate.js' */
-/** @typedef {{ dueDate: string, recurrence: Recurrence | null }} When */
 
 /** "On" is no part of the date in "Reflect on today" or "Work on next week". */
 const OPENING = /^(due )?(by (?!in |every)|on (?!to|tmrw|in |every|next week|next month))?/;
@@ -14,7 +12,6 @@ const OPENING = /^(due )?(by (?!in |every)|on (?!to|tmrw|in |every|next week|nex
 /**
  * @param {string} phrase Plain, and with no time.
  * @param {Calendar} calendar
- * @returns {When | null}
  */
 export function readPlainWhen(phrase, calendar) {
   const words = phrase.replace(OPENING, '').replace(/, ?/g, ' ');
