@@ -4,9 +4,10 @@ import * as v from 'valibot';
 import { DESCRIPTORS, ENTITIES } from '../entities/index.js';
 import { stampEntries, time, uuid } from '../schemas.js';
 import { keywordIn, UnreadableFile } from './reading.js';
-import { SCHEMA_VERSION } from './writeExport.js';
+import { RECORD_LISTS, SCHEMA_VERSION } from './writeExport.js';
 
-/** @import { Reading } from './reading.js' */
+/** @import { Entity } from '../types.js' */
+/** @import { Reader, Reading } from './reading.js' */
 
 const draft = v.object({ id: uuid, goalId: v.string(), title: v.string(), body: v.string() });
 const tombstone = v.object({ id: uuid, deleted: v.literal(true), ...stampEntries });
@@ -21,6 +22,8 @@ const notice = v.variant(
     }),
   ),
 );
+/** @type {{ key: string, schema: v.GenericSchema<unknown, any>, entity?: Entity }[]} */
+const LISTS = [...RECORD_LISTS, { key: 'drafts', schema: draft }, { key: 'notices', schema: notice }];
 
 const CHECKING = { abortEarly: true, message: 'This is missing or not valid.' };
 const ZONED_TIME = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d))$/;
@@ -51,58 +54,38 @@ function parse(text) {
     throw new UnreadableFile('It is not an export from Goal Workspace.');
   if (file.schemaVersion > SCHEMA_VERSION)
     throw new UnreadableFile('It was exported by a newer version. Update the app to import it.');
+  const notAList = LISTS.find(({ key }) => !Array.isArray(file[key] ?? []));
+  if (notAList) throw new UnreadableFile(`Its “${notAList.key}” is not a list.`);
   return file;
 }
 
 /**
  * @param {string} text
- * @returns {import('./reading.js').Reader}
+ * @returns {Reader}
  */
 export function* readExport(text) {
   const file = parse(text);
   /** @type {Required<Pick<Reading, 'records' | 'remarks' | 'drafts' | 'notices'>>} */
   const reading = { records: [], remarks: [], drafts: [], notices: [] };
-  /** @type {{ key: string, schema: v.GenericSchema, take: (item: any) => unknown }[]} */
-  const lists = [
-    ...ENTITIES.flatMap((entity) => {
-      const { exportKey: key, schema } = DESCRIPTORS[entity];
-      return key
-        ? { key, schema, take: (/** @type {any} */ record) => reading.records.push({ entity, record }) }
-        : [];
-    }),
-    { key: 'drafts', schema: draft, take: (item) => reading.drafts.push(item) },
-    { key: 'notices', schema: notice, take: (item) => reading.notices.push(item) },
-  ];
-  const notAList = lists.find(({ key }) => !Array.isArray(file[key] ?? []));
-  if (notAList) throw new UnreadableFile(`Its “${notAList.key}” is not a list.`);
+  /** @type {(place: string, words: string) => unknown} */
+  const remark = (place, words) => reading.remarks.push({ place, text: words });
 
-  const total = lists.reduce((sum, { key }) => sum + (file[key]?.length ?? 0), 0);
+  const total = LISTS.reduce((sum, { key }) => sum + (file[key]?.length ?? 0), 0);
   let done = 0;
-  for (const { key, schema, take } of lists) {
+  for (const { key, schema, entity } of LISTS) {
     for (const [index, item] of (file[key] ?? []).entries()) {
-      const asWritten = v.safeParse(schema, item, CHECKING);
-      const { issues, output } = asWritten.success
-        ? asWritten
-        : v.safeParse(schema, respelled(item), CHECKING);
-      if (!issues) take(output);
-      else
-        reading.remarks.push({
-          place: `Item ${index + 1} of ${key}`,
-          text: `Left out. ${v.getDotPath(issues[0])}: ${issues[0].message}`,
-        });
+      let result = v.safeParse(schema, item, CHECKING);
+      if (!result.success) result = v.safeParse(schema, respelled(item), CHECKING);
+      if (!result.success) {
+        const [issue] = result.issues;
+        remark(`Item ${index + 1} of ${key}`, `Left out. ${v.getDotPath(issue)}: ${issue.message}`);
+      } else if (entity) reading.records.push({ entity, record: result.output });
+      else (key === 'drafts' ? reading.drafts : reading.notices).push(result.output);
       yield ++done / total;
     }
   }
-  if (file.partial)
-    reading.remarks.push({ place: 'The file', text: 'It holds only a part of its workspace.' });
-  if (file.damaged)
-    reading.remarks.push({
-      place: 'The file',
-      text: 'What it lists as “damaged” cannot be read, and is left out.',
-    });
-  const { weekStart } = file.user ?? {};
-  return {
-    ...reading,
-    weekStart: v.is(DESCRIPTORS.user.fields.weekStart.schema, weekStart) ? Number(weekStart) : undefined,
-  };
+  if (file.partial) remark('The file', 'It holds only a part of its workspace.');
+  if (file.damaged) remark('The file', 'What it lists as “damaged” cannot be read, and is left out.');
+  const weekStart = v.safeParse(DESCRIPTORS.user.fields.weekStart.schema, file.user?.weekStart);
+  return { ...reading, weekStart: weekStart.success ? Number(weekStart.output) : undefined };
 }

@@ -49,13 +49,11 @@ function projectOf(fileName) {
  * @param {Context} context `isDayFirst` is the person's answer, for a file that does not settle it
  * @returns {import('./reading.js').Reader}
  */
-export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst = true }) {
+export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst: answer }) {
   const rows = todoistRows(text);
-  const { ambiguousDate, ...order } = {
-    ambiguousDate: undefined,
-    ...settleOrder(rows.flatMap(({ date, deadline }) => date || deadline || [])),
-  };
-  const calendar = { today, weekStart, isDayFirst, ...order };
+  const dates = rows.flatMap(({ date, deadline }) => date || deadline || []);
+  const { isDayFirst, ambiguousDate } = settleOrder(dates, answer);
+  const calendar = { today, weekStart, isDayFirst };
   const project = projectOf(fileName);
   /** @type {import('./reading.js').Reading} */
   const reading = { records: [], remarks: [], ambiguousDate };
@@ -71,10 +69,8 @@ export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst
     const name = JSON.stringify([project.key, entity, words.normalize()]);
     counts.set(name, (counts.get(name) ?? 0) + 1);
     const id = uuidFromName(`${name}${counts.get(name)}`, IMPORT_NAMESPACE);
-    const record = {
-      ...blankOf(entity, { id, now: new Date(now + reading.records.length).toISOString() }),
-      ...fields,
-    };
+    const time = new Date(now + reading.records.length).toISOString();
+    const record = { ...blankOf(entity, { id, now: time }), ...fields };
     reading.records.push({ entity, record });
     return record;
   }
@@ -89,8 +85,6 @@ export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst
 
   /** @type {Partial<Record<string, (row: Row) => string | void>>} Each returns its remark, if it has one. */
   const readers = {
-    meta() {},
-
     section({ content, description: more }) {
       const [title, rest] = splitTitle(content, LIMITS.title);
       const fields = { goalId, title, description: paragraphs(rest, more), order: above.sections };
@@ -140,13 +134,14 @@ export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst
 
   /** @param {Row} row */
   function readRow(row) {
+    if (row.type === 'meta') return;
     const read = Object.hasOwn(readers, row.type) && readers[row.type];
     if (!read)
       return `Left out: its TYPE is “${firstLine(row.type)}”, and not task, section or note. ${firstLine(row.content)}`.trim();
     const obstacle = row.hasStrayCells
       ? 'it has more cells than the header'
       : !row.content && 'its CONTENT is empty';
-    if (!obstacle || row.type === 'meta') return read(row);
+    if (!obstacle) return read(row);
     if (row.type === 'task') above.task = null;
     if (row.type === 'section') above.milestoneId = null;
     return `Left out: ${obstacle}. ${firstLine(row.content || row.description)}`.trim();

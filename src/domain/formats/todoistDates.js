@@ -27,15 +27,14 @@ function orderOf(cell) {
 }
 
 /**
- * The order that a file's dates settle, and else one that needs it.
+ * The order that a file's dates settle. If they do not, the person's answer, and a date that needs it.
  * @param {string[]} cells
  */
-export function settleOrder(cells) {
+export function settleOrder(cells, answer = true) {
   const orders = cells.map(orderOf);
   const isDayFirst = orders.includes(true);
-  return isDayFirst !== orders.includes(false)
-    ? { isDayFirst }
-    : { ambiguousDate: cells[orders.indexOf(null)] };
+  if (isDayFirst !== orders.includes(false)) return { isDayFirst };
+  return { isDayFirst: answer, ambiguousDate: cells[orders.indexOf(null)] };
 }
 
 /**

@@ -8,6 +8,11 @@ import { withSoundLinks } from '../links.js';
 export const SCHEMA_VERSION = 1;
 const RECORDS_PER_PIECE = 200;
 
+export const RECORD_LISTS = ENTITIES.flatMap((entity) => {
+  const { exportKey: key, schema } = DESCRIPTORS[entity];
+  return key ? { entity, key, schema } : [];
+});
+
 /**
  * @typedef {object} Contents
  * @property {string} exportedAt
@@ -27,14 +32,10 @@ function listsOf({ recordsOf, drafts, notices, isPartial, damaged }) {
   // In a whole workspace, a link to a record that is not there is no link.
   /** @type {(entity: Entity, id: any) => any} */
   const find = (_entity, id) => targets.get(id) ?? (isPartial ? undefined : { deleted: true });
-  const records = ENTITIES.flatMap((entity) => {
-    const { exportKey } = DESCRIPTORS[entity];
-    return exportKey
-      ? [[exportKey, recordsOf(entity).map((record) => withSoundLinks(entity, record, find))]]
-      : [];
-  });
+  const soundRecordsOf = (/** @type {Entity} */ entity) =>
+    recordsOf(entity).map((record) => withSoundLinks(entity, record, find));
   return /** @type {Record<string, object[]>} */ ({
-    ...Object.fromEntries(records),
+    ...Object.fromEntries(RECORD_LISTS.map(({ entity, key }) => [key, soundRecordsOf(entity)])),
     drafts: drafts.map(({ id, goalId, title, body }) => ({ id, goalId, title, body })),
     notices: notices.flatMap((notice) =>
       'lost' in notice
