@@ -6,11 +6,13 @@ import { lossTo } from './notices.js';
 import { isUnedited, keepChosenDate, keepUnedited } from './series.js';
 
 /** @import { AnyRecord, Copy, Entity, Lineage, PendingChange } from './types.js' */
+/** @import { Loss } from './notices.js' */
+/** @typedef {'ours' | 'theirs'} Side */
 
 /**
  * @typedef {object} Settlement
  * @property {Copy} copy What the record is now. Unless it is the server's own copy, it has to be sent.
- * @property {import('./notices.js').Loss} [loss]
+ * @property {Loss} [loss]
  * @property {{ base: AnyRecord, ours: AnyRecord, theirs: AnyRecord }} [mergedFrom]
  */
 
@@ -27,18 +29,18 @@ export function settleConflict(change, theirs, lineage) {
     return settleByField(entity, { base, ours, theirs }, isDerived);
 
   const unopposed = unopposedSide(change, ours, theirs, lineage);
-  if ((unopposed ?? winnerOf(ours, theirs)) === 'theirs') {
-    return {
-      copy: theirs,
-      loss: unopposed ? undefined : lossTo({ entity, lost: ours, side: 'here' }, theirs),
-    };
-  }
-  const copy = wins(ours, theirs) ? ours : { ...ours, ...stampAfter(theirs, ours.updatedAt) };
-  return { copy, loss: unopposed ? undefined : lossTo({ entity, lost: theirs, side: 'elsewhere' }, copy) };
+  const winner = unopposed ?? winnerOf(ours, theirs);
+  let copy = winner === 'ours' ? ours : theirs;
+  if (winner === 'ours' && !wins(ours, theirs)) copy = { ...ours, ...stampAfter(theirs, ours.updatedAt) };
+  return { copy, loss: unopposed ? undefined : lossTo({ entity, ...loserTo(winner, ours, theirs) }, copy) };
 }
 
-/** @type {(ours: Copy, theirs: Copy) => 'ours' | 'theirs'} */
+/** @type {(ours: Copy, theirs: Copy) => Side} */
 const winnerOf = (ours, theirs) => (wins(ours, theirs) ? 'ours' : 'theirs');
+
+/** @type {(winner: Side, ours: Copy, theirs: Copy) => Pick<Loss, 'lost' | 'side'>} */
+const loserTo = (winner, ours, theirs) =>
+  winner === 'ours' ? { lost: theirs, side: 'elsewhere' } : { lost: ours, side: 'here' };
 
 /**
  * @param {Entity} entity
@@ -55,21 +57,13 @@ function settleByField(entity, copies, isDerived) {
 
   const updatedAt = ours.updatedAt > theirs.updatedAt ? ours.updatedAt : theirs.updatedAt;
   const stamp = stampAfter(copies[winnerOf(ours, theirs)], updatedAt);
-  const result = keepUnedited(isUnedited(copies.base) ? keepChosenDate(merged, [ours, theirs]) : merged, [
-    ours,
-    theirs,
-  ]);
+  const dated = isUnedited(copies.base) ? keepChosenDate(merged, [ours, theirs]) : merged;
+  const result = keepUnedited(dated, [ours, theirs]);
   const isNews =
     differingFields(entity, result, theirs).length > 0 || isUnedited(result) !== isUnedited(theirs);
   const copy = isNews ? { ...result, ...stamp } : theirs;
-
-  const [lost, side] =
-    winner === 'ours' ? [theirs, /** @type {const} */ ('elsewhere')] : [ours, /** @type {const} */ ('here')];
-  return {
-    copy,
-    loss: unopposed ? undefined : lossTo({ entity, lost, side, fields: clashes }, copy),
-    mergedFrom: copies,
-  };
+  const loss = lossTo({ entity, ...loserTo(winner, ours, theirs), fields: clashes }, copy);
+  return { copy, loss: unopposed ? undefined : loss, mergedFrom: copies };
 }
 
 /**

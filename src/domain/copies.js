@@ -1,7 +1,7 @@
 // Which of two copies of a record wins.
 import { LIMITS } from './limits.js';
 
-/** @import { Stamp } from './types.js' */
+/** @import { Change, Copy, Stamp, Tombstone } from './types.js' */
 
 /**
  * Higher version, then later time. On an exact tie the stored copy stays.
@@ -27,17 +27,13 @@ export const hasStamp = (copy, other) =>
  */
 export const leadsTo = (copy, later) => copy.version < later.version || hasStamp(copy, later);
 
-/**
- * @param {Stamp} copy
- * @returns {Stamp}
- */
+/** @param {Stamp} copy */
 export const stampOf = ({ version, updatedAt }) => ({ version, updatedAt });
 
 /**
  * The stamp for an edit of this copy. At the highest version there is, only the time moves on.
  * @param {Stamp | undefined} copy
  * @param {string} updatedAt
- * @returns {Stamp}
  */
 export const stampAfter = (copy, updatedAt) => ({
   version: Math.min((copy?.version ?? 0) + 1, LIMITS.version),
@@ -50,14 +46,14 @@ export const stampAfter = (copy, updatedAt) => ({
  * @param {T | undefined} copy
  */
 export const live = (copy) =>
-  copy && !('deleted' in copy) ? /** @type {Exclude<T, import('./types.js').Tombstone>} */ (copy) : undefined;
+  copy && !('deleted' in copy) ? /** @type {Exclude<T, Tombstone>} */ (copy) : undefined;
 
 /** @param {object | undefined} copy */
 export const isWithdrawn = (copy) => Boolean(copy && 'withdrawnFrom' in copy);
 
 /**
  * The copy that a change carries.
- * @param {import('./types.js').Change} change
+ * @param {Change} change
  */
 export const copyIn = ({ op, payload }) =>
-  /** @type {import('./types.js').Copy} */ (op === 'delete' ? { ...payload, deleted: true } : payload);
+  /** @type {Copy} */ (op === 'delete' ? { ...payload, deleted: true } : payload);

@@ -1,6 +1,7 @@
 // Rules for signing in, shared by the forms and the server.
 import * as v from 'valibot';
 import { countCharacters, fitsIn, LIMITS } from './limits.js';
+import { REQUIRED } from './schemas.js';
 
 const AN_EMAIL = 'Enter an email address, such as name@example.com.';
 
@@ -33,6 +34,6 @@ export const newPassword = v.pipe(
   ),
 );
 
-export const signInSchema = v.object({ email, password }, 'This is required.');
-export const signUpSchema = v.object({ email, password: newPassword }, 'This is required.');
-export const resetRequestSchema = v.object({ email }, 'This is required.');
+export const signInSchema = v.object({ email, password }, REQUIRED);
+export const signUpSchema = v.object({ email, password: newPassword }, REQUIRED);
+export const resetRequestSchema = v.object({ email }, REQUIRED);

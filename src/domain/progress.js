@@ -31,10 +31,8 @@ export function progressOf(milestones, tasks) {
 export function underWayIn(milestones, tasks) {
   const underWay = { done: 0, total: 0, percent: 0 };
   for (const { id } of milestones.filter(({ status }) => status === 'open')) {
-    const { done, total } = progressOf(
-      [],
-      tasks.filter(({ milestoneId }) => milestoneId === id),
-    );
+    const ownTasks = tasks.filter(({ milestoneId }) => milestoneId === id);
+    const { done, total } = progressOf([], ownTasks);
     underWay.done += done;
     underWay.total += total;
     if (done > 0) underWay.percent += (100 * done) / total / milestones.length;

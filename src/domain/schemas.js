@@ -38,37 +38,26 @@ export const time = v.pipe(
   v.check((value) => TIME_OF_DAY.test(value) && isDay(value.slice(0, 10)), A_TIME),
 );
 export const day = v.pipe(v.string(A_DAY), v.check(isDay, A_DAY));
+export const flag = v.boolean('Expected true or false.');
 
 /** What tells one copy of a record from another. */
 export const stampEntries = { version: wholeNumber(1, LIMITS.version), updatedAt: time };
 
 const every = v.optional(wholeNumber(1, LIMITS.weeksOrMonthsBetween));
+const intervalDays = wholeNumber(1, LIMITS.intervalDays);
+const weekdays = v.pipe(
+  v.array(wholeNumber(0, 6), 'Expected a list of weekdays.'),
+  v.nonEmpty('Choose at least one weekday.'),
+  v.maxLength(7, 'Choose at most seven weekdays.'),
+);
 
 export const recurrence = v.variant(
   'kind',
   [
     v.object({ kind: v.literal('daily') }, REQUIRED),
-    v.object(
-      {
-        kind: v.literal('weekly'),
-        weekdays: v.pipe(
-          v.array(wholeNumber(0, 6), 'Expected a list of weekdays.'),
-          v.nonEmpty('Choose at least one weekday.'),
-          v.maxLength(7, 'Choose at most seven weekdays.'),
-        ),
-        every,
-      },
-      REQUIRED,
-    ),
+    v.object({ kind: v.literal('weekly'), weekdays, every }, REQUIRED),
     v.object({ kind: v.literal('monthly'), dayOfMonth: wholeNumber(1, 31), every }, REQUIRED),
-    v.object(
-      {
-        kind: v.literal('interval'),
-        intervalDays: wholeNumber(1, LIMITS.intervalDays),
-        fromCompletion: v.optional(v.boolean('Expected true or false.')),
-      },
-      REQUIRED,
-    ),
+    v.object({ kind: v.literal('interval'), intervalDays, fromCompletion: v.optional(flag) }, REQUIRED),
   ],
   'Expected a kind of daily, weekly, monthly or interval.',
 );

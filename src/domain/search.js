@@ -159,19 +159,16 @@ function markCharacters(text, words) {
   });
 }
 
-/** @param {Piece[]} characters */
-function joinRuns(characters) {
+/** @type {(text: string, words: string[]) => Piece[]} */
+export function marked(text, words) {
   /** @type {Piece[]} */
   const runs = [];
-  for (const { text, isMatch } of characters) {
-    if (runs[runs.length - 1]?.isMatch === isMatch) runs[runs.length - 1].text += text;
-    else runs.push({ text, isMatch });
+  for (const character of markCharacters(text, words)) {
+    if (runs[runs.length - 1]?.isMatch === character.isMatch) runs[runs.length - 1].text += character.text;
+    else runs.push(character);
   }
   return runs;
 }
-
-/** @type {(text: string, words: string[]) => Piece[]} */
-export const marked = (text, words) => joinRuns(markCharacters(text, words));
 
 /**
  * The passage around the first word that the title lacks, or null if the title has them all.

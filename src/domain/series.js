@@ -1,5 +1,6 @@
 // The occurrences of a repeating task. Each one's id follows from the id before it, so they form a chain
 // that every device can walk, and two devices that tick the same one create the same record.
+import pick from 'lodash/pick.js';
 import { v5 as uuidFromName } from 'uuid';
 import { differingFields } from './content.js';
 import { isWithdrawn, live } from './copies.js';
@@ -13,6 +14,7 @@ import { isFromCompletion, nextDateIfAny } from './recurrence.js';
 
 /** Fixed for good: every device and release must derive the same id. */
 const OCCURRENCE_NAMESPACE = '6f0e3a52-8d1c-4b7e-9a44-2c5d7b1e90f3';
+const PLACE_IN_SERIES = /** @type {const} */ (['id', 'dueDate', 'status', 'completedAt', 'seriesId']);
 
 /** @param {string} id */
 const idAfter = (id) => uuidFromName(id, OCCURRENCE_NAMESPACE);
@@ -72,20 +74,13 @@ export function keepChosenDate(merged, sides) {
  */
 export function nextOccurrence(task) {
   const { recurrence, completedAt } = task;
-  const dueDate = nextDateIfAny(
-    recurrence,
-    completedAt && isFromCompletion(recurrence) ? localDay(completedAt) : task.dueDate,
-  );
+  const from = completedAt && isFromCompletion(recurrence) ? localDay(completedAt) : task.dueDate;
+  const dueDate = nextDateIfAny(recurrence, from);
   if (!dueDate) return null;
   const id = idAfter(task.id);
-  return asGenerated({
-    ...task,
-    id,
-    dueDate,
-    status: /** @type {const} */ ('open'),
-    completedAt: null,
-    seriesId: seriesOf(task),
-  });
+  /** @type {Task} */
+  const next = { ...task, id, dueDate, status: 'open', completedAt: null, seriesId: seriesOf(task) };
+  return asGenerated(next);
 }
 
 /**
@@ -179,7 +174,7 @@ export function carryForward(ticked, edited, find, isTickedTwice) {
   for (let [before, after] = [ticked, edited]; differingFields('task', before, after).length > 0;) {
     const generated = nextOccurrence(before);
     // A repeat that was removed leaves the next occurrence as the last.
-    const last = generated && { ...after, ...placeIn(generated), recurrence: null };
+    const last = generated && { ...after, ...pick(generated, PLACE_IN_SERIES), recurrence: null };
     const following = nextOccurrence(after) ?? (last && asGenerated(last));
     // A skip that meets a tick means the same occurrence, so the day that it went to is still to do.
     const { dueDate } = after;
@@ -203,15 +198,6 @@ export function carryForward(ticked, edited, find, isTickedTwice) {
   }
   return carried;
 }
-
-/** @param {Task} occurrence */
-const placeIn = ({ id, dueDate, status, completedAt, seriesId }) => ({
-  id,
-  dueDate,
-  status,
-  completedAt,
-  seriesId,
-});
 
 /**
  * The occurrence that stands for its series: an open one, or else the last. One without a date was

@@ -8,11 +8,8 @@ export const CLIENT = 'app';
 /** @type {string | undefined} The link that started the app is reported for as long as the app runs. */
 let launchLink;
 
-/**
- * Shows the system's browser over the app: App Review refuses a sign-in that leaves for Safari.
- * @param {string} url
- */
-export const openInBrowser = (url) => openBrowser(url);
+/** Shows the system's browser over the app: App Review refuses a sign-in that leaves for Safari. */
+export const openInBrowser = openBrowser;
 
 /**
  * Reports the query of each link that returns from a provider, also of one that started the app.

@@ -1,7 +1,7 @@
 // Released apps stop at an entity or a choice that they do not know, so add optional fields only.
 import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
-import { day, recurrence, textUpTo, uuid, wholeNumber } from '../schemas.js';
+import { day, flag, recurrence, textUpTo, time, uuid, wholeNumber } from '../schemas.js';
 import { describeEntity } from './describe.js';
 import * as field from './fields.js';
 
@@ -22,10 +22,10 @@ const goal = describeEntity({
     why: field.longText('Why it matters'),
     priority: field.priority,
     status: field.choice('Status', field.GOAL_STATUSES, 'active'),
-    focused: { label: 'Focused', kind: 'flag', blank: false, schema: v.boolean('Expected true or false.') },
+    focused: { label: 'Focused', kind: 'flag', blank: false, schema: flag },
     targetDate: field.optionalDay('Target date'),
     completedAt: field.completedAt,
-    createdAt: field.createdAt,
+    createdAt: { schema: time },
   },
   together: [['status', 'completedAt']],
 });
@@ -69,7 +69,7 @@ const task = describeEntity({
     completedAt: field.completedAt,
     recurrence: { label: 'Repeat', kind: 'rule', blank: null, schema: v.nullish(recurrence) },
     seriesId: { blank: null, schema: v.nullish(uuid) },
-    createdAt: { schema: v.nullish(field.createdAt.schema) },
+    createdAt: { schema: v.nullish(time) },
     generatedAs: { schema: v.nullish(wholeNumber(0, 2 ** 32 - 1)) },
   },
   together: [
@@ -107,7 +107,7 @@ const checkIn = describeEntity({
       ),
       link: { to: 'goal', onDelete: 'unlink' },
     },
-    createdAt: field.createdAt,
+    createdAt: { schema: time },
   },
 });
 
