@@ -4,6 +4,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import babel from '@babel/core';
 import { build } from 'vite';
+import { writeCompressed, writeServiceWorker } from './delivery.js';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const outDir = path.join(root, 'dist');
@@ -24,7 +25,7 @@ const reactNativeSource = {
       configFile: false,
       plugins: [
         ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
-        'react-native-worklets/plugin',
+        ['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }],
       ],
     });
     return result?.code;
@@ -32,14 +33,16 @@ const reactNativeSource = {
 };
 
 function isUpToDate() {
-  const page = path.join(outDir, 'index.html');
+  const lastWritten = path.join(outDir, 'sw.js.br');
   const sources = ['src', 'web']
     .map((folder) => path.join(root, folder))
     .flatMap((folder) =>
       readdirSync(folder, { recursive: true }).map((name) => path.join(folder, String(name))),
     )
-    .concat(path.join(root, 'package.json'));
-  return existsSync(page) && sources.every((file) => statSync(file).mtimeMs < statSync(page).mtimeMs);
+    .concat(['package.json', 'server/routes/webApp.js'].map((name) => path.join(root, name)));
+  return (
+    existsSync(lastWritten) && sources.every((file) => statSync(file).mtimeMs < statSync(lastWritten).mtimeMs)
+  );
 }
 
 if (!isUpToDate()) {
@@ -56,6 +59,9 @@ if (!isUpToDate()) {
       alias: { 'react-native': 'react-native-web' },
       extensions: ['.web.js', '.js', '.mjs', '.json'],
     },
-    build: { outDir, emptyOutDir: true },
+    // One script, so that a page left open needs no file that an update has removed.
+    build: { outDir, emptyOutDir: true, rolldownOptions: { output: { codeSplitting: false } } },
   });
+  await writeServiceWorker(outDir);
+  writeCompressed(outDir);
 }

@@ -6,3 +6,14 @@ import { App } from '../src/App';
 InteractionManager.setDeadline(8);
 AppRegistry.registerComponent(app.name, () => App);
 AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') });
+
+/** Installs the service worker, or its update. Offline, or where a browser allows none, the app runs as it is. */
+const keepForOffline = () =>
+  navigator.serviceWorker
+    ?.register('/sw.js')
+    .then((registration) => registration.update())
+    .catch(() => {});
+
+addEventListener('load', keepForOffline);
+// An installed app can stay open for weeks.
+document.addEventListener('visibilitychange', () => document.hidden || keepForOffline());
