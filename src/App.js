@@ -11,7 +11,7 @@ import { ToastTimers } from './components/shell/Toast';
 import { DialogProvider } from './components/ui/Dialog';
 import { LayerHost } from './components/ui/Layer';
 import { TapGuard } from './components/ui/TapGuard';
-import { COLUMN_WIDTH, RAIL_WIDTH, themed } from './components/ui/theme';
+import { themed } from './components/ui/theme';
 import { Navigator } from './navigation/Navigator';
 import { useAppDispatch, useAppSelector } from './redux/hooks';
 import { connectivityChanged, keepUpToDate } from './redux/lifecycle';
@@ -37,7 +37,7 @@ export function App() {
         <SafeAreaProvider>
           <TapGuard>
             <LayerHost>
-              <View role="main" style={styles.column}>
+              <View role="main" style={styles.window}>
                 <DialogProvider>
                   <Workspace onRetry={store.open} onReplaceDamaged={store.replaceDamaged} />
                 </DialogProvider>
@@ -75,5 +75,4 @@ function Workspace({ onRetry, onReplaceDamaged }) {
 
 const useStyles = themed((colors) => ({
   window: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH + RAIL_WIDTH, alignSelf: 'center' },
 }));

@@ -19,6 +19,8 @@ import { Server } from '../screens/Server';
 import { Settings } from '../screens/Settings';
 import { SignIn } from '../screens/SignIn';
 import { TaskEditor } from '../screens/TaskEditor';
+import { Column } from './Column';
+import { Keys } from './Keys';
 import { linking } from './linking';
 import { Reminders } from './Reminders';
 import { Sheets } from './Sheets';
@@ -31,7 +33,15 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const PAGE_TITLE = { formatter: () => app.displayName };
 
 /** @param {Parameters<typeof WhenLoaded>[0]} screen */
-const layOutScreen = (screen) => <WhenLoaded {...screen} />;
+const layOutScreen = (screen) =>
+  screen.route.name === 'Tabs' ? (
+    <WhenLoaded {...screen} />
+  ) : (
+    <Column>
+      <Keys route={screen.route} />
+      <WhenLoaded {...screen} />
+    </Column>
+  );
 
 export function Navigator() {
   const { accent, background, surface, text, line } = useColors();

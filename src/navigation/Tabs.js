@@ -1,24 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
-import { RAIL_WIDTH, useColors, useIsWide } from '../components/ui/theme';
+import { COLUMN_WIDTH, RAIL_WIDTH, SPACE, useColors, useIsWide } from '../components/ui/theme';
 import { Dashboard } from '../screens/Dashboard';
 import { Goals } from '../screens/Goals';
 import { History } from '../screens/History';
 import { Tasks } from '../screens/Tasks';
+import { Column } from './Column';
 import { WhenLoaded } from './WhenLoaded';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 60;
-
-const RAIL = /** @type {const} */ ({
-  tabBarPosition: 'left',
-  tabBarVariant: 'material',
-  tabBarStyle: { minWidth: RAIL_WIDTH },
-  tabBarActiveBackgroundColor: 'transparent',
-});
 
 /** A browser measures a detached list's rows as nothing, and the list comes back with holes. */
 export const DETACHES_COVERED_SCREENS = Platform.OS !== 'web';
@@ -34,9 +28,16 @@ const withIcon = (name) => ({
 const COVERED = /** @type {{}} */ (Platform.OS === 'web' ? { visibility: 'hidden' } : {});
 
 /** @param {import('react').PropsWithChildren} props */
-const TabLayer = ({ children }) => (
-  <View style={[StyleSheet.absoluteFill, !useIsFocused() && COVERED]}>{children}</View>
-);
+function TabLayer({ children }) {
+  const spare = useWindowDimensions().width - COLUMN_WIDTH - RAIL_WIDTH;
+  // Balances the rail, so that the column lies where other screens and sheets do.
+  const balance = { paddingEnd: Math.max(0, Math.min(spare, RAIL_WIDTH)) };
+  return (
+    <View style={[StyleSheet.absoluteFill, balance, !useIsFocused() && COVERED]}>
+      <Column>{children}</Column>
+    </View>
+  );
+}
 
 /** @param {Parameters<typeof WhenLoaded>[0]} screen */
 const layOutTab = (screen) => (
@@ -48,7 +49,7 @@ const layOutTab = (screen) => (
 export function Tabs() {
   const colors = useColors();
   const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left } = useSafeAreaInsets();
   return (
     <Tab.Navigator
       detachInactiveScreens={DETACHES_COVERED_SCREENS}
@@ -60,7 +61,12 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
-        ...(isWide && RAIL),
+        ...(isWide && {
+          tabBarPosition: 'left',
+          tabBarVariant: 'material',
+          tabBarStyle: { minWidth: RAIL_WIDTH, paddingStart: left + SPACE.xs, paddingEnd: SPACE.xs },
+          tabBarActiveBackgroundColor: colors.accentSoft,
+        }),
       }}
     >
       <Tab.Screen name="Dashboard" component={Dashboard} options={withIcon('home')} />

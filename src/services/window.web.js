@@ -35,6 +35,10 @@ export function watchShortcuts(listener) {
     const action = !isTaken && !isTyping && !event.isComposing && listener(event.key);
     if (!action) return;
     event.preventDefault();
+    if (event.repeat) return;
+    // A dialog closes as Escape is let go, which must not be the Escape that opened it.
+    if (event.key === 'Escape')
+      addEventListener('keyup', (release) => release.stopPropagation(), { capture: true, once: true });
     action();
   }
   // Text fields stop their keys from bubbling.

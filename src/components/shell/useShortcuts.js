@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { watchShortcuts } from '../../services/window';
 
@@ -11,5 +11,5 @@ export function useShortcuts(actions) {
   const actionFor = useEffectEvent((/** @type {string} */ key) =>
     navigation.isFocused() ? actions[key] : undefined,
   );
-  useEffect(() => watchShortcuts((key) => actionFor(key)), []);
+  useLayoutEffect(() => watchShortcuts((key) => actionFor(key)), []);
 }
