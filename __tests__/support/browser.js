@@ -1,24 +1,30 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
-import { PASSWORD } from './client.js';
+import { PASSWORD, until } from './client.js';
 
-export function launchChromium() {
+/** Returns a browser, or, given a folder, a profile that is kept there. */
+export function launchChromium(folder) {
   const executablePath = process.env.PATH.split(path.delimiter)
-    .map((folder) => path.join(folder, 'chromium'))
+    .map((place) => path.join(place, 'chromium'))
     .find(existsSync);
   if (!executablePath) throw new Error('Install Chromium, and put `chromium` on PATH.');
-  return chromium.launch({ executablePath });
+  const options = { executablePath };
+  return folder ? chromium.launchPersistentContext(folder, options) : chromium.launch(options);
 }
 
+export const storedForOffline = (page) =>
+  until(() => page.evaluate('navigator.serviceWorker.controller?.state === "activated"'));
+
 /** A phone-sized page in a profile of its own, with short ways to do what a person does. */
-export async function openProfile(browser, url, options) {
+export async function openProfile(browser, url, { prepare, ...options } = {}) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     ...options,
   });
   context.setDefaultTimeout(15_000);
+  await prepare?.(context);
   const page = await context.newPage();
   const errors = [];
   const requests = [];
@@ -51,16 +57,6 @@ export async function openProfile(browser, url, options) {
       await fill('Password', PASSWORD);
       await press('Sign in');
       await role('button', 'Settings').waitFor();
-    },
-    async drag(locator, right, down) {
-      const { x, y, width, height } = await locator.boundingBox();
-      await page.mouse.move(x + width / 2, y + height / 2);
-      await page.mouse.down();
-      // A finger rests before it moves.
-      await page.waitForTimeout(200);
-      await page.mouse.move(x + width / 2 + right, y + height / 2 + down, { steps: 20 });
-      await page.waitForTimeout(200);
-      await page.mouse.up();
     },
   };
 }

@@ -98,6 +98,7 @@ export async function tour(person, server, account, visit) {
   await stop('notices', 'Four runs a week, says the coach.');
   await press('Dismiss');
   await stop('notices-dismissed', 'Nothing to review');
+  await press('Undo');
   await back();
   await back();
   await back();
