@@ -95,7 +95,7 @@ test('a note survives the background and being killed, and the app returns to a 
     setAppState('background');
     await arrived('The last words before');
 
-    kill();
+    await kill();
     setClock(2027, 0, 6, 7);
     phone.network.isOnline = true;
     launch();

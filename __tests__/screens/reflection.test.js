@@ -142,7 +142,7 @@ test('a note typed just before the app is killed in the background is there', as
   setAppState('background');
   // No timer may be needed: Android stops them in the background.
   await untilQuiet();
-  kill();
+  await kill();
   launch();
   await openNotes(goal.title);
   await see('Last words');

@@ -107,7 +107,7 @@ test('a note that was being typed when the app was killed is there after a resta
   await type('Body', 'Mid-sentence');
   phone.disk.beforeWrite = async () => phone.disk.text().includes('Mid-sentence') && new Promise(() => {});
   await arrived('Mid-sentence');
-  kill();
+  await kill();
   launch();
   await onServer({ body: 'Mid-sentence', goalId: goal.id });
 });

@@ -4,7 +4,7 @@ import { AccessibilityInfo, AppState, BackHandler, Linking, Platform, StyleSheet
 import { App } from '../../src/App';
 import { device } from '../../src/services/device';
 import { PASSWORD } from './client';
-import { holdClock } from './clock';
+import { holdClock, untilQuiet } from './clock';
 import { closeDevices, signedInDevice } from './device';
 import { createDisk } from './disk';
 import { phone } from './phone';
@@ -127,9 +127,10 @@ export async function exportedFile() {
 }
 
 /** Whatever the app still writes, as it unmounts or later, reaches no disk. */
-export function kill() {
+export async function kill() {
   const onDisk = { ...phone.disk.values };
   screen.unmount();
+  await untilQuiet();
   phone.disk = createDisk(onDisk);
 }
 
