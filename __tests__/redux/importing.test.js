@@ -8,10 +8,13 @@ import { remove, write } from '../../src/redux/edits/write';
 import { draftKept } from '../../src/redux/events';
 import { exportWorkspace } from '../../src/redux/exportWorkspace';
 import { previewImport, runImport } from '../../src/redux/importing';
+import { holdClock } from '../support/clock';
 import { closeDevices } from '../support/device';
 import { aCheckIn, aGoal, aMilestone, aNote, aTask } from '../support/records';
 import { setUpDevices, syncInTurn } from '../support/syncWorld';
+import { finished } from './waiting';
 
+holdClock();
 const world = setUpDevices();
 const TODOIST = {
   name: 'Move house [8Kp4].csv',
@@ -23,8 +26,10 @@ const emptyAccount = async () => (await world.devicesWith([], 1))[0];
 
 async function importInto(device, file, onProgress = () => {}) {
   const { signal } = new AbortController();
-  const files = await device.dispatch(previewImport([file], undefined, { signal, onProgress() {} }));
-  await device.dispatch(runImport(files, () => 'Imported', { signal, onProgress }));
+  const files = await finished(
+    device.dispatch(previewImport([file], undefined, { signal, onProgress() {} })),
+  );
+  await finished(device.dispatch(runImport(files, () => 'Imported', { signal, onProgress })));
   return files[0].plan;
 }
 
@@ -277,8 +282,10 @@ describe('a large import', () => {
         (device.disk.beforeWrite = () => device.disk.writes.length > before && new Promise(resolve)),
     );
     const file = large();
-    importInto(device, file);
-    await killed;
+    const watcher = { signal: new AbortController().signal, onProgress() {} };
+    const files = await finished(device.dispatch(previewImport([file], undefined, watcher)));
+    device.dispatch(runImport(files, () => 'Imported', watcher));
+    await finished(killed);
     expect(device.state().status.toast).toBeNull();
     device.disk.beforeWrite = () => {};
     await device.launch();
@@ -291,10 +298,14 @@ describe('a large import', () => {
   test('leaves alone a record that arrives while it is being gathered', async () => {
     const goal = aGoal();
     const device = await emptyAccount();
+    // A slice ends by the clock, so here each look at it takes a moment.
+    let time = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => Math.floor((time += 0.01)));
     let isFirst = true;
     await importInto(device, large(goal), (share) => {
       if (share > 0.5 && isFirst) isFirst = void device.save({ ...goal, title: 'Arrived meanwhile' });
     });
+    clock.mockRestore();
     expect([device.get(goal).title, device.all('task').length]).toEqual(['Arrived meanwhile', 6000]);
   });
 });

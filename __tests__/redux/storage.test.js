@@ -1,19 +1,21 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { wipeDevice } from '../../src/redux/account/leave';
 import { setTaskDone } from '../../src/redux/edits/tasks';
 import { remove, write } from '../../src/redux/edits/write';
-import { until } from '../support/client';
-import { aCheckIn, aGoal, aNote, aTask, dayIn, done } from '../support/records';
+import { holdClock, passTime, untilQuiet } from '../support/clock';
+import { aCheckIn, aGoal, aMilestone, aNote, aTask, dayIn, done } from '../support/records';
 import { setUpDevices } from '../support/syncWorld';
+import { finished, holdPast } from './waiting';
 
+holdClock();
 const world = setUpDevices();
+const saved = (device) => finished(device.store.save());
 const largestValue = ({ values }) =>
   Math.max(...Object.values(values).map((value) => Buffer.byteLength(value)));
 
 async function offlineDeviceWith(records) {
   const [device] = await world.devicesWith(records, 1);
   device.network.isOnline = false;
-  await device.store.save();
+  await saved(device);
   device.disk.writes.length = 0;
   return device;
 }
@@ -21,14 +23,14 @@ async function offlineDeviceWith(records) {
 test.each([
   ['spread out', (id) => id],
   ['all in one bucket', (id) => `${id.slice(0, -2)}00`],
-])('case 22: 330 full notes, %s and all queued, come back after a restart', async (_name, place) => {
+])('330 full notes, %s and all queued, come back after a restart', async (_name, place) => {
   const goal = aGoal();
   const device = await offlineDeviceWith([goal]);
   const notes = Array.from({ length: 330 }, (_, index) =>
     aNote(goal, { body: `${index}`.padEnd(4) + '🌱'.repeat(19_996) }),
   );
   for (const note of notes) device.save({ ...note, id: place(note.id) });
-  await device.store.save();
+  await saved(device);
   const { tables } = device.state().workspace;
   expect(largestValue(device.disk)).toBeLessThan(1e6);
 
@@ -37,18 +39,20 @@ test.each([
   expect(JSON.stringify(device.state().workspace.tables) === JSON.stringify(tables)).toBe(true);
 
   device.network.isOnline = true;
-  await device.sync();
+  await finished(device.sync());
   expect(await world.account.copies()).toHaveLength(331);
   for (const { id } of device.all('note')) device.dispatch(remove('note', id));
-  await device.sync();
-  await device.store.save();
+  await finished(device.sync());
+  await saved(device);
   expect(device.disk.text().includes('🌱')).toBe(false);
 });
 
-test('case 23: a slow read is waited for', async () => {
+test('a slow read is waited for', async () => {
   const device = await offlineDeviceWith([aGoal()]);
-  device.disk.beforeRead = () => sleep(6000);
-  await device.launch();
+  device.disk.beforeRead = () => new Promise((resolve) => setTimeout(resolve, 60_000));
+  const launching = device.launch();
+  await passTime(5 * 60_000);
+  await launching;
   expect([device.all('goal').length, device.disk.writes]).toEqual([1, []]);
 });
 
@@ -62,38 +66,40 @@ test.each([
   ['a value has gone', 'damaged', (disk) => (disk.values['note/7/past/1@1'] = '[]')],
   ['it cannot be migrated', 'unreadable', inFormat(0)],
   ['its format is newer', 'newerFormat', inFormat(3)],
-])('case 23: when %s, nothing is written', async (_name, storage, damage) => {
+])('when %s, nothing is written', async (_name, storage, damage) => {
   const device = await offlineDeviceWith([aGoal()]);
   damage(device.disk);
   await device.launch();
-  await device.sync();
-  await device.store.save();
+  await finished(device.sync());
+  await saved(device);
   expect([device.state().status.storage, device.disk.writes]).toEqual([storage, []]);
 });
 
-test('case 24: a change that is not on the disk is not sent', async () => {
+test('a change that is not on the disk is not sent', async () => {
   const task = aTask();
   const [device] = await world.devicesWith([task], 1);
   device.disk.beforeWrite = () => Promise.reject(new Error('Disk full'));
   device.dispatch(setTaskDone(task.id, true));
-  await device.sync();
+  await finished(device.sync());
   expect([device.state().status.isWriteFailing, device.network.count('POST /sync')]).toEqual([true, 0]);
 
   device.disk.beforeWrite = async () => {};
-  await until(async () => (await world.account.copies())[0].status === 'done');
-  expect(device.state().status.isWriteFailing).toBe(false);
+  await passTime(10_000);
+  expect([device.state().status.isWriteFailing, await world.account.copies()]).toMatchObject([
+    false,
+    [{ status: 'done' }],
+  ]);
 });
 
 test('a slow write is not overtaken by a later one', async () => {
   const goal = aGoal();
   const device = await offlineDeviceWith([goal]);
   const delays = [50];
-  device.disk.beforeWrite = () => sleep(delays.pop() ?? 0);
+  device.disk.beforeWrite = () => new Promise((resolve) => setTimeout(resolve, delays.pop() ?? 0));
   device.save(goal, { title: 'First' });
-  await sleep(5);
+  await untilQuiet();
   device.save(goal, { title: 'Second' });
-  await device.store.save();
-  await sleep(60);
+  await passTime(100);
   expect((await device.launch()).get(goal).title).toBe('Second');
 });
 
@@ -101,7 +107,7 @@ test('a tap writes its record and its change together, and no other bucket', asy
   const tasks = Array.from({ length: 600 }, () => aTask());
   const device = await offlineDeviceWith(tasks);
   device.dispatch(setTaskDone(tasks[0].id, true));
-  await device.store.save();
+  await saved(device);
   const tablesWritten = device.disk.writes.map((batch) => Object.keys(batch).map((key) => key.split('/')[0]));
   expect(tablesWritten).toEqual([['task', 'queue', 'header']]);
 });
@@ -110,8 +116,8 @@ test('starting and syncing with nothing new writes nothing', async () => {
   const device = await offlineDeviceWith([aGoal(), aTask()]);
   device.network.isOnline = true;
   await device.launch();
-  await device.sync();
-  await device.store.save();
+  await finished(device.sync());
+  await saved(device);
   expect(device.disk.writes).toEqual([]);
 });
 
@@ -134,7 +140,7 @@ test.each([1, 2])(
         device.disk.writes.length === survivors && new Promise(() => resolve());
     });
     device.dispatch(write(manyRecords(goal)));
-    await killed;
+    await finished(killed);
     device.disk.beforeWrite = async () => {};
 
     const expected = survivors === 1 ? [0, 0] : [3000, 6000];
@@ -142,7 +148,7 @@ test.each([1, 2])(
     expect([device.all('task').length, device.queue().length]).toEqual(expected);
     // The next write must not adopt what the killed one left behind.
     device.save(goal, { title: 'Later' });
-    await device.store.save();
+    await saved(device);
     await device.launch();
     expect([device.all('task').length, device.queue().length - 1]).toEqual(expected);
   },
@@ -152,9 +158,9 @@ test('signing out of a workspace of more than 999 pages leaves only the header',
   const goal = aGoal();
   const device = await offlineDeviceWith([goal]);
   device.dispatch(write(manyRecords(goal)));
-  await device.store.save();
+  await saved(device);
   expect(Object.keys(device.disk.values).length).toBeGreaterThan(999);
-  await device.dispatch(wipeDevice());
+  await finished(device.dispatch(wipeDevice()));
   expect(Object.keys(device.disk.values)).toEqual(['header']);
 });
 
@@ -162,40 +168,91 @@ test('draining a long queue writes less than the queue holds', async () => {
   const goal = aGoal();
   const device = await offlineDeviceWith([goal]);
   device.dispatch(write(manyRecords(goal)));
-  await device.store.save();
+  await saved(device);
   const queued = JSON.stringify(device.queue()).length;
   device.disk.writes.length = 0;
   device.network.isOnline = true;
-  await device.sync();
-  await device.store.save();
+  await finished(device.sync());
+  await saved(device);
   expect(device.queue()).toEqual([]);
   expect(JSON.stringify(device.disk.writes).length).toBeLessThan(queued / 2);
 });
 
-test('a start opens without the past, and an edit at that moment loses none of it', async () => {
-  const goal = aGoal();
-  const [open, recent] = [aTask(), aTask(done(-1))];
-  const past = [aTask(done(-400)), aCheckIn({ date: dayIn(-400) }), aNote(goal)];
-  const device = await offlineDeviceWith([goal, open, recent, ...past]);
-  await device.launch({ withPast: false });
-  expect([goal, open, recent, ...past].filter(device.get)).toEqual([goal, open, recent]);
+describe('a start', () => {
+  async function deviceWithPast() {
+    const goal = aGoal();
+    const current = [goal, aTask(), aTask(done(-1)), aMilestone(goal)];
+    const past = [
+      aTask(done(-400)),
+      aMilestone(goal, done(-400)),
+      aCheckIn({ date: dayIn(-400) }),
+      aNote(goal),
+    ];
+    // In one bucket, so that writing the present without its past would erase that.
+    const all = [...current, ...past].map((record) =>
+      record === goal ? goal : Object.assign(record, { id: `${record.id.slice(0, -2)}00` }),
+    );
+    return { device: await offlineDeviceWith(all), current, all };
+  }
 
-  device.dispatch(setTaskDone(open.id, true));
-  await device.store.save();
-  await device.launch({ withPast: false });
-  await until(() => device.state().status.storage === 'ready');
-  expect([past.filter(device.get), device.get(open).status]).toEqual([past, 'done']);
+  test('opens before it has read the past, and an edit at that moment loses none of it', async () => {
+    const { device, current, all } = await deviceWithPast();
+    const release = holdPast(device.disk);
+    const launching = device.launch();
+    await untilQuiet();
+    expect([device.state().status.storage, all.filter(device.get)]).toEqual(['current', current]);
+
+    device.dispatch(setTaskDone(current[1].id, true));
+    await saved(device);
+    expect(device.disk.writes).toEqual([]);
+    release();
+    await launching;
+    await saved(device);
+    await device.launch();
+    expect([all.filter(device.get), device.get(current[1]).status]).toEqual([all, 'done']);
+  });
+
+  test('that cannot read the past writes nothing, and keeps an edit for the next try', async () => {
+    const { device, current, all } = await deviceWithPast();
+    const release = holdPast(device.disk);
+    const launching = device.launch();
+    await untilQuiet();
+    device.dispatch(setTaskDone(current[1].id, true));
+    device.disk.beforeRead = () => Promise.reject(new Error('I/O'));
+    release();
+    await launching;
+    await saved(device);
+    expect([device.state().status.storage, device.disk.writes]).toEqual(['unreadable', []]);
+
+    device.disk.beforeRead = async () => {};
+    await device.store.open();
+    await saved(device);
+    await device.launch();
+    expect([all.filter(device.get), device.get(current[1]).status]).toEqual([all, 'done']);
+  });
+
+  test('finds a row in either page of its bucket', async () => {
+    const { device, all } = await deviceWithPast();
+    const { values } = device.disk;
+    const [current, past] = Object.keys(values)
+      .filter((key) => key.startsWith('milestone/'))
+      .sort();
+    values[current] = JSON.stringify([current, past].flatMap((key) => JSON.parse(values[key])));
+    delete values[past];
+    await device.launch();
+    expect(all.filter(device.get)).toEqual(all);
+  });
 });
 
 test('when a page of the queue is damaged, the edits in it still reach the server', async () => {
   const goal = aGoal();
   const device = await offlineDeviceWith([goal]);
   device.save(goal, { title: 'Written offline' });
-  await device.store.save();
+  await saved(device);
   device.disk.values[Object.keys(device.disk.values).find((key) => key.startsWith('queue/'))] = '[{';
   device.network.isOnline = true;
   await device.launch();
   device.store.replaceDamaged();
-  await device.sync();
+  await finished(device.sync());
   expect(await world.account.copies()).toMatchObject([{ title: 'Written offline' }]);
 });

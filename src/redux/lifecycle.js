@@ -30,23 +30,24 @@ export const connectivityChanged =
  * minute turns, so "today" moves on at midnight and follows a change of time zone.
  * @returns {Thunk<() => void>} stops it
  */
-export const keepUpToDate =
-  () =>
-  (dispatch, _getState, { sync }) => {
-    /** @type {ReturnType<typeof setTimeout>} */
-    let timer;
-    /** @param {() => void} startRound */
-    function tick(startRound) {
-      dispatch(zoneChanged(followSystemZone()));
-      dispatch(dayChanged(localDay(new Date())));
-      startRound();
-      dispatch(settleAccount());
-      timer = setTimeout(() => tick(sync.now), MINUTE_MS - (Date.now() % MINUTE_MS));
-    }
-    sync.setLive(true);
-    tick(sync.reconnect);
-    return () => {
-      clearTimeout(timer);
-      sync.setLive(false);
-    };
+export const keepUpToDate = () => Object.assign(whileInFront, { needsNoRecords: true });
+
+/** @type {Thunk<() => void>} */
+function whileInFront(dispatch, _getState, { sync }) {
+  /** @type {ReturnType<typeof setTimeout>} */
+  let timer;
+  /** @param {() => void} startRound */
+  function tick(startRound) {
+    dispatch(zoneChanged(followSystemZone()));
+    dispatch(dayChanged(localDay(new Date())));
+    startRound();
+    dispatch(settleAccount());
+    timer = setTimeout(() => tick(sync.now), MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  sync.setLive(true);
+  tick(sync.reconnect);
+  return () => {
+    clearTimeout(timer);
+    sync.setLive(false);
   };
+}

@@ -36,11 +36,8 @@ export function createStore(device) {
   const asObjects = { serialize: false, deserialize: false };
   const reducer = combineReducers({ workspace: workspaceReducer, status: statusReducer });
 
-  /** @type {import('redux').Middleware} Whatever may read or change the workspace gets all of it. */
-  const withWholeWorkspace = () => (next) => (/** @type {any} */ action) => {
-    if (typeof action === 'function' || action.type.startsWith('workspace/')) opening.finish();
-    return next(action);
-  };
+  /** @type {import('redux').Middleware} */
+  const withWholeWorkspace = () => (next) => (action) => opening.hold(action) || next(action);
 
   const services = /** @type {Services} */ ({
     device,

@@ -1,15 +1,18 @@
 // The storage behind redux-persist. It writes only the pages that changed, and never writes
 // over something that it could not read.
+import chunk from 'lodash/chunk';
+import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 import { indexQueue } from '../sync/queue';
 import { EMPTY_WORKSPACE } from '../workspace';
-import { firstCurrentMonth, isPastPage, pagesOf, placeOf } from './layout';
+import { firstCurrentMonth, isPastKey, pagesOf } from './layout';
 import { FORMAT, migrate } from './migrations';
 import { createPages } from './pages';
 
 /** @import { Tables, Workspace } from '../workspace' */
 
-/** How much text is parsed or serialised before the screens get a turn. */
-const SLICE_LENGTH = 500_000;
+/** How many pages of the past are read, and how much text is serialised, before the screens get a turn. */
+const SLICE = { pages: 24, length: 500_000 };
 const RETRY_MS = 3000;
 
 const TABLE_NAMES = /** @type {(keyof Tables)[]} */ (Object.keys(EMPTY_WORKSPACE.tables));
@@ -29,8 +32,9 @@ export function createEngine(storage, onWritten) {
   let latest = EMPTY_WORKSPACE;
   /** @type {Map<string, any[]>} The rows in each page on the disk. */
   const rowsOf = new Map();
-  /** @type {[string, string][]} */
-  let unparsed = [];
+  /** @type {string[]} The keys of the past. */
+  let unread = [];
+  let isWhole = false;
   /** @type {Map<string, string>} The text of each page that cannot be parsed. */
   const damaged = new Map();
   /** @type {Promise<unknown>} */
@@ -38,7 +42,7 @@ export function createEngine(storage, onWritten) {
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let retry;
 
-  /** @param {[string, string][]} pages */
+  /** @param {Map<string, string>} pages */
   function parsePages(pages) {
     for (const [page, text] of pages) {
       try {
@@ -57,44 +61,50 @@ export function createEngine(storage, onWritten) {
     const buckets = Object.fromEntries(
       TABLE_NAMES.map((name) => [name, EMPTY_WORKSPACE.tables[name].slice()]),
     );
-    for (const [page, rows] of rowsOf) {
-      const { table, bucket } = placeOf(page);
-      while (buckets[table].length <= bucket) buckets[table].push([]);
-      buckets[table][bucket] = buckets[table][bucket].length > 0 ? buckets[table][bucket].concat(rows) : rows;
-    }
+    rowsOf.forEach((rows, page) => {
+      const [name, number] = page.split('/');
+      const table = buckets[name];
+      const bucket = Number(number);
+      while (table.length <= bucket) table.push([]);
+      table[bucket] = table[bucket].length > 0 ? table[bucket].concat(rows) : rows;
+    });
     const tables = /** @type {Tables} */ (buckets);
     latest = { ...EMPTY_WORKSPACE, ...header, tables, queueIndex: indexQueue(tables.queue) };
     written &&= latest;
+    return latest;
   }
 
-  /** Reads the disk, and parses all but the past. */
-  async function load() {
+  /** Reads all but the past. A migration gets every page. */
+  async function readCurrent() {
+    isWhole = false;
     rowsOf.clear();
     damaged.clear();
-    const stored = await disk.read();
-    if (!stored) return;
-    const { header, pages } = stored.header ? migrate({ ...stored, header: stored.header }) : stored;
-    if (!header) damaged.set('header', '');
-    unparsed = [...pages].filter(([page]) => isPastPage(page));
-    parsePages([...pages].filter(([page]) => !isPastPage(page)));
-    const { format, generation, ...fields } = header ?? {};
-    written = format === FORMAT && generation ? EMPTY_WORKSPACE : null;
-    assemble(fields);
+    const { header, keys } = await disk.open();
+    const isOutdated = keys.length > 0 && header?.format !== FORMAT;
+    const [past, current] = isOutdated ? [[], keys] : partition(keys, isPastKey);
+    const pages = await disk.read(disk.pagesAmong(current));
+    const stored = header ? migrate({ header, pages }) : { header, pages };
+    if (isOutdated && !header) damaged.set('header', '');
+    parsePages(stored.pages);
+    written = isOutdated ? null : EMPTY_WORKSPACE;
+    unread = past;
+    return assemble(omit(stored.header, 'format', 'generation'));
   }
 
-  /** Parses another slice of the past. Once none is left, returns the whole workspace. */
-  function parseMore() {
-    let [count, length] = [0, 0];
-    while (count < unparsed.length && length < SLICE_LENGTH) length += unparsed[count++][1].length;
-    parsePages(unparsed.splice(0, count));
-    if (unparsed.length > 0) return null;
-    if (count > 0) assemble(latest);
+  async function readPast() {
+    for (const pages of chunk(disk.pagesAmong(unread), SLICE.pages)) parsePages(await disk.read(pages));
+  }
+
+  /** Writing starts here, so the store must take this workspace at once: one without its past would erase it. */
+  function takeWhole() {
+    if (unread.splice(0).length > 0) assemble(latest);
+    isWhole = true;
     return latest;
   }
 
   async function writeLatest() {
     const [workspace, before] = [latest, written];
-    if (unparsed.length + damaged.size > 0) return;
+    if (!isWhole || damaged.size > 0) return;
     if (workspace === before) return disk.sweep();
     const month = firstCurrentMonth();
     /** @type {Map<string, string>} */
@@ -111,7 +121,7 @@ export function createEngine(storage, onWritten) {
           const text = rows.length > 0 ? JSON.stringify(rows) : '';
           texts.set(page, text);
           newRows.set(page, rows);
-          if ((sliceLength += text.length) > SLICE_LENGTH) {
+          if ((sliceLength += text.length) > SLICE.length) {
             sliceLength = 0;
             await new Promise((resolve) => setTimeout(resolve));
           }
@@ -143,11 +153,12 @@ export function createEngine(storage, onWritten) {
   }
 
   return {
-    load,
-    parseMore,
+    readCurrent,
+    readPast,
+    takeWhole,
     save,
     damaged,
-    hasMoreToParse: () => unparsed.length > 0,
+    hasPast: () => unread.length > 0,
     /** Lets the next write replace what could not be read. */
     giveUpDamaged() {
       damaged.clear();

@@ -7,23 +7,22 @@ import { completionTime } from '../../domain/ordering';
 /** @import { Values } from '../../domain/types' */
 
 const PAST = '/past';
-const CURRENT_DAYS = 14;
+/** The Dashboard counts today's finished tasks, in whichever time zone the next start is. */
+const CURRENT_DAYS = 3;
+
+/** @type {(step: any, month: string) => boolean} */
+const isDoneBefore = (step, month) => step.status === 'done' && completionTime(step) < month;
 
 /** @type {Partial<Record<string, (row: any, month: string) => boolean>>} By table. */
 const IS_PAST = {
-  task: (task, month) => task.status === 'done' && completionTime(task) < month,
+  milestone: isDoneBefore,
+  task: isDoneBefore,
   checkIn: (checkIn, month) => checkIn.date < month,
   note: () => true,
 };
 
-/** @param {string} page */
-export const isPastPage = (page) => page.endsWith(PAST);
-
-/** @param {string} page */
-export function placeOf(page) {
-  const [table, bucket] = page.split('/');
-  return { table, bucket: Number(bucket) };
-}
+/** @param {string} key */
+export const isPastKey = (key) => key.includes(PAST);
 
 /** Where the past ends. It moves once a month, so that most taps leave the past pages as they are. */
 export const firstCurrentMonth = () => addDays(localDay(new Date()), -CURRENT_DAYS).slice(0, 7);

@@ -2,12 +2,22 @@
 import { persistStore } from 'redux-persist';
 import { forgetSignIn, settleAccount } from '../account/leave';
 import { damageAccepted, loaded, serverAssumed, serverForgot, wiped } from '../events';
-import { storageChanged } from '../statusSlice';
+import { sheetChanged, storageChanged } from '../statusSlice';
 import { changesToResend } from '../sync/resend';
 import { NewerFormatError } from './migrations';
 
-/** Long enough for the Dashboard to be drawn first. */
-const PAST_AFTER_MS = 50;
+/** Lets the Dashboard be drawn. Safari and Node cannot say when it has been. */
+const untilIdle = () =>
+  globalThis.requestIdleCallback && new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+
+/**
+ * Whether an action may read or change the workspace. A sheet needs the answers to its edits at once.
+ * @param {any} action
+ */
+const needsPast = (action) =>
+  typeof action === 'function'
+    ? !action.needsNoRecords
+    : action.type.startsWith('workspace/') || sheetChanged.match(action);
 
 /**
  * @param {import('../store').Store & import('redux').Store} store
@@ -20,8 +30,10 @@ export function createOpening(store, engine, services) {
   let persistor;
   /** @type {Promise<void> | undefined} */
   let claim;
-  /** @type {ReturnType<typeof setTimeout> | undefined} Set while the past is being parsed. */
-  let parsing;
+  /** @type {Promise<void> | undefined} Set while the store holds a part of the workspace, until it holds all. */
+  let whole;
+  let release = () => {};
+  let isClosed = false;
 
   function start() {
     store.dispatch(storageChanged('ready'));
@@ -33,39 +45,44 @@ export function createOpening(store, engine, services) {
     store.dispatch(settleAccount());
   }
 
-  /** @param {boolean} isUrgent whether to parse all that is left at once */
-  function parsePast(isUrgent) {
-    clearTimeout(parsing);
-    let workspace = engine.parseMore();
-    while (isUrgent && !workspace) workspace = engine.parseMore();
-    parsing = workspace ? undefined : setTimeout(() => parsePast(false));
-    if (!workspace) return;
-    store.dispatch(loaded(workspace));
-    if (engine.damaged.size > 0) store.dispatch(storageChanged('damaged'));
-    else start();
+  async function read() {
+    await (claim ??= device.claimWorkspace(() => store.dispatch(storageChanged('otherTab'))));
+    const current = await engine.readCurrent();
+    whole ??= new Promise((resolve) => (release = resolve));
+    persistor ??= await new Promise((resolve) => {
+      const started = persistStore(store, null, () => resolve(started));
+    });
+    store.dispatch(loaded(current));
+    if (engine.hasPast() && engine.damaged.size === 0) {
+      store.dispatch(storageChanged('current'));
+      await untilIdle();
+    }
+    await engine.readPast();
   }
 
   return {
     flush: () => persistor?.flush(),
-    stop: () => clearTimeout(parsing),
-    finish: () => parsing && parsePast(true),
+    stop: () => void (isClosed = true),
 
-    /** After a failure it can be called again. */
+    /** Holds back an action that needs the past, and then returns a promise of its result. @param {any} action */
+    hold: (action) => whole && needsPast(action) && whole.then(() => store.dispatch(action)),
+
+    /** Resolves once all has been read. After a failure it can be called again. */
     async open() {
+      isClosed = false;
       store.dispatch(storageChanged('loading'));
       try {
-        await (claim ??= device.claimWorkspace(() => store.dispatch(storageChanged('otherTab'))));
-        await engine.load();
+        await read();
       } catch (error) {
         store.dispatch(storageChanged(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable'));
         return;
       }
-      persistor = await new Promise((resolve) => {
-        const started = persistStore(store, null, () => resolve(started));
-      });
-      if (engine.damaged.size > 0 || !engine.hasMoreToParse()) return parsePast(true);
-      parsing = setTimeout(() => parsePast(false), PAST_AFTER_MS);
-      store.dispatch(storageChanged('current'));
+      if (isClosed) return;
+      store.dispatch(loaded(engine.takeWhole()));
+      whole = undefined;
+      release();
+      if (engine.damaged.size > 0) store.dispatch(storageChanged('damaged'));
+      else start();
     },
 
     /** Keeps what could be read, and fetches the rest from the server. */

@@ -10,12 +10,6 @@ const PART_LENGTH = 300_000;
 /** Android 7 to 11 allow 999 variables in one SQLite statement. */
 const KEYS_PER_CALL = 900;
 
-/**
- * @typedef {object} Stored
- * @property {Record<string, any> | null} header Null if it cannot be read.
- * @property {Map<string, string>} pages
- */
-
 /** @param {string} text */
 function splitIntoParts(text) {
   const parts = [];
@@ -28,10 +22,10 @@ function splitIntoParts(text) {
   return parts;
 }
 
-/** @param {string | null | undefined} text */
-function parseHeader(text) {
+/** @type {(values: Record<string, string | null>) => Record<string, any> | null} */
+function parseHeader(values) {
   try {
-    const header = JSON.parse(text ?? '');
+    const header = JSON.parse(values[HEADER_KEY] ?? '');
     return Number.isInteger(header.format) ? header : null;
   } catch {
     return null;
@@ -41,7 +35,9 @@ function parseHeader(text) {
 /** @param {import('../../services/device').Device['storage']} storage */
 export function createPages(storage) {
   let generation = 0;
-  /** @type {Map<string, string[]>} The keys that hold each page now. */
+  /** Later generations are from a write that did not finish. */
+  let committed = 0;
+  /** @type {Map<string, string[]>} The keys that hold each page now, with a hole for a missing part. */
   const keysOf = new Map();
   /** @type {string[]} Replaced, or left by a write that did not finish. In the order to remove them. */
   let leftovers = [];
@@ -52,45 +48,60 @@ export function createPages(storage) {
     leftovers = [];
   }
 
-  /** @returns {Promise<Stored | null>} null if nothing has been stored yet */
-  async function read() {
+  /** Starts afresh. The header is null if it cannot be read. */
+  async function open() {
     const keys = await storage.getAllKeys();
-    const batches = await Promise.all(chunk(keys, KEYS_PER_CALL).map((batch) => storage.getMany(batch)));
-    /** @type {Record<string, string | null>} */
-    const values = Object.assign({}, ...batches);
-    const header = parseHeader(values[HEADER_KEY]);
-    const committed = header ? (header.generation ?? 0) : Infinity;
-
-    /** @type {Map<string, { written: number, keys: string[] }>} */
-    const newest = new Map();
+    const header = keys.includes(HEADER_KEY) ? parseHeader(await storage.getMany([HEADER_KEY])) : null;
     keysOf.clear();
     leftovers = [];
     generation = header?.generation ?? 0;
+    committed = header ? generation : Infinity;
+    return { header, keys };
+  }
+
+  /**
+   * The pages that these keys hold, each in its newest generation. Every key must pass here before a write.
+   * @param {string[]} keys
+   */
+  function pagesAmong(keys) {
+    /** @type {Map<string, number>} */
+    const newest = new Map();
     for (const key of keys) {
-      const [, page, part, suffix = 0] = PART_KEY.exec(key) ?? [];
-      if (!page) continue;
-      const written = Number(suffix);
-      const rival = newest.get(page);
-      if (written > committed || (rival && written < rival.written)) {
+      const match = PART_KEY.exec(key);
+      if (!match) continue;
+      const page = match[1];
+      const written = Number(match[3] ?? 0);
+      const rival = newest.get(page) ?? -1;
+      if (written > committed || written < rival) {
         leftovers.push(key);
         continue;
       }
-      if (rival && rival.written < written) leftovers.push(...rival.keys.filter(Boolean));
-      const entry = rival?.written === written ? rival : { written, keys: [] };
-      entry.keys[Number(part)] = key;
-      newest.set(page, entry);
-      generation = Math.max(generation, written);
+      const parts = keysOf.get(page) ?? [];
+      if (written > rival && parts.length > 0) leftovers.push(...parts.splice(0).filter(Boolean));
+      parts[Number(match[2])] = key;
+      keysOf.set(page, parts);
+      newest.set(page, written);
+      if (written > generation) generation = written;
     }
+    return [...newest.keys()];
+  }
 
-    const pages = new Map();
-    for (const [page, entry] of newest) {
+  /** @param {string[]} pages from `pagesAmong` */
+  async function read(pages) {
+    const keys = pages.flatMap((page) => keysOf.get(page) ?? []);
+    const batches = await Promise.all(chunk(keys, KEYS_PER_CALL).map((batch) => storage.getMany(batch)));
+    const values = Object.assign(batches[0] ?? {}, ...batches.slice(1));
+    /** @type {Map<string, string>} */
+    const texts = new Map();
+    for (const page of pages) {
+      const parts = keysOf.get(page) ?? [];
+      let text = '';
       // A part that is missing or unreadable spoils the text, so that it cannot pass for an empty page.
-      const text = Array.from(entry.keys, (key) => values[key] ?? '\0').join('');
-      if (text) pages.set(page, text);
-      if (text) keysOf.set(page, entry.keys.filter(Boolean));
-      else leftovers.push(...entry.keys);
+      for (const key of parts) text += values[key] ?? '\0';
+      if (text) texts.set(page, text);
+      else if (keysOf.delete(page)) leftovers.push(...parts);
     }
-    return keys.length > 0 ? { header, pages } : null;
+    return texts;
   }
 
   /**
@@ -132,5 +143,5 @@ export function createPages(storage) {
     }
   }
 
-  return { read, write, sweep, names: () => [...keysOf.keys()] };
+  return { open, pagesAmong, read, write, sweep, names: () => [...keysOf.keys()] };
 }
