@@ -1,10 +1,10 @@
-// Keeps the phone's reminders equal to the plan. It uses no thunk, which would have the past read at once.
+// Keeps the phone's reminders equal to the plan.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { planReminders } from '../domain/reminders';
 import { isOnDashboard } from '../domain/status';
 import { preferencesChanged } from './events';
 import { selectAllGoals, selectMilestones } from './selectors/goals';
-import { selectCheckInsByMonth } from './selectors/history';
+import { selectHasCheckIn } from './selectors/history';
 import { selectGoal } from './selectors/records';
 import { selectOpenTasksByDay, UNDATED } from './selectors/tasks';
 import { toastChanged } from './statusSlice';
@@ -30,13 +30,12 @@ function planFor(state) {
   const milestoneDays = selectAllGoals(state)
     .flatMap((goal) => (isOnDashboard(goal, false) ? selectMilestones(state, goal.id) : []))
     .flatMap(({ status, dueDate }) => (status === 'open' && dueDate) || []);
-  const checkIns = selectCheckInsByMonth(state);
   return planReminders({
     times: state.workspace.reminders,
     today: state.status.today,
     now: Date.now(),
     dueDays: [...taskDays, ...milestoneDays],
-    hasCheckIn: (day) => Boolean(checkIns.get(day.slice(0, 7))?.some(({ date }) => date === day)),
+    hasCheckIn: (day) => selectHasCheckIn(state, day),
   });
 }
 

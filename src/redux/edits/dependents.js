@@ -33,11 +33,13 @@ export function withDependents(state, write) {
   const { id } = write.record;
   const caused = LINKS.filter(({ to }) => to === write.entity).flatMap(
     ({ entity, field, onDelete, selectByTarget }) =>
-      (selectByTarget(state).get(id) ?? []).flatMap((record) => {
-        if (onDelete === 'delete') return withDependents(state, deletion(entity, record.id));
-        const others = Reflect.get(record, field).filter((/** @type {string} */ other) => other !== id);
-        return { entity, record: { ...record, [field]: others } };
-      }),
+      selectByTarget(state)
+        .get(id)
+        .flatMap((record) => {
+          if (onDelete === 'delete') return withDependents(state, deletion(entity, record.id));
+          const others = Reflect.get(record, field).filter((/** @type {string} */ other) => other !== id);
+          return { entity, record: { ...record, [field]: others } };
+        }),
   );
   return [...caused, write];
 }

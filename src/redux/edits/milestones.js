@@ -1,4 +1,4 @@
-import { selectGoalTasks, selectMilestones } from '../selectors/goals';
+import { selectMilestones, selectOpenGoalTasks } from '../selectors/goals';
 import { selectRecord } from '../selectors/records';
 import { write } from './write';
 
@@ -37,7 +37,7 @@ export const moveMilestone = (id, index) => (dispatch, getState) => {
 
 /** @param {State} state @param {Milestone} milestone */
 export const selectOpenTasks = (state, { id, goalId }) =>
-  selectGoalTasks(state, goalId).filter(({ milestoneId, status }) => milestoneId === id && status === 'open');
+  selectOpenGoalTasks(state, goalId).filter(({ milestoneId }) => milestoneId === id);
 
 /**
  * The writes that complete those of these tasks that are still open.

@@ -1,7 +1,7 @@
 // Applies the rules of domain/series.js to a batch, so that each series has one open occurrence.
 import { live } from '../../domain/copies';
 import * as series from '../../domain/series';
-import { selectOccurrences, selectOpenBySeries, selectWithdrawnBySeries } from '../selectors/series';
+import { selectOpenBySeries, selectTasksBySeries, selectWithdrawnBySeries } from '../selectors/series';
 import { changesOf } from '../sync/queue';
 
 /** @import { Task } from '../../domain/types' */
@@ -37,12 +37,7 @@ export function continueSeries(batch, before, ticked) {
   const isPastBreak = (/** @type {Task} */ open) =>
     (open.dueDate ?? '') > (last.dueDate ?? '') &&
     !series.chainFrom(open, tasksIn(batch)).some(({ id }) => id === last.id);
-  if (
-    selectOpenBySeries(batch.state)
-      .get(series.seriesOf(ticked) ?? '')
-      ?.some(isPastBreak)
-  )
-    return null;
+  if (selectOpenBySeries(batch.state).get(series.seriesOf(ticked)).some(isPastBreak)) return null;
   const unsynced = /** @type {Task | undefined} */ (
     changesOf(batch.state.workspace, last.id).at(0)?.baseCopy
   );
@@ -57,8 +52,8 @@ export function continueSeries(batch, before, ticked) {
  */
 export function keepOneOpen(batch, seriesId, written = []) {
   const find = tasksIn(batch);
-  /** @param {Task[]} [stored] */
-  const asNow = (stored = []) =>
+  /** @param {Task[]} stored */
+  const asNow = (stored) =>
     [...new Set([...stored.map(({ id }) => id), ...written])].flatMap((id) => live(find(id)) ?? []);
   const open = asNow(selectOpenBySeries(batch.state).get(seriesId)).filter(({ status }) => status === 'open');
 
@@ -66,8 +61,8 @@ export function keepOneOpen(batch, seriesId, written = []) {
     for (const task of open) {
       for (const withdrawal of series.withdrawalsAfter(task, find)) batch.put('task', withdrawal);
     }
-  } else if (open.length === 0 && selectWithdrawnBySeries(batch.state).has(seriesId)) {
-    const finished = asNow(selectOccurrences(batch.state, seriesId));
+  } else if (open.length === 0 && selectWithdrawnBySeries(batch.state).get(seriesId).length > 0) {
+    const finished = asNow(selectTasksBySeries(batch.state).get(seriesId));
     const last = finished.length > 0 && series.chainFrom(series.currentOccurrence(finished), find).pop();
     if (last && series.awaitsNext(last, find)) createNext(batch, last, { isDerived: true });
   }

@@ -21,7 +21,7 @@ export const setTaskDone = (id, isDone) => (dispatch, getState) => {
   dispatch(
     update('task', id, { status }, { undoable: `${isDone ? 'Completed' : 'Reopened'}: ${task.title}` }),
   );
-  const [next] = (isDone && selectOpenBySeries(getState()).get(seriesOf(task) ?? '')) || [];
+  const [next] = isDone ? selectOpenBySeries(getState()).get(seriesOf(task)) : [];
   if (next?.recurrence && next.dueDate && next.dueDate < getState().status.today)
     dispatch(catchUpOffered(next.id));
 };

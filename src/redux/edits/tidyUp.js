@@ -25,9 +25,10 @@ const FORMER_GOAL_DAYS = 30;
  */
 function removeOrphans(batch, refused) {
   for (const { entity, to, selectByTarget } of LINKS.filter(({ isRequired }) => isRequired)) {
-    for (const [target, records] of selectByTarget(batch.state)) {
+    const byTarget = selectByTarget(batch.state);
+    for (const target of byTarget.keys()) {
       if (!('deleted' in (batch.find(to, target) ?? {}))) continue;
-      for (const lost of records.filter(({ id }) => !refused.has(id))) {
+      for (const lost of byTarget.get(target).filter(({ id }) => !refused.has(id))) {
         batch.put(entity, { id: lost.id, deleted: true, withdrawnFrom: target }, { isDerived: true });
         batch.report(lossTo({ entity, cause: 'orphaned', lost }, undefined));
       }
@@ -41,9 +42,12 @@ function removeOrphans(batch, refused) {
  */
 function mendSeries(batch, refused) {
   const [open, withdrawn] = [selectOpenBySeries(batch.state), selectWithdrawnBySeries(batch.state)];
-  const doubled = [...open].filter(([, tasks]) => tasks.length > 1 && tasks.some(isUnedited));
-  const halted = [...withdrawn].filter(([series]) => !open.has(series));
-  for (const [series, copies] of [...doubled, ...halted]) {
+  const doubled = open
+    .keys()
+    .filter((series) => open.get(series).length > 1 && open.get(series).some(isUnedited));
+  const halted = withdrawn.keys().filter((series) => open.get(series).length === 0);
+  for (const series of [...doubled, ...halted]) {
+    const copies = (doubled.includes(series) ? open : withdrawn).get(series);
     if (!copies.some(({ id }) => refused.has(id))) keepOneOpen(batch, series);
   }
 }

@@ -6,7 +6,8 @@ import { compareMilestones } from '../../domain/ordering';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
 import { groupsOf, NONE, sorter } from './groups';
-import { selectCheckInsByMonth, selectPeriod } from './history';
+import { selectHasCheckIn, selectPeriod } from './history';
+import { selectToday } from './records';
 import { selectOpenTasksByDay, UNDATED } from './tasks';
 
 /** @import { Goal, Milestone, Task } from '../../domain/types' */
@@ -15,8 +16,8 @@ import { selectOpenTasksByDay, UNDATED } from './tasks';
 const DUE_SOON_DAYS = 7;
 const QUIET_DAYS = 14;
 
-const selectToday = (/** @type {State} */ state) => state.status.today;
 const selectFocusOnly = (/** @type {State} */ state) => state.workspace.focusOnly;
+const selectActiveGoals = (/** @type {State} */ state) => goals.selectGoals(state, 'active');
 export const selectGoalsById = createSelector(
   goals.selectAllGoals,
   (all) => new Map(all.map((goal) => [goal.id, goal])),
@@ -57,7 +58,7 @@ export const selectDashboardSteps = createSelector(
     const [past, coming] = partition(days, (day) => day < today);
     for (const day of [...past.reverse(), ...coming]) {
       const section = day < today ? sections.overdue : day === today ? sections.today : sections.soon;
-      if (milestones.has(day)) list(section, sortMilestones(milestones.get(day)));
+      list(section, sortMilestones(milestones.get(day)));
       list(section, tasks.get(day) ?? NONE);
     }
     const last = taskDays.at(-1);
@@ -73,7 +74,7 @@ export const selectDashboardSteps = createSelector(
 /** One task for each active goal that has nothing in the other sections. */
 export const selectNextSteps = createSelector(
   [
-    (/** @type {State} */ state) => goals.selectGoals(state, 'active'),
+    selectActiveGoals,
     selectDashboardSteps,
     goals.selectMilestonesByGoal,
     goals.selectOpenTasksByGoal,
@@ -99,44 +100,41 @@ const quietness = weakMapMemoize(
   /**
    * @param {Goal} goal
    * @param {string} today
-   * @param {({ updatedAt: string }[] | undefined)[]} related
+   * @param {{ updatedAt: string }[][]} related
    */
   (goal, today, ...related) => {
+    // What changed last is at the end of its group, so a busy goal is seen to be busy at once.
+    const lately = addDays(today, 2 - QUIET_DAYS);
     let newest = goal.updatedAt;
     for (const records of related) {
-      for (const { updatedAt } of records ?? []) if (updatedAt > newest) newest = updatedAt;
+      for (let at = records.length - 1; at >= 0 && newest < lately; at--)
+        if (records[at].updatedAt > newest) newest = records[at].updatedAt;
     }
     return { id: goal.id, goal, quietDays: daysBetween(localDay(newest), today) };
   },
 );
 
-/** Active goals that nothing has touched for two weeks, the longest first. None until the past has been read. */
-export const selectQuietGoals = createSelector(
+const selectQuietOfAll = createSelector(
   [
-    (/** @type {State} */ state) =>
-      state.status.storage === 'ready' ? goals.selectGoals(state, 'active') : NONE,
+    selectActiveGoals,
     selectToday,
     selectFocusOnly,
     goals.selectMilestonesByGoal,
-    goals.selectTasksByGoal,
     goals.selectNotesByGoal,
     goals.selectCheckInsByGoal,
+    goals.selectTasksByGoal,
   ],
-  (active, today, focusOnly, milestones, tasks, notes, checkIns) =>
+  (active, today, focusOnly, ...groups) =>
     active
       .filter((goal) => isOnDashboard(goal, focusOnly))
-      .map((goal) => {
-        const { id } = goal;
-        return quietness(goal, today, milestones.get(id), tasks.get(id), notes.get(id), checkIns.get(id));
-      })
+      .map((goal) => quietness(goal, today, ...groups.map(({ get }) => get(goal.id))))
       .filter(({ quietDays }) => quietDays >= QUIET_DAYS)
       .sort((a, b) => b.quietDays - a.quietDays),
 );
 
+/** Active goals that nothing has touched for two weeks, the longest first. None until the past has been read. */
+export const selectQuietGoals = (/** @type {State} */ state) =>
+  state.status.storage === 'ready' ? selectQuietOfAll(state) : NONE;
+
 /** @param {State} state */
-export function selectIsCheckInDue(state) {
-  const today = selectToday(state);
-  return !selectCheckInsByMonth(state)
-    .get(today.slice(0, 7))
-    ?.some(({ date }) => date === today);
-}
+export const selectIsCheckInDue = (state) => !selectHasCheckIn(state, state.status.today);

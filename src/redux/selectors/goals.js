@@ -12,8 +12,8 @@ import {
 } from '../../domain/ordering';
 import { progressOf, projectedFinish, underWayIn } from '../../domain/progress';
 import { groupsOf, NONE, sorter } from './groups';
-import { selectDrafts } from './records';
-import { selectCounted } from './series';
+import { selectDrafts, selectToday } from './records';
+import { selectCountedByGoal } from './series';
 
 /** @import { Goal, Milestone, Note, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
@@ -44,13 +44,16 @@ export const selectAllGoals = createSelector(selectGoalsByStatus, (groups) =>
 export const selectMilestones = (state, goalId) => sortMilestones(selectMilestonesByGoal(state).get(goalId));
 
 /** @type {(state: State, goalId: string) => Task[]} */
-export const selectGoalTasks = (state, goalId) => selectTasksByGoal(state).get(goalId) ?? NONE;
+export const selectGoalTasks = (state, goalId) => selectTasksByGoal(state).get(goalId);
 
 /** @param {State} state @param {string} goalId */
 export const selectGoalCheckIns = (state, goalId) => sortCheckIns(selectCheckInsByGoal(state).get(goalId));
 
 /** @param {State} state @param {string} goalId */
-export const selectCountedTasks = (state, goalId) => selectCounted(state, selectGoalTasks(state, goalId));
+export const selectCountedTasks = (state, goalId) => selectCountedByGoal(state).get(goalId);
+
+/** @param {State} state @param {string} goalId */
+export const selectOpenGoalTasks = (state, goalId) => selectOpenTasksByGoal(state).get(goalId);
 
 /** @param {State} state @param {string} goalId */
 export function selectProgress(state, goalId) {
@@ -58,25 +61,13 @@ export function selectProgress(state, goalId) {
   return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectCountedTasks(state, goalId));
 }
 
-const inOpenMilestones = weakMapMemoize(
-  (/** @type {Milestone[]} */ milestones, /** @type {Task[]} */ tasks) => {
-    const ids = new Set(milestones.filter(({ status }) => status === 'open').map(({ id }) => id));
-    return ids.size > 0 ? tasks.filter(({ milestoneId }) => milestoneId && ids.has(milestoneId)) : NONE;
-  },
-);
-
 /** @param {State} state @param {string} goalId */
-export function selectUnderWay(state, goalId) {
-  const milestones = selectMilestones(state, goalId);
-  return rememberedUnderWay(
-    milestones,
-    selectCounted(state, inOpenMilestones(milestones, selectGoalTasks(state, goalId))),
-  );
-}
+export const selectUnderWay = (state, goalId) =>
+  rememberedUnderWay(selectMilestones(state, goalId), selectCountedTasks(state, goalId));
 
 /** @param {State} state @param {string} goalId */
 export const selectNextStep = (state, goalId) =>
-  rememberedNextStep(selectMilestonesByGoal(state).get(goalId), selectOpenTasksByGoal(state).get(goalId));
+  rememberedNextStep(selectMilestonesByGoal(state).get(goalId), selectOpenGoalTasks(state, goalId));
 
 /** @param {State} state @param {string} goalId */
 export const selectLateMilestoneCount = (state, goalId) =>
@@ -86,30 +77,28 @@ export const selectLateMilestoneCount = (state, goalId) =>
 
 export const selectProjectedFinish = createSelector(
   selectMilestones,
-  selectGoalTasks,
-  (/** @type {State} */ state) => state.status.today,
+  selectCountedTasks,
+  selectToday,
   projectedFinish,
 );
 
 /** A goal's tasks under each of its milestones, then those that have none. A repeat's finished occurrences are left out. */
 export const selectTaskGroups = createSelector(
   selectMilestones,
-  selectGoalTasks,
+  selectOpenGoalTasks,
   selectCountedTasks,
-  (milestones, tasks, counted) => {
+  (milestones, open, counted) => {
     const ids = new Set(milestones.map(({ id }) => id));
-    const [groups, countedGroups] = [tasks, counted].map((list) =>
-      groupBy(list, ({ milestoneId }) => (milestoneId && ids.has(milestoneId) ? milestoneId : '')),
+    const [openIn, countedIn] = [open, counted].map((tasks) =>
+      groupBy(tasks, ({ milestoneId }) => (milestoneId && ids.has(milestoneId) ? milestoneId : '')),
     );
     return [...milestones, null].map((milestone) => {
-      const members = groups[milestone?.id ?? ''] ?? NONE;
+      const members = countedIn[milestone?.id ?? ''] ?? NONE;
       return {
         milestone,
-        progress: progressOf(NONE, countedGroups[milestone?.id ?? ''] ?? NONE),
-        open: members.filter(({ status }) => status === 'open').sort(compareTasks),
-        done: (countedGroups[milestone?.id ?? ''] ?? NONE)
-          .filter(({ status }) => status === 'done')
-          .sort(newestFirst(completionTime)),
+        progress: progressOf(NONE, members),
+        open: (openIn[milestone?.id ?? ''] ?? NONE).sort(compareTasks),
+        done: members.filter(({ status }) => status === 'done').sort(newestFirst(completionTime)),
       };
     });
   },
@@ -117,7 +106,7 @@ export const selectTaskGroups = createSelector(
 
 /** A draft stands in for its note. */
 export const selectGoalNotes = createSelector(
-  (/** @type {State} */ state, /** @type {string} */ goalId) => selectNotesByGoal(state).get(goalId) ?? NONE,
+  (/** @type {State} */ state, /** @type {string} */ goalId) => selectNotesByGoal(state).get(goalId),
   selectDrafts,
   (/** @type {State} */ _state, /** @type {string} */ goalId) => goalId,
   /** @returns {Note[]} */

@@ -1,23 +1,36 @@
+// Selectors that follow a table edit by edit, so that a tap costs what it changed, however long the history.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import difference from 'lodash/difference';
+import once from 'lodash/once';
 import { EMPTY_TABLE } from '../table';
 
-/** @import { Entity, Records, Tombstone } from '../../domain/types' */
+/** @import { Entity, Records } from '../../domain/types' */
+/** @import { State } from '../store' */
+/** @typedef {{ left: any[], joined: any[] }} Change */
+/** @typedef {string | string[] | null | undefined | false} Keys */
+
+/**
+ * Rows by key, those that joined last at the end. It is a new object whenever a group has changed, and groups that
+ * did not change keep their identity. It shows the state that was last selected from, so read it at once.
+ * @template Row
+ * @typedef {object} Groups
+ * @property {(key: string | null | undefined) => Row[]} get
+ * @property {() => string[]} keys Sorted.
+ * @property {number} size
+ */
 
 /** @type {never[]} Shared, so that an empty group keeps its identity. */
 export const NONE = [];
 
-/** @typedef {string | string[] | null | undefined | false} Keys */
-/** @import { State } from '../store' */
-
 /** Up to this many rows are searched for one by one, which without a JIT is far quicker than a callback for each row. */
 const FEW_ROWS = 8;
+const SIDES = /** @type {const} */ (['left', 'joined']);
 
 /**
  * The rows that left and joined between two states of a table. All of its selectors share the answer.
- * @type {(before: any[][], after: any[][]) => { left: unknown[], joined: unknown[] }}
+ * @type {(before: any[][], after: any[][]) => Change}
  */
-const differenceOf = weakMapMemoize((before, after) => {
+const changeBetween = weakMapMemoize((before, after) => {
   const [left, joined] = /** @type {unknown[][]} */ ([[], []]);
   for (let index = 0; index < after.length; index++) {
     if (after[index] === before[index]) continue;
@@ -28,6 +41,23 @@ const differenceOf = weakMapMemoize((before, after) => {
   return { left, joined };
 });
 
+/**
+ * A selector that hands `update` what has changed in an entity's table since its last call.
+ * @type {<Result>(entity: Entity, update: (change: Change, state: State) => Result) => (state: State) => Result}
+ */
+export function following(entity, update) {
+  /** @type {any[][] | undefined} */
+  let seen;
+  /** @type {ReturnType<typeof update>} */
+  let result;
+  return (state) => {
+    const table = state.workspace.tables[entity];
+    if (table !== seen) result = update(changeBetween(seen ?? EMPTY_TABLE, table), state);
+    seen = table;
+    return result;
+  };
+}
+
 /** @type {(rows: unknown[], leaving: unknown[]) => unknown[]} */
 function without(rows, leaving) {
   if (leaving.length > FEW_ROWS) return difference(rows, leaving);
@@ -37,83 +67,60 @@ function without(rows, leaving) {
 }
 
 /**
- * Keeps an entity's rows grouped by key, in no order. It looks only at buckets that changed since its last
- * call, and groups that did not change keep their identity.
- * @param {Entity} entity
- * @param {(row: any) => Keys} keysOf
- * @param {(groups: Map<string, any[]>) => Map<string, any[]>} beforeChange
+ * Returns a function that applies each change to the groups so far.
+ * @type {<Row>(keysOf: (row: Row) => Keys) => (change: Change) => Groups<Row>}
  */
-function trackGroups(entity, keysOf, beforeChange) {
-  /** @type {any[][]} */
-  let seen = EMPTY_TABLE;
-  /** @type {Map<string, any[]>} */
-  let groups = new Map();
+export function grouper(keysOf) {
+  /** @type {Map<unknown, any[]>} Changed in place, since a copy would take as long as there are keys. */
+  const groups = new Map();
+  const get = (/** @type {unknown} */ key) => groups.get(key) ?? NONE;
+  const sortedKeys = () => once(() => /** @type {string[]} */ ([...groups.keys()]).sort());
+  let view = { get, keys: sortedKeys(), size: 0 };
 
-  return (/** @type {State} */ state) => {
-    /** @type {any[][]} */
-    const table = state.workspace.tables[entity];
-    if (table === seen) return groups;
-
-    /** @type {Map<string, ReturnType<typeof differenceOf>>} */
+  return (change) => {
+    /** @type {Map<string, Change>} */
     const changes = new Map();
-    /** @type {(key: string, side: 'left' | 'joined', row: unknown) => void} */
+    /** @type {(key: string, side: keyof Change, row: unknown) => void} */
     const note = (key, side, row) => {
-      const change = changes.get(key);
-      if (change) change[side].push(row);
+      const known = changes.get(key);
+      if (known) known[side].push(row);
       else changes.set(key, { left: [], joined: [], [side]: [row] });
     };
-    for (const side of /** @type {const} */ (['left', 'joined'])) {
-      for (const row of differenceOf(seen, table)[side]) {
+    for (const side of SIDES) {
+      for (const row of change[side]) {
         const keys = keysOf(row);
         if (typeof keys === 'string') note(keys, side, row);
-        else if (keys) new Set(keys).forEach((key) => note(key, side, row));
+        else if (keys) for (const key of new Set(keys)) note(key, side, row);
       }
     }
 
-    if (changes.size > 0) groups = beforeChange(groups);
-    for (const [key, { left, joined }] of changes) {
+    let hasSameKeys = true;
+    changes.forEach(({ left, joined }, key) => {
       const old = groups.get(key);
       const rows = old ? without(old, left).concat(joined) : joined;
       if (rows.length > 0) groups.set(key, rows);
       else groups.delete(key);
-    }
-    seen = table;
-    return groups;
+      hasSameKeys &&= Boolean(old) && rows.length > 0;
+    });
+    if (changes.size > 0) view = { get, keys: hasSameKeys ? view.keys : sortedKeys(), size: groups.size };
+    return view;
   };
 }
 
-/** @type {(groups: Map<string, any[]>) => Map<string, any[]>} */
-const copied = (groups) => new Map(groups);
-
 /**
- * A selector of an entity's live records by key. The map is a new one whenever a group has changed.
- * @type {<E extends Entity>(entity: E, keysOf: (record: Records[E]) => Keys) => (state: State) => Map<string, Records[E][]>}
+ * A selector of an entity's live records by key.
+ * @type {<E extends Entity>(entity: E, keysOf: (record: Records[E]) => Keys) => (state: State) => Groups<Records[E]>}
  */
-export const groupsOf = (entity, keysOf) => trackGroups(entity, (row) => !row.deleted && keysOf(row), copied);
-
-/** @type {(entity: Entity, keysOf: (tombstone: Tombstone) => Keys) => (state: State) => Map<string, Tombstone[]>} */
-export const tombstoneGroupsOf = (entity, keysOf) =>
-  trackGroups(entity, (row) => row.deleted && keysOf(row), copied);
-
-/**
- * For keys so many that copying the map would slow a tap. The map is the same one throughout, and what holds it
- * is a new object whenever a group has changed.
- * @type {<E extends Entity>(entity: E, keysOf: (record: Records[E]) => Keys) => (state: State) => { groups: Map<string, Records[E][]> }}
- */
-export function manyGroupsOf(entity, keysOf) {
-  let holder = { groups: new Map() };
-  const track = trackGroups(
+export const groupsOf = (entity, keysOf) =>
+  following(
     entity,
-    (row) => !row.deleted && keysOf(row),
-    (groups) => (holder = { groups }).groups,
+    grouper((/** @type {any} */ row) => !row.deleted && keysOf(row)),
   );
-  return (state) => track(state) && holder;
-}
 
 /**
  * Sorts a group once, however often it is asked for.
  * @template T
  * @param {(a: T, b: T) => number} compare
- * @returns {(group: T[] | undefined) => T[]}
+ * @returns {(group: T[]) => T[]}
  */
-export const sorter = (compare) => weakMapMemoize((group) => (group ? [...group].sort(compare) : NONE));
+export const sorter = (compare) => weakMapMemoize((group) => [...group].sort(compare));

@@ -1,5 +1,6 @@
-// History is grouped by month, so that showing or changing its newest page never reads older years.
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+// History is grouped by day, so that showing or changing its newest page never reads the rest.
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import sortedIndex from 'lodash/sortedIndex';
 import { addDays } from '../../domain/days';
 import { localDay, momentOn } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
@@ -9,77 +10,56 @@ import { groupsOf } from './groups';
 
 /** @import { CheckIn, Milestone, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
+/** @import { Groups } from './groups' */
+/** @typedef {string | null} GoalFilter */
 /**
  * @typedef {{ id: string, day: string, order: string, times?: number } &
  *   ({ entity: 'checkIn', record: CheckIn } | { entity: 'task' | 'milestone', record: Task | Milestone })} Entry
  */
 
-/** @param {Task | Milestone} step */
-const monthDone = (step) => step.status === 'done' && completionTime(step).slice(0, 7);
+const KINDS = /** @type {const} */ (['checkIn', 'task', 'milestone']);
 
-export const selectCheckInsByMonth = groupsOf('checkIn', (checkIn) => checkIn.date.slice(0, 7));
-const selectDoneTasksByMonth = groupsOf('task', monthDone);
-const selectDoneMilestonesByMonth = groupsOf('milestone', monthDone);
+/** Steps are under their day in UTC, which no change of time zone moves. @param {GoalFilter} goalId */
+function trackDays(goalId) {
+  const dayDone = (/** @type {Task | Milestone} */ step) =>
+    step.status === 'done' && (!goalId || step.goalId === goalId) && completionTime(step).slice(0, 10);
+  return {
+    checkIn: groupsOf('checkIn', ({ goalIds, date }) => (!goalId || goalIds.includes(goalId)) && date),
+    task: groupsOf('task', dayDone),
+    milestone: groupsOf('milestone', dayDone),
+  };
+}
 
-/** @typedef {string | null} GoalFilter */
-/** @type {(checkIn: CheckIn, goalId: GoalFilter) => boolean} */
-const namesGoal = (checkIn, goalId) => !goalId || checkIn.goalIds.includes(goalId);
-/** @type {(step: Task | Milestone, goalId: GoalFilter) => boolean} */
-const isUnderGoal = (step, goalId) => !goalId || step.goalId === goalId;
+const allDays = trackDays(null);
+const daysOfGoal = lruMemoize(trackDays);
+const daysOf = (/** @type {GoalFilter} */ goalId) => (goalId ? daysOfGoal(goalId) : allDays);
+
+/** @type {(state: State, day: string) => boolean} */
+export const selectHasCheckIn = (state, day) => allDays.checkIn(state).get(day).length > 0;
+
+/** @type {(record: any, entity: Entry['entity'], zone: string) => Entry} */
+const entryOf = weakMapMemoize((record, entity, _zone) => {
+  const day = entity === 'checkIn' ? record.date : localDay(completionTime(record));
+  // The mark sorts a day's check-ins above what was done that day.
+  const order = entity === 'checkIn' ? `${day}~${record.createdAt}` : `${day} ${completionTime(record)}`;
+  return { id: record.id, entity, record, day, order };
+});
 
 /** @type {(a: Entry, b: Entry) => number} Written out, since it runs hundreds of times for each tick. */
 const NEWEST_FIRST = (a, b) => (a.order > b.order || (a.order === b.order && a.id < b.id) ? -1 : 1);
 
-/**
- * A selector of one entity's newest entries.
- * @template {CheckIn | Task | Milestone} T
- * @param {(state: State) => Map<string, T[]>} selectGroups
- * @param {(record: T, goalId: GoalFilter) => boolean} matches
- * @param {(record: T) => Entry} toEntry
- */
-function newestEntries(selectGroups, matches, toEntry) {
-  /** @type {(zone: string) => WeakMap<T, Entry>} */
-  const entriesIn = lruMemoize(() => new WeakMap());
-  const matching = weakMapMemoize(
-    (/** @type {T[]} */ group, /** @type {GoalFilter} */ goalId, /** @type {string} */ zone) => {
-      const known = entriesIn(zone);
-      const records = goalId ? group.filter((record) => matches(record, goalId)) : group;
-      for (const record of records) if (!known.has(record)) known.set(record, toEntry(record));
-      return /** @type {Entry[]} */ (records.map(known.get, known)).sort(NEWEST_FIRST);
-    },
-  );
-  return createSelector(
-    [
-      selectGroups,
-      (_state, /** @type {GoalFilter} */ goalId) => goalId,
-      (_state, _goalId, /** @type {number} */ count) => count,
-      (/** @type {State} */ state) => state.status.zone,
-    ],
-    (groups, goalId, count, zone) => {
-      const keys = [...groups.keys()].sort();
-      /** @type {Entry[]} */
-      let entries = [];
-      while (keys.length > 0 && entries.length <= count)
-        entries = entries.concat(matching(groups.get(keys.pop() ?? '') ?? [], goalId, zone));
-      return entries.slice(0, count + 1);
-    },
-  );
-}
+/** @type {(records: unknown[], entity: Entry['entity'], zone: string) => Entry[]} */
+const entriesOf = weakMapMemoize((records, entity, zone) =>
+  records.map((record) => entryOf(record, entity, zone)).sort(NEWEST_FIRST),
+);
 
-/** @type {(entity: 'task' | 'milestone') => (record: Task | Milestone) => Entry} */
-const stepEntry = (entity) => (record) => {
-  const day = localDay(completionTime(record));
-  return { id: record.id, entity, record, day, order: `${day} ${completionTime(record)}` };
-};
-
-/** @type {(record: CheckIn) => Entry} */
-const checkInEntry = (record) => ({
-  id: record.id,
-  entity: 'checkIn',
-  record,
-  day: record.date,
-  // The mark sorts a day's check-ins above what was done that day.
-  order: `${record.date}~${record.createdAt}`,
+/** @type {(days: Groups<unknown>, entity: Entry['entity'], zone: string, count: number) => Entry[]} */
+const newestIn = weakMapMemoize((days, entity, zone, count) => {
+  const keys = days.keys();
+  const entries = [];
+  for (let at = keys.length - 1; at >= 0 && entries.length < count; at--)
+    entries.push(...entriesOf(days.get(keys[at]), entity, zone).slice(0, count - entries.length));
+  return entries;
 });
 
 /**
@@ -97,95 +77,94 @@ function inRows(entries) {
   return [...rows.values()];
 }
 
-/** The newest `count` entries by day. Call it with the goal filter and the count. */
-export const selectTimeline = createSelector(
-  [
-    newestEntries(selectCheckInsByMonth, namesGoal, checkInEntry),
-    newestEntries(selectDoneTasksByMonth, isUnderGoal, stepEntry('task')),
-    newestEntries(selectDoneMilestonesByMonth, isUnderGoal, stepEntry('milestone')),
-    (_state, _goalId, /** @type {number} */ count) => count,
-  ],
-  (checkIns, tasks, milestones, count) => {
-    const entries = [...checkIns, ...tasks, ...milestones].sort(NEWEST_FIRST);
-    /** @type {Entry[][]} */
-    const days = [];
-    for (const entry of entries.slice(0, count)) {
-      if (days[days.length - 1]?.[0].day === entry.day) days[days.length - 1].push(entry);
-      else days.push([entry]);
-    }
-    return { days: days.map(inRows), hasMore: entries.length > count };
-  },
-);
+const timelineOf = weakMapMemoize((/** @type {number} */ count, /** @type {Entry[][]} */ ...kinds) => {
+  const entries = kinds.flat().sort(NEWEST_FIRST);
+  /** @type {Entry[][]} */
+  const days = [];
+  for (const entry of entries.slice(0, count)) {
+    if (days[days.length - 1]?.[0].day === entry.day) days[days.length - 1].push(entry);
+    else days.push([entry]);
+  }
+  return { days: days.map(inRows), hasMore: entries.length > count };
+});
 
-/**
- * The groups of the months from one to the other.
- * @type {<T>(months: Map<string, T[]>, from: string, to: string) => T[]}
- */
-function inMonths(months, from, to) {
-  /** @type {any[]} */
-  let records = [];
-  for (let month = from.slice(0, 7); month <= to.slice(0, 7); month = addDays(`${month}-01`, 31).slice(0, 7))
-    records = records.concat(months.get(month) ?? []);
-  return records;
+/** The newest `count` entries by day. @param {State} state @param {GoalFilter} goalId @param {number} count */
+export const selectTimeline = (state, goalId, count) =>
+  timelineOf(
+    count,
+    ...KINDS.map((kind) => newestIn(daysOf(goalId)[kind](state), kind, state.status.zone, count + 1)),
+  );
+
+/** @type {<Row>(days: Groups<Row>, from: string, before: string) => Row[][]} */
+function groupsBetween(days, from, before) {
+  const keys = days.keys();
+  return keys.slice(sortedIndex(keys, from), sortedIndex(keys, before)).map(days.get);
 }
 
-/** @type {(months: Map<string, CheckIn[]>, first: string, last: string) => CheckIn[]} */
-const checkInsBetween = (months, first, last) =>
-  inMonths(months, first, last).filter(({ date }) => date >= first && date <= last);
+/** @type {(first: string, last: string, zone: string) => Record<'first' | 'after' | 'start' | 'end', string>} */
+const spanOf = weakMapMemoize((first, last, _zone) => {
+  const after = addDays(last, 1);
+  const [start, end] = [first, after].map((day) => momentOn(day, '00:00').toISOString());
+  return { first, after, start, end };
+});
 
-/** One point for each day with check-ins, oldest first. Call it with the goal filter and the number of days. */
-export const selectChartPoints = createSelector(
-  [
-    selectCheckInsByMonth,
-    (/** @type {State} */ state) => state.status.today,
-    (_state, /** @type {GoalFilter} */ goalId) => goalId,
-    (_state, _goalId, /** @type {number} */ span) => span,
-  ],
-  (months, today, goalId, span) =>
-    ratedDays(
-      checkInsBetween(months, addDays(today, 1 - span), today).filter((checkIn) =>
-        namesGoal(checkIn, goalId),
-      ),
-    ),
+/** @typedef {ReturnType<typeof spanOf>} Span */
+
+const joinedDays = weakMapMemoize((/** @type {CheckIn[][]} */ ...days) => days.flat());
+/** @type {(days: Groups<CheckIn>, span: Span) => CheckIn[]} */
+const checkInsIn = weakMapMemoize((days, { first, after }) =>
+  joinedDays(...groupsBetween(days, first, after)),
 );
 
-/** The check-ins and finished steps of some days. Call it with the first and the last. */
-export const selectPeriod = createSelector(
-  [
-    selectCheckInsByMonth,
-    selectDoneTasksByMonth,
-    selectDoneMilestonesByMonth,
-    (_state, /** @type {string} */ first) => first,
-    (_state, _first, /** @type {string} */ last) => last,
-    (/** @type {State} */ state) => state.status.zone,
-  ],
-  (checkIns, tasks, milestones, first, last) => {
-    const [start, end] = [first, addDays(last, 1)].map((day) => momentOn(day, '00:00').toISOString());
-    /** @type {<T extends Task | Milestone>(months: Map<string, T[]>) => T[]} */
-    const finished = (months) =>
-      inMonths(months, start, end).filter((step) => {
-        const time = completionTime(step);
-        return time >= start && time < end;
-      });
-    return {
-      start,
-      end,
-      checkIns: checkInsBetween(checkIns, first, last),
-      tasks: finished(tasks),
-      milestones: finished(milestones),
-    };
-  },
+/** @type {(span: Span, ...days: (Task | Milestone)[][]) => any[]} */
+const finishedIn = weakMapMemoize(({ start, end }, ...days) =>
+  days.flat().filter((step) => completionTime(step) >= start && completionTime(step) < end),
+);
+/** @type {<Step extends Task | Milestone>(days: Groups<Step>, span: Span) => Step[]} */
+const stepsIn = weakMapMemoize((days, span) =>
+  finishedIn(span, ...groupsBetween(days, span.start.slice(0, 10), span.end)),
 );
 
-/** One day's entries. Call it with the day twice, and then the goal filter. */
-export const selectDayEntries = createSelector(
-  [selectPeriod, (_state, _first, _last, /** @type {GoalFilter} */ goalId) => goalId],
-  ({ checkIns, tasks, milestones }, goalId) =>
-    inRows(
-      [
-        ...checkIns.filter((checkIn) => namesGoal(checkIn, goalId)).map(checkInEntry),
-        ...tasks.filter((task) => isUnderGoal(task, goalId)).map(stepEntry('task')),
-        ...milestones.filter((milestone) => isUnderGoal(milestone, goalId)).map(stepEntry('milestone')),
-      ].sort(NEWEST_FIRST),
-    ),
+/** @type {(span: Span, checkIns: CheckIn[], tasks: Task[], milestones: Milestone[]) => Span & { checkIns: CheckIn[], tasks: Task[], milestones: Milestone[] }} */
+const periodOf = weakMapMemoize((span, checkIns, tasks, milestones) => ({
+  ...span,
+  checkIns,
+  tasks,
+  milestones,
+}));
+
+/**
+ * The check-ins and finished steps of some days. It keeps its identity while only other days change.
+ * @param {State} state
+ * @param {string} first
+ * @param {string} last
+ * @param {GoalFilter} [goalId]
+ */
+export function selectPeriod(state, first, last, goalId = null) {
+  const { checkIn, task, milestone } = daysOf(goalId);
+  const span = spanOf(first, last, state.status.zone);
+  return periodOf(
+    span,
+    checkInsIn(checkIn(state), span),
+    stepsIn(task(state), span),
+    stepsIn(milestone(state), span),
+  );
+}
+
+export const ratedDaysOf = weakMapMemoize(ratedDays);
+
+/** One point for each day with check-ins, oldest first. @param {State} state @param {GoalFilter} goalId @param {number} dayCount */
+export function selectChartPoints(state, goalId, dayCount) {
+  const { today, zone } = state.status;
+  const span = spanOf(addDays(today, 1 - dayCount), today, zone);
+  return ratedDaysOf(checkInsIn(daysOf(goalId).checkIn(state), span));
+}
+
+/** @type {(period: ReturnType<typeof selectPeriod>, zone: string) => Entry[]} */
+const rowsOf = weakMapMemoize((period, zone) =>
+  inRows(KINDS.flatMap((kind) => entriesOf(period[`${kind}s`], kind, zone)).sort(NEWEST_FIRST)),
 );
+
+/** @type {(state: State, first: string, last: string, goalId: GoalFilter) => Entry[]} Call it with one day twice. */
+export const selectDayEntries = (state, first, last, goalId) =>
+  rowsOf(selectPeriod(state, first, last, goalId), state.status.zone);

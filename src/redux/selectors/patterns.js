@@ -2,14 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { weekdayOf } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
-import { compareDays, meanIfAny, ratedDays } from '../../domain/patterns';
+import { compareDays, meanIfAny } from '../../domain/patterns';
 import { selectAllGoals } from './goals';
-import { selectPeriod } from './history';
+import { ratedDaysOf, selectPeriod } from './history';
 
 /** @import { Measure } from '../../domain/patterns' */
 
+/** @type {(state: import('../store').State, first: string, last: string) => ReturnType<typeof selectPeriod>} */
+const selectUnfiltered = (state, first, last) => selectPeriod(state, first, last);
+
 /** The rated days of a period, and each goal's days in it: those with a check-in that names it, or a step of it completed. */
-const selectDays = createSelector([selectPeriod], ({ checkIns, tasks, milestones }) => {
+const selectDays = createSelector([selectUnfiltered], ({ checkIns, tasks, milestones }) => {
   /** @type {Map<string, Set<string>>} */
   const byGoal = new Map();
   /** @type {(goalId: string, day: string) => unknown} */
@@ -17,7 +20,7 @@ const selectDays = createSelector([selectPeriod], ({ checkIns, tasks, milestones
   for (const { goalIds, date } of checkIns) for (const goalId of goalIds) add(goalId, date);
   for (const step of [...tasks, ...milestones])
     if (step.goalId) add(step.goalId, localDay(completionTime(step)));
-  return { rated: ratedDays(checkIns), byGoal };
+  return { rated: ratedDaysOf(checkIns), byGoal };
 });
 
 /** Call it with the first and the last day, and the goal filter. */

@@ -8,6 +8,8 @@ import { findRow } from '../table';
 /** @import { State } from '../store' */
 /** @typedef {string | null | undefined} Id */
 
+export const selectToday = (/** @type {State} */ state) => state.status.today;
+
 /** @type {<E extends Entity>(state: State, entity: E, id: Id) => Records[E] | Tombstone | undefined} */
 export const selectCopy = (state, entity, id) =>
   findRow(/** @type {any} */ (state.workspace.tables[entity]), id);

@@ -1,65 +1,68 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays, daysBetween } from '../../domain/days';
-import { localDay, momentOn } from '../../domain/localTime';
+import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
 import { currentOccurrence, seriesOf } from '../../domain/series';
-import { groupsOf, manyGroupsOf, NONE, tombstoneGroupsOf } from './groups';
+import { following, grouper, groupsOf } from './groups';
 
-/** @import { Task } from '../../domain/types' */
+/** @import { Task, Tombstone } from '../../domain/types' */
 /** @import { State } from '../store' */
 
-const selectAllSeries = manyGroupsOf('task', seriesOf);
-/** @type {(state: State, seriesId: string) => Task[]} */
-export const selectOccurrences = (state, seriesId) => selectAllSeries(state).groups.get(seriesId) ?? NONE;
+export const selectTasksBySeries = groupsOf('task', seriesOf);
 export const selectOpenBySeries = groupsOf('task', (task) => task.status === 'open' && seriesOf(task));
-export const selectWithdrawnBySeries = tombstoneGroupsOf('task', (tombstone) => tombstone.withdrawnFrom);
-
-const rememberedCurrent = weakMapMemoize(currentOccurrence);
-
-const bySeries = weakMapMemoize((/** @type {Task[]} */ tasks) => {
-  /** @type {Task[]} */
-  const oneOffs = [];
-  /** @type {Set<string>} */
-  const series = new Set();
-  for (const task of tasks) {
-    const id = seriesOf(task);
-    if (id) series.add(id);
-    else oneOffs.push(task);
-  }
-  return { oneOffs, series: [...series] };
-});
-
-const joined = weakMapMemoize((/** @type {Task[]} */ oneOffs, /** @type {Task[]} */ ...repeats) =>
-  oneOffs.concat(repeats),
+export const selectWithdrawnBySeries = following(
+  'task',
+  grouper((/** @type {Tombstone} */ copy) => copy.deleted && copy.withdrawnFrom),
 );
 
-/** @type {(tasks: Task[], all: ReturnType<typeof selectAllSeries>, open: Map<string, Task[]>) => Task[]} */
-const countedAmong = weakMapMemoize((tasks, all, open) => {
-  const { oneOffs, series } = bySeries(tasks);
-  const current = series.map((id) => rememberedCurrent(open.get(id) ?? all.groups.get(id) ?? NONE));
-  return joined(oneOffs, ...current.filter(({ goalId }) => goalId === tasks[0].goalId));
-});
+/** @type {Map<string, Task>} The occurrence that each series is counted as. */
+const currentOf = new Map();
+const groupCounted = grouper((/** @type {Task} */ task) => task.goalId);
+/** @param {Task | Tombstone} copy */
+const isOneOff = (copy) => !('deleted' in copy) && !seriesOf(copy);
 
-/**
- * The tasks of one goal that count towards its progress. A series counts once, where its current occurrence is.
- * @type {(state: State, tasks: Task[]) => Task[]}
- */
-export const selectCounted = (state, tasks) =>
-  countedAmong(tasks, selectAllSeries(state), selectOpenBySeries(state));
+/** The tasks that count towards each goal's progress. A series counts once, where its current occurrence is. */
+export const selectCountedByGoal = following('task', (change, state) => {
+  const [left, joined] = [change.left.filter(isOneOff), change.joined.filter(isOneOff)];
+  const [open, all] = [selectOpenBySeries(state), selectTasksBySeries(state)];
+  for (const series of new Set(change.left.concat(change.joined).map(seriesOf))) {
+    if (!series) continue;
+    const occurrences = open.get(series).length > 0 ? open.get(series) : all.get(series);
+    if (currentOf.has(series)) left.push(currentOf.get(series));
+    if (occurrences.length > 0)
+      joined.push(currentOf.set(series, currentOccurrence(occurrences)).get(series));
+    else currentOf.delete(series);
+  }
+  return groupCounted({ left, joined });
+});
 
 export const RECORD_DAYS = 28;
 
-/** How often a repeat was completed on each of the last days, oldest first. Call it with the series. */
-export const selectRecentTimes = createSelector(
-  [selectOccurrences, (state) => state.status.today, (state) => state.status.zone],
-  (occurrences, today) => {
-    const first = addDays(today, 1 - RECORD_DAYS);
-    const start = momentOn(first, '00:00').toISOString();
-    const times = Array(RECORD_DAYS).fill(0);
-    for (const task of occurrences) {
-      if (task.status === 'done' && completionTime(task) >= start)
-        times[Math.min(daysBetween(first, localDay(completionTime(task))), RECORD_DAYS - 1)]++;
-    }
-    return times;
-  },
-);
+/** It takes a day more than is shown, which covers every time zone. */
+const recentBySeries = lruMemoize((/** @type {string} */ today) => {
+  const start = addDays(today, -RECORD_DAYS);
+  return groupsOf(
+    'task',
+    (task) => task.status === 'done' && completionTime(task) >= start && seriesOf(task),
+  );
+});
+
+/** @type {(occurrences: Task[], today: string, zone: string) => number[]} */
+const timesByDay = weakMapMemoize((occurrences, today, _zone) => {
+  const times = Array(RECORD_DAYS).fill(0);
+  for (const task of occurrences) {
+    const daysAgo = Math.max(0, daysBetween(localDay(completionTime(task)), today));
+    if (daysAgo < RECORD_DAYS) times[RECORD_DAYS - 1 - daysAgo]++;
+  }
+  return times;
+});
+
+/**
+ * How often a repeat was completed on each of the last days, oldest first.
+ * @param {State} state
+ * @param {string} series
+ */
+export function selectRecentTimes(state, series) {
+  const { today, zone } = state.status;
+  return timesByDay(recentBySeries(today)(state).get(series), today, zone);
+}

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compareTasks } from '../../domain/ordering';
-import { groupsOf, NONE } from './groups';
+import { groupsOf } from './groups';
+import { selectToday } from './records';
 
 /** @import { Priority, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
@@ -13,10 +14,11 @@ const asDay = weakMapMemoize((/** @type {Task[]} */ group) => ({
   tasks: [...group].sort(compareTasks),
 }));
 
+const selectOpenByDay = groupsOf('task', (task) => task.status === 'open' && (task.dueDate ?? UNDATED));
+
 /** Open tasks for each due date, soonest first. */
-export const selectOpenTasksByDay = createSelector(
-  groupsOf('task', (task) => task.status === 'open' && (task.dueDate ?? UNDATED)),
-  (groups) => [...groups.keys()].sort().map((day) => asDay(groups.get(day) ?? NONE)),
+export const selectOpenTasksByDay = createSelector([selectOpenByDay], ({ keys, get }) =>
+  keys().map((day) => asDay(get(day))),
 );
 
 /** As a filter. */
@@ -28,7 +30,7 @@ export const OVERDUE = 'overdue';
 /** The open tasks that pass the filters, under a priority, or else under a day, `OVERDUE` or `UNDATED`. */
 export const selectTaskList = createSelector(
   selectOpenTasksByDay,
-  (/** @type {State} */ state) => state.status.today,
+  selectToday,
   (/** @type {State} */ _state, /** @type {TaskView} */ view) => view,
   /** @returns {{ key: string, tasks: Task[] }[]} */
   (days, today, { sort, goalId, priority, overdue }) => {
