@@ -30,6 +30,7 @@ import {
   tick,
   type,
   untilIdle,
+  untilQuiet,
   world,
 } from '../support/app';
 import { phone } from '../support/phone';
@@ -93,7 +94,8 @@ test('a note survives the background and being killed, and the app returns to a 
     setOnline(false);
     await type('Body', 'The last words before');
     setAppState('background');
-    await arrived('The last words before');
+    await untilQuiet();
+    expect(phone.disk.text()).toContain('The last words before');
 
     await kill();
     setClock(2027, 0, 6, 7);
