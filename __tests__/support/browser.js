@@ -48,10 +48,6 @@ export async function openProfile(browser, url, { prepare, ...options } = {}) {
     fill,
     see: (wanted) => text(wanted).waitFor(),
     tab: (name) => page.getByRole('tab', { name }).click(),
-    async choose(label, option) {
-      await press(new RegExp(`^${label}: `));
-      await page.getByRole('dialog').getByRole('radio', { name: option }).click();
-    },
     async signIn(email) {
       await fill('Email', email);
       await fill('Password', PASSWORD);
