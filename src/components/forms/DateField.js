@@ -1,7 +1,7 @@
 import { addDays, isDay } from '../../domain/days';
 import { useToday } from '../../redux/hooks';
 import { ChipGroup, RadioChips } from '../ui/Chip';
-import { Field, PickedValue } from '../ui/Field';
+import { Field } from '../ui/Field';
 import { fullDay } from '../ui/format';
 import { DateInput } from './DateInput';
 
@@ -17,9 +17,7 @@ export function DateField({ label, error, value, onChange, shortcuts }) {
   const options = shortcuts.map((name) => ({ label: name, value: days[name] }));
   return (
     <Field label={label} error={error}>
-      <DateInput label={label} text={text} value={value} onChange={onChange}>
-        <PickedValue text={text} isEmpty={!value} icon="calendar" />
-      </DateInput>
+      <DateInput label={label} text={text} value={value} onChange={onChange} />
       <ChipGroup>
         <RadioChips options={options} value={value ?? null} onChange={onChange} />
       </ChipGroup>

@@ -5,8 +5,8 @@ import { localDay, momentOn } from '../../domain/localTime';
 import { useAppSelector, useToday } from '../../redux/hooks';
 import { selectWeekStart } from '../../redux/selectors/records';
 import { Button } from '../ui/Button';
+import { PickerButton } from '../ui/Field';
 import { useColors } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
 
 /**
  * @typedef {object} DateInputProps
@@ -14,26 +14,21 @@ import { Touchable } from '../ui/Touchable';
  * @property {string} text the value in words
  * @property {string | null | undefined} value
  * @property {(day: string | null) => void} onChange
- * @property {import('react').ReactNode} children what the closed field looks like
  */
 
 /**
  * The system's calendar: a dialog on Android, and unfolding under the field on iOS.
  * @param {DateInputProps} props
  */
-export function DateInput({ label, text, value, onChange, children }) {
+export function DateInput({ label, text, value, onChange }) {
   const [isOpen, setOpen] = useState(false);
+  function toggle() {
+    Keyboard.dismiss();
+    setOpen(!isOpen);
+  }
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${text}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(!isOpen);
-        }}
-      >
-        {children}
-      </Touchable>
+      <PickerButton label={label} text={text} isEmpty={!value} icon="calendar" onPress={toggle} />
       {isOpen && (
         <Calendar value={value} onChange={onChange} onDone={onChange} onClose={() => setOpen(false)} />
       )}

@@ -26,13 +26,13 @@ const PICKER = { gap: SPACE.sm, paddingHorizontal: SPACE.lg };
  * The browser's date input lies over the field, and shows itself while it has the focus.
  * @param {import('./DateInput').DateInputProps} props
  */
-export function DateInput({ label, value, onChange, children }) {
+export function DateInput({ label, text, value, onChange }) {
   const [isFocused, setFocused] = useState(false);
-  const { surface, text } = useColors();
-  const look = { background: surface, color: text, opacity: isFocused ? 1 : 0 };
+  const colors = useColors();
+  const look = { background: colors.surface, color: colors.text, opacity: isFocused ? 1 : 0 };
   return (
     <View>
-      {children}
+      <PickedValue text={text} isEmpty={!value} icon="calendar" />
       <input
         type="date"
         aria-label={label}
@@ -59,9 +59,7 @@ export function DayPicker({ onPick }) {
   const text = isReal ? fullDay(day, today) : 'Choose a date';
   return (
     <View style={PICKER}>
-      <DateInput label="Date" text={text} value={day} onChange={setDay}>
-        <PickedValue text={text} isEmpty={!isReal} icon="calendar" />
-      </DateInput>
+      <DateInput label="Date" text={text} value={day} onChange={setDay} />
       {isReal && <Button label="Use this date" kind="secondary" onPress={() => onPick(day)} />}
     </View>
   );

@@ -3,7 +3,7 @@ import { dotted, relativeDay } from '../ui/format';
 import { Text } from '../ui/Text';
 
 /**
- * Red once it has passed, and then after the word in `late`.
+ * A due date. Once it has passed it is red, and `late` is said before it.
  * @param {{ day: string, late?: string }} props
  */
 export function DueDay({ day, late }) {

@@ -3,7 +3,8 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { FILL, Inline } from './layout';
 import { ErrorText, Text, TYPE } from './Text';
-import { outlined, SPACE, themed, useColors } from './theme';
+import { outlined, RADIUS, SPACE, themed, useColors } from './theme';
+import { Touchable } from './Touchable';
 
 /** @typedef {{ label: string, error?: string | null }} Labelled */
 /**
@@ -87,11 +88,22 @@ export const PickedValue = ({ text, isEmpty, icon }) => (
   </Inline>
 );
 
+/**
+ * Opens a picker, and shows what is picked.
+ * @param {Parameters<typeof PickedValue>[0] & { label: string, onPress: () => void }} props
+ */
+export const PickerButton = ({ label, onPress, ...picked }) => (
+  <Touchable aria-label={`${label}: ${picked.text}`} onPress={onPress} style={useStyles().picker}>
+    <PickedValue {...picked} />
+  </Touchable>
+);
+
 const useStyles = themed((colors) => ({
   field: { gap: 6 },
   box: { ...outlined(colors), minHeight: 48, padding: SPACE.md },
   text: { fontSize: TYPE.body.fontSize, color: colors.text },
   tall: { minHeight: 96, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
+  picker: { borderRadius: RADIUS.control },
   wrong: { borderColor: colors.danger },
 }));

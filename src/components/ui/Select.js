@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from './Button';
 import { Chip } from './Chip';
-import { Field, PickedValue } from './Field';
+import { Field, PickerButton } from './Field';
 import { Icon } from './Icon';
 import { FILL, ROW } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { RADIUS, SPACE, themed } from './theme';
+import { SPACE, themed } from './theme';
 import { Touchable } from './Touchable';
 
 /**
@@ -21,7 +21,6 @@ export function Select({ label, options, value, onChange, error, isChip }) {
   const chosen =
     options.find((option) => option.value === value) ?? options.find((option) => option.value === null);
   const text = chosen?.label ?? 'Choose';
-  const name = `${label}: ${text}`;
   const close = () => setOpen(false);
   const open = () => setOpen(true);
 
@@ -31,16 +30,20 @@ export function Select({ label, options, value, onChange, error, isChip }) {
         <Chip
           role="button"
           label={text}
-          name={name}
+          name={`${label}: ${text}`}
           isOn={options[0].value === null && chosen !== options[0]}
           endIcon="down"
           onPress={open}
         />
       ) : (
         <Field label={label} error={error}>
-          <Touchable aria-label={name} onPress={open} style={styles.field}>
-            <PickedValue text={text} isEmpty={chosen?.value == null} icon="down" />
-          </Touchable>
+          <PickerButton
+            label={label}
+            text={text}
+            isEmpty={chosen?.value == null}
+            icon="down"
+            onPress={open}
+          />
         </Field>
       )}
       {isOpen && (
@@ -76,7 +79,6 @@ export function Select({ label, options, value, onChange, error, isChip }) {
 }
 
 const useStyles = themed((colors) => ({
-  field: { borderRadius: RADIUS.control },
   option: {
     ...ROW,
     minHeight: 48,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /**
- * Returns a function that cuts a long list down to its first few, with a button that shows more.
+ * Returns a function that cuts a long list down to its first few, and gives the button that shows more.
  * @param {number} few
  * @param {object} [options]
  * @param {number} [options.slack] Hiding no more than this would save no room.

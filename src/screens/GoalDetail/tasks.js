@@ -92,10 +92,10 @@ export function MilestoneTasks({ milestone: { id, goalId }, tasks }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { items, more } = useShortened(AT_A_TIME, { slack: 0, step: AT_A_TIME })(id, tasks);
+  const shortened = useShortened(AT_A_TIME, { slack: 0, step: AT_A_TIME });
+  const { items, more } = shortened(id, tasks);
   const { shown, hold } = useHeld(items);
   const { firstMoved } = useSettling(shown.map((task) => task.id));
-
   return (
     <HoldContext value={hold}>
       {shown.map((task, index) => (

@@ -8,7 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { FILL, ROW } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../components/ui/theme';
-import { update } from '../../redux/edits/write';
+import { setGoalStatus } from '../../redux/edits/goals';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectNextStep } from '../../redux/selectors/goals';
 import { selectWeeksProgress } from '../../redux/selectors/review';
@@ -95,7 +95,7 @@ export function StillGoal({ item: { goal, onKeep } }) {
   const next = useAppSelector((state) => selectNextStep(state, id)?.title);
   const answers = {
     'Add a next step': () => dispatch(sheetChanged({ quickAdd: { goalId: id } })),
-    Pause: () => dispatch(update('goal', id, { status: 'paused' }, { undoable: `Paused: ${title}` })),
+    Pause: () => dispatch(setGoalStatus(id, 'paused', `Paused: ${title}`)),
     Keep: onKeep,
   };
   return (

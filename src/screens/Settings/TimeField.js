@@ -2,9 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { PickedValue } from '../../components/ui/Field';
+import { PickerButton } from '../../components/ui/Field';
 import { CLOCK } from '../../components/ui/format';
-import { Touchable } from '../../components/ui/Touchable';
 
 /**
  * The system's time picker: a dialog on Android, and wheels under the field on iOS.
@@ -15,7 +14,6 @@ export function TimeField({ label, value, onChange }) {
   const isIos = Platform.OS === 'ios';
   // A time of day has no zone, so it is shown and picked in one whose clock never changes.
   const moment = new Date(`2020-01-01T${value}Z`);
-  const text = CLOCK.format(moment);
 
   // Android's dialog goes back to `value` whenever it is given a new handler.
   const latest = useRef(onChange);
@@ -28,9 +26,7 @@ export function TimeField({ label, value, onChange }) {
 
   return (
     <>
-      <Touchable aria-label={`${label}: ${text}`} onPress={() => setOpen(!isOpen)}>
-        <PickedValue text={text} icon="down" />
-      </Touchable>
+      <PickerButton label={label} text={CLOCK.format(moment)} icon="down" onPress={() => setOpen(!isOpen)} />
       {isOpen && (
         <DateTimePicker
           mode="time"

@@ -30,10 +30,6 @@ const YEAR = 12;
 const withEvery = (rule, every) =>
   /** @type {Recurrence} */ (every === 1 ? omit(rule, 'every') : { ...rule, every });
 
-/** @param {Recurrence & { kind: 'interval' }} rule */
-const withOtherCount = (rule) =>
-  rule.fromCompletion ? omit(rule, 'fromCompletion') : { ...rule, fromCompletion: true };
-
 /**
  * @param {object} props
  * @param {Recurrence | null | undefined} props.value
@@ -53,8 +49,6 @@ export function RepeatField({ value: rule, nextAfter, error, day, onChange }) {
       kind === 'yearly' ? withEvery(ruleFitting('monthly', day), YEAR) : kind && ruleFitting(kind, day),
       false,
     );
-  /** @type {(field: 'dayOfMonth' | 'intervalDays') => (value: number) => void} */
-  const setByHand = (field) => (value) => onChange(rule ? { ...rule, [field]: value } : null, true);
   return (
     <Stack gap="sm">
       <Select
@@ -77,20 +71,33 @@ export function RepeatField({ value: rule, nextAfter, error, day, onChange }) {
         />
       )}
       {rule?.kind === 'monthly' && (
-        <NumberField label="Day of the month" value={rule.dayOfMonth} onChange={setByHand('dayOfMonth')} />
+        <NumberField
+          label="Day of the month"
+          value={rule.dayOfMonth}
+          onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth }, true)}
+        />
       )}
       {rule?.kind === 'interval' && (
-        <>
-          <NumberField label="Days between" value={rule.intervalDays} onChange={setByHand('intervalDays')} />
-          <ChipGroup>
-            <Chip
-              role="switch"
-              label="Count from completion"
-              isOn={isFromCompletion(rule)}
-              onPress={() => onChange(withOtherCount(rule), true)}
-            />
-          </ChipGroup>
-        </>
+        <NumberField
+          label="Days between"
+          value={rule.intervalDays}
+          onChange={(intervalDays) => onChange({ ...rule, intervalDays }, true)}
+        />
+      )}
+      {rule?.kind === 'interval' && (
+        <ChipGroup>
+          <Chip
+            role="switch"
+            label="Count from completion"
+            isOn={isFromCompletion(rule)}
+            onPress={() =>
+              onChange(
+                rule.fromCompletion ? omit(rule, 'fromCompletion') : { ...rule, fromCompletion: true },
+                true,
+              )
+            }
+          />
+        </ChipGroup>
       )}
       {(rule?.kind === 'weekly' || rule?.kind === 'monthly') && (
         <NumberField
