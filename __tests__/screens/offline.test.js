@@ -187,3 +187,16 @@ test('a full disk is reported, export still works, and the write is retried', as
   await gone(/^Changes can’t be stored/);
   expect(phone.disk.text()).toContain('"status":"done"');
 });
+
+test('a failed write is retried though there is nothing to sync', async () => {
+  await openWith([aTask({ dueDate: dayIn(1) })]);
+  await untilIdle();
+  phone.disk.beforeWrite = () => Promise.reject(new Error('Disk full'));
+  await tap('Due in the next 7 days');
+  await see(/^Changes can’t be stored/);
+
+  phone.disk.beforeWrite = async () => {};
+  await passTime(3000);
+  await gone(/^Changes can’t be stored/);
+  expect(phone.disk.text()).toContain('"folded":["soon"]');
+});
