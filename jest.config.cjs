@@ -28,6 +28,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     { ...shared, displayName: 'node', testMatch: testsIn('domain', 'redux', 'server', 'sync', 'release') },
+    { ...shared, displayName: 'postgres', testMatch: testsIn('postgres') },
     { ...shared, displayName: 'browser', testMatch: testsIn('browser') },
     {
       ...shared,

@@ -1,12 +1,13 @@
-import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import helmet from 'helmet';
 import { isLoopback } from '../src/domain/addresses.js';
 import { PROTOCOL } from '../src/domain/protocol.js';
-import { createPasswordChecker } from './auth/passwords.js';
-import { authenticate } from './auth/sessions.js';
+import { createPasswords } from './auth/passwords.js';
+import { requireSignIn } from './auth/sessions.js';
 import { cleanUp } from './database/cleanUp.js';
-import { ApiError, describeFault, rateLimited, toApiError } from './errors.js';
+import { ApiError, describeFault, toApiError } from './errors.js';
+import { createHealth } from './health.js';
+import { createLimits } from './limits.js';
 import { createMailer } from './mail.js';
 import { errorPage, expectsPage, sendPage } from './pages.js';
 import { accountRoutes } from './routes/account.js';
@@ -17,18 +18,19 @@ import { signInRoutes } from './routes/signIn.js';
 import { syncRoutes } from './routes/sync.js';
 import { serveWebApp } from './routes/webApp.js';
 
-/** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
+/** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
 /**
  * What the routes share.
  * @typedef {object} Context
  * @property {import('./settings.js').Settings} settings
+ * @property {import('./database/tables.js').Database} database
  * @property {import('./database/tables.js').Db} db
  * @property {(line: string) => void} log
  * @property {() => string} publicUrl
  * @property {ReturnType<typeof createMailer>} mailer
- * @property {ReturnType<typeof createPasswordChecker>} passwords
- * @property {ReturnType<FastifyInstance['rateLimit']>} limitByAddress
+ * @property {ReturnType<typeof createPasswords>} passwords
+ * @property {import('./limits.js').Limits} limits
  */
 /** @typedef {import('fastify').FastifyPluginAsync<Context>} Routes */
 
@@ -47,9 +49,13 @@ const CONTENT_SECURITY_POLICY = {
 
 /**
  * Builds the server without listening.
- * @param {Pick<Context, 'settings' | 'db' | 'log'> & { webRoot?: string }} parts
+ * @param {Pick<Context, 'settings' | 'database' | 'log'> & { webRoot?: string }} parts
  */
-export async function buildApp({ settings, db, log, webRoot }) {
+export async function buildApp({ settings, database, log, webRoot }) {
+  const { db } = database;
+  const health = createHealth(db);
+  const limits = createLimits(settings, database);
+
   /**
    * @param {Error} error
    * @param {FastifyRequest} request
@@ -57,7 +63,10 @@ export async function buildApp({ settings, db, log, webRoot }) {
    */
   function sendError(error, request, reply) {
     const { status, code, message, retryAfter, details } = toApiError(error);
-    if (status === 500) log(`Request failed: ${describeFault(error)}`);
+    if (status === 500) {
+      log(`Request failed: ${describeFault(error)}`);
+      health.noteFailure();
+    }
     if (retryAfter) reply.header('retry-after', retryAfter);
     if (expectsPage(request)) sendPage(reply, status, errorPage(message));
     else reply.status(status).send({ error: code, message, ...details });
@@ -77,11 +86,6 @@ export async function buildApp({ settings, db, log, webRoot }) {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
   });
   app.addHook('onRequest', (request, reply, done) => secureHeaders(request.raw, reply.raw, () => done()));
-  await app.register(rateLimit, {
-    global: false,
-    timeWindow: 60_000,
-    errorResponseBuilder: (_request, { ttl }) => rateLimited(ttl),
-  });
 
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
@@ -102,39 +106,29 @@ export async function buildApp({ settings, db, log, webRoot }) {
   /** @type {Context} */
   const context = {
     settings,
+    database,
     db,
     log,
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
     mailer: createMailer(settings, log),
-    passwords: createPasswordChecker(),
-    limitByAddress: app.rateLimit({ max: settings.authRateLimit }),
+    limits,
+    passwords: createPasswords(limits),
   };
 
-  app.get('/health', async () => {
-    await db
-      .selectFrom('users')
-      .select('id')
-      .limit(1)
-      .execute()
-      .catch(() => Promise.reject(new ApiError(503, 'unavailable', 'The database does not answer.')));
-    return { status: 'ok' };
-  });
+  app.get('/health', health.check);
   app.get('/protocol', async () => ({ protocol: PROTOCOL }));
   for (const routes of [signInRoutes, mailedLinkRoutes, linkPageRoutes, oauthRoutes]) {
     app.register(routes, context);
   }
   app.register(async (signedIn) => {
-    signedIn.decorateRequest('userId', '');
-    signedIn.addHook('onRequest', async (request) => {
-      request.setDecorator('userId', await authenticate(db, request.headers.authorization));
-    });
+    requireSignIn(signedIn, db);
     for (const routes of [syncRoutes, accountRoutes]) signedIn.register(routes, context);
   });
 
   serveWebApp(app, webRoot);
 
-  await cleanUp(db, log);
-  const cleaning = setInterval(() => cleanUp(db, log), CLEAN_UP_EVERY_MS);
+  await cleanUp(database, log);
+  const cleaning = setInterval(() => cleanUp(database, log), CLEAN_UP_EVERY_MS);
   app.addHook('onClose', async () => {
     clearInterval(cleaning);
     await context.mailer.finish();

@@ -3,7 +3,9 @@ import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import { createSecureContext } from 'node:tls';
+import * as v from 'valibot';
 import { isLoopback } from '../src/domain/addresses.js';
+import { email } from '../src/domain/credentials.js';
 import { PROVIDERS } from './auth/providers.js';
 
 /** @typedef {Record<string, string | undefined>} Env */
@@ -22,6 +24,17 @@ export class SettingError extends Error {
   }
 }
 
+/**
+ * Runs a step of a command, and names the setting to look at if it fails.
+ * @template T
+ * @param {string} setting
+ * @param {() => Promise<T>} step
+ */
+export const blaming = (setting, step) =>
+  step().catch((error) => {
+    throw new SettingError(setting, `cannot be used: ${error.message || error.code}`);
+  });
+
 /** @param {Env} env */
 export function readSettings(env) {
   const host = env.HOST || '127.0.0.1';
@@ -38,13 +51,50 @@ export function readSettings(env) {
     tls,
     trustProxy,
     port: readNumber(env, 'PORT', { fallback: 3000, min: 0, max: 65_535 }),
-    dataDir: path.resolve(env.DATA_DIR || path.join(homedir(), '.goal-workspace')),
+    ...readStorage(env),
     publicUrl: readPublicUrl(env),
     smtp: readSmtp(env),
     providers: readProviders(env),
     authRateLimit: readNumber(env, 'AUTH_RATE_LIMIT', { fallback: 20 }),
     syncRateLimit: readNumber(env, 'SYNC_RATE_LIMIT', { fallback: 600 }),
+    quotaBytes: readNumber(env, 'ACCOUNT_QUOTA_MB', { fallback: 500 }) * 2 ** 20,
+    signUpAllow: readSignUpAllow(env),
+    privacyUrl: readPrivacyUrl(env),
   };
+}
+
+/** @param {Env} env */
+export const readStorage = (env) => ({
+  dataDir: path.resolve(env.DATA_DIR || path.join(homedir(), '.goal-workspace')),
+  databaseUrl: env.DATABASE_URL ? readDatabaseUrl('DATABASE_URL', env.DATABASE_URL) : null,
+});
+
+/**
+ * @param {string} name
+ * @param {string} url
+ */
+export function readDatabaseUrl(name, url) {
+  if (/^postgres(ql)?:\/\//.test(url.trim())) return url.trim();
+  throw new SettingError(name, 'must look like postgres://user:password@host/database.');
+}
+
+/** @param {Env} env */
+function readSignUpAllow(env) {
+  if (!env.SIGNUP_ALLOW?.trim()) return null;
+  const entries = env.SIGNUP_ALLOW.toLowerCase()
+    .normalize()
+    .match(/[^\s,;]+/g) ?? [env.SIGNUP_ALLOW];
+  const wrong = entries.find((entry) => entry.startsWith('*@') || !v.is(email, entry.replace(/^@/, 'name@')));
+  if (!wrong) return new Set(entries);
+  throw new SettingError('SIGNUP_ALLOW', `must list addresses or @domains, and "${wrong}" is neither.`);
+}
+
+/** @param {Env} env */
+function readPrivacyUrl(env) {
+  if (!env.PRIVACY_URL) return undefined;
+  const url = URL.parse(env.PRIVACY_URL);
+  if (url && /^https?:$/.test(url.protocol)) return url.href;
+  throw new SettingError('PRIVACY_URL', 'must be a web address, such as https://example.com/privacy.');
 }
 
 /**

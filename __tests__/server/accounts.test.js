@@ -195,7 +195,7 @@ test('expired tokens and accounts that were never verified are cleared away', as
     );
   const after = async (ms) => {
     wait(ms);
-    await cleanUp(server.db, console.error);
+    await cleanUp(server.database, console.error);
     return counts();
   };
   expect([await after(0), await after(7 * DAY), await after(90 * DAY)]).toEqual([

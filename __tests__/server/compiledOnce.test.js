@@ -1,29 +1,26 @@
 import { compiledOnce } from '../../server/database/compiledOnce';
-import { openDatabase } from '../../server/database/open';
+import { openScratchDatabase } from '../support/storage';
 
-let db;
+let database, db;
 beforeAll(async () => {
-  db = await openDatabase(':memory:');
-  await db
-    .insertInto('pendingScrubs')
-    .values([0, 1, 2, 3].map((requestedAt) => ({ requestedAt })))
-    .execute();
+  database = await openScratchDatabase();
+  db = database.db;
+  const rows = [0, 1, 2, 3].map((expiresAt) => ({ hash: `${expiresAt}`, expiresAt }));
+  await db.insertInto('deletedIdentities').values(rows).execute();
 });
-afterAll(() => db.destroy());
+afterAll(() => database.close());
 
-const times = (database) => database.selectFrom('pendingScrubs').select('requestedAt').orderBy('requestedAt');
+const times = (from) => from.selectFrom('deletedIdentities').select('expiresAt').orderBy('expiresAt');
 
 test('a literal in a query stays what it is, on every call', async () => {
-  const firstAfter = compiledOnce((database, time) =>
-    times(database).where('requestedAt', '>', time).limit(1),
-  );
+  const firstAfter = compiledOnce((from, time) => times(from).where('expiresAt', '>', time).limit(1));
   expect([await firstAfter(db, 0), await firstAfter(db, 2)]).toEqual([
-    [{ requestedAt: 1 }],
-    [{ requestedAt: 3 }],
+    [{ expiresAt: 1 }],
+    [{ expiresAt: 3 }],
   ]);
 });
 
 test('a query that computes with an argument is refused', async () => {
-  const after = compiledOnce((database, time) => times(database).where('requestedAt', '>', time + 1));
+  const after = compiledOnce((from, time) => times(from).where('expiresAt', '>', time + 1));
   await expect(after(db, 0)).rejects.toThrow('must not look at its arguments');
 });

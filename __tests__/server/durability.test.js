@@ -1,27 +1,27 @@
 // A kill leaves the system's cache intact, so only a power cut would show a commit that is not durable.
 // These check the two things that make one so.
-import path from 'node:path';
 import { sql } from 'kysely';
-import { scratchFolder } from '../support/client';
 import { aGoal, upsert } from '../support/records';
 import { startServer } from '../support/server';
+import { beforeEachRecord, isPostgres } from '../support/storage';
 
 const FULL = 2;
-let scratch, server, account;
+let server, account;
 beforeEach(async () => {
-  scratch = scratchFolder();
-  server = await startServer({ file: path.join(scratch.folder, 'workspace.sqlite') });
+  server = await startServer({ file: isPostgres ? undefined : Buffer.of() });
   account = await server.newAccount();
 });
-afterEach(async () => {
-  await server.stop();
-  scratch.remove();
-});
+afterEach(() => server.stop());
 
 test('the connection that takes pushes waits for the disk at each commit', async () => {
   await account.seed([aGoal()]);
-  const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(server.db);
-  expect(rows).toEqual([{ journal_mode: 'wal', synchronous: FULL }]);
+  const [query, settings] = isPostgres
+    ? [sql`show synchronous_commit`, { synchronous_commit: 'on' }]
+    : [
+        sql`select * from pragma_journal_mode, pragma_synchronous`,
+        { journal_mode: 'wal', synchronous: FULL },
+      ];
+  expect((await query.execute(server.db)).rows).toEqual([settings]);
 });
 
 test('a push whose commit fails is not acknowledged', async () => {
@@ -29,9 +29,8 @@ test('a push whose commit fails is not acknowledged', async () => {
   await sql`create table trap (id text references users (id) deferrable initially deferred)`.execute(
     server.db,
   );
-  await sql`create trigger spring after insert on records begin insert into trap values ('nobody'); end`.execute(
-    server.db,
-  );
+  const spring = "insert into trap values ('nobody')";
+  await beforeEachRecord(server.db, { sqlite: spring, postgres: spring });
   expect((await account.push([upsert(aGoal())])).status).toBe(500);
   expect(await account.copies()).toEqual([]);
 });

@@ -83,6 +83,7 @@ test.each([
   ['/auth/password-reset/conf', 404, 'That did not work'],
 ])('%s shows a browser a page with its %i, and other callers JSON', async (path, status, text) => {
   await linkTo(VERIFY, { AUTH_RATE_LIMIT: '1' });
+  for (let call = 0; call < 10; call++) await server.http.get(path);
   expect(shown(await server.http.get(path, asBrowser))).toEqual(aPage(status, text));
   expect(await server.http.get(path)).toMatchObject({ status, data: { error: expect.any(String) } });
 });

@@ -80,7 +80,7 @@ describe.each(['google', 'github'])('%s', (name) => {
   test('creates an account again 30 days after a deletion', async () => {
     await deleteAccount(await signInWith(name));
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * 86_400_000);
-    await cleanUp(server.db, console.error);
+    await cleanUp(server.database, console.error);
     expect((await signInWith(name)).user.email).toBe(email);
   });
 

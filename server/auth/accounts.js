@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '../errors.js';
 import { drawMark } from '../sync/marks.js';
 import { insertMark } from '../sync/queries.js';
 import { DAY_MS, sha256 } from './tokens.js';
@@ -8,16 +9,39 @@ import { DAY_MS, sha256 } from './tokens.js';
 const UNVERIFIED_ACCOUNT_MS = 7 * DAY_MS;
 const DELETED_IDENTITY_MS = 30 * DAY_MS;
 
-/**
- * @param {Db} db
- * @param {'id' | 'email'} column
- * @param {string} value
- */
-export const findUser = (db, column, value) =>
-  db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
+/** @typedef {[db: Db, column: 'id' | 'email', value: string]} Lookup */
 
-/** @param {UserRow} user */
-export const isVerified = (user) => user.unverifiedUntil === null;
+/** @param {Lookup} lookup */
+const selectUser = (...[db, column, value]) => db.selectFrom('users').selectAll().where(column, '=', value);
+
+/** @param {Lookup} lookup */
+export const findUser = (...lookup) => selectUser(...lookup).executeTakeFirst();
+
+/**
+ * Every transaction on an account starts with this, so that they take turns.
+ * @param {Lookup} lookup
+ */
+export const lockUser = (...lookup) =>
+  selectUser(...lookup)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+
+/** @param {UserRow | undefined} user */
+export const isVerified = (user) => user?.unverifiedUntil === null;
+
+/**
+ * @param {import('../settings.js').Settings} settings
+ * @param {string} email
+ */
+export const maySignUp = ({ signUpAllow }, email) =>
+  !signUpAllow || signUpAllow.has(email) || signUpAllow.has(email.slice(email.indexOf('@')));
+
+export const signUpClosed = () =>
+  new ApiError(
+    403,
+    'signup_closed',
+    'This server is not open to that email address. Ask whoever runs it to add you.',
+  );
 
 /**
  * Creates the address's account, or replaces the credentials of one that nobody has verified.
@@ -27,16 +51,16 @@ export const isVerified = (user) => user.unverifiedUntil === null;
  * @param {Pick<UserRow, 'passwordHash' | 'unverifiedUntil'>} credentials
  */
 async function claimAddress(transaction, email, credentials) {
-  const existing = await findUser(transaction, 'email', email);
-  if (existing && isVerified(existing)) return existing;
-  if (existing) {
-    await transaction.updateTable('users').set(credentials).where('id', '=', existing.id).execute();
-    return { ...existing, ...credentials };
-  }
-  const start = { counter: 0, mark: drawMark(0) };
-  const user = { id: randomUUID(), email, createdAt: new Date().toISOString(), ...credentials, ...start };
-  await transaction.insertInto('users').values(user).execute();
-  await insertMark(transaction, { userId: user.id, ...start });
+  const [id, start] = [randomUUID(), { counter: 0, mark: drawMark(0) }];
+  await transaction
+    .insertInto('users')
+    .values({ id, email, createdAt: new Date().toISOString(), bytes: 0, ...credentials, ...start })
+    .onConflict((conflict) =>
+      conflict.column('email').doUpdateSet(credentials).where('users.unverifiedUntil', 'is not', null),
+    )
+    .execute();
+  const user = await selectUser(transaction, 'email', email).executeTakeFirstOrThrow();
+  if (user.id === id) await insertMark(transaction, { userId: id, ...start });
   return user;
 }
 
@@ -54,9 +78,10 @@ export const signUp = (transaction, email, passwordHash) =>
  * @param {Db} transaction
  * @param {string} provider
  * @param {import('./providers.js').Identity} identity
+ * @param {import('../settings.js').Settings} settings
  * @returns {Promise<{ userId: string } | { error: string }>}
  */
-export async function accountFor(transaction, provider, { subject, vouchedEmail }) {
+export async function accountFor(transaction, provider, { subject, vouchedEmail }, settings) {
   const hash = sha256(`${provider}:${subject}`);
   const known = await transaction
     .selectFrom('identities')
@@ -70,36 +95,34 @@ export async function accountFor(transaction, provider, { subject, vouchedEmail 
     .select('hash')
     .where('hash', '=', hash)
     .executeTakeFirst();
-  if (deleted) {
-    const successor = vouchedEmail && (await findUser(transaction, 'email', vouchedEmail));
-    if (!successor || !isVerified(successor)) return { error: 'account_deleted' };
-    await transaction.deleteFrom('deletedIdentities').where('hash', '=', hash).execute();
-  }
+  const hasAccount = vouchedEmail && isVerified(await lockUser(transaction, 'email', vouchedEmail));
+  if (deleted && !hasAccount) return { error: 'account_deleted' };
   if (!vouchedEmail) return { error: 'email_unverified' };
+  if (!hasAccount && !maySignUp(settings, vouchedEmail)) return { error: 'signup_closed' };
+  await transaction.deleteFrom('deletedIdentities').where('hash', '=', hash).execute();
 
   // Whoever set an unverified account's password may not own the address.
   const user = await claimAddress(transaction, vouchedEmail, { passwordHash: null, unverifiedUntil: null });
-  await transaction.insertInto('identities').values({ hash, userId: user.id }).execute();
+  await transaction
+    .insertInto('identities')
+    .values({ hash, userId: user.id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   return { userId: user.id };
 }
 
 /**
+ * Ends every way into the account and frees its address, which takes no time. Its records are removed afterwards.
  * @param {Db} transaction
  * @param {string} userId
  */
-export async function deleteAccount(transaction, userId) {
-  const now = Date.now();
-  const identities = await transaction
-    .selectFrom('identities')
-    .select('hash')
-    .where('userId', '=', userId)
-    .execute();
-  for (const { hash } of identities) {
-    await transaction
-      .insertInto('deletedIdentities')
-      .values({ hash, expiresAt: now + DELETED_IDENTITY_MS })
-      .execute();
+export async function closeAccount(transaction, userId) {
+  const closed = { email: userId, passwordHash: null, unverifiedUntil: 0 };
+  await transaction.updateTable('users').set(closed).where('id', '=', userId).execute();
+  await transaction.deleteFrom('tokens').where('userId', '=', userId).execute();
+  const identities = transaction.deleteFrom('identities').where('userId', '=', userId).returning('hash');
+  const expiresAt = Date.now() + DELETED_IDENTITY_MS;
+  for (const { hash } of await identities.execute()) {
+    await transaction.insertInto('deletedIdentities').values({ hash, expiresAt }).execute();
   }
-  await transaction.deleteFrom('users').where('id', '=', userId).execute();
-  await transaction.insertInto('pendingScrubs').values({ requestedAt: now }).execute();
 }

@@ -1,54 +1,51 @@
 import { randomUUID } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
-import { ApiError, rateLimited } from '../errors.js';
+import fastq from 'fastq';
+import { ApiError } from '../errors.js';
 
-const WRONG_PASSWORDS_ALLOWED = 10;
-const WRONG_PASSWORD_WINDOW_MS = 15 * 60_000;
-
-/**
- * Argon2id, which is the library's default algorithm.
- * @param {string} password
- */
-export const hashPassword = (password) =>
-  hash(password, { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 });
+/** Argon2id is the library's default algorithm. */
+const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+/** Hashing shares Node's four threads with reading files, so it leaves one of them free, and one core. */
+const AT_ONCE = Math.max(1, Math.min(4, availableParallelism()) - 1);
+/** More would wait for longer than an app does. */
+const MOST_WAITING = 1000;
 
 export const wrongCredentials = () => new ApiError(401, 'invalid_credentials', 'Wrong email or password.');
 
-export function createPasswordChecker() {
+/** @param {import('../limits.js').Limits} limits */
+export function createPasswords({ attempts, guessesFromAddress, guessesAtAccount }) {
   // Checked when there is no account, so that the answer takes just as long.
-  const decoy = hashPassword(randomUUID());
-  /** @type {Map<string, { count: number, until: number }>} Oldest first. */
-  const guesses = new Map();
+  const decoy = hash(randomUUID(), COST);
+  const queue = fastq.promise((/** @type {() => Promise<any>} */ job) => job(), AT_ONCE);
 
-  /** @param {string} email */
-  function countGuess(email) {
-    const now = Date.now();
-    for (const [key, { until }] of guesses) {
-      if (until > now) break;
-      guesses.delete(key);
-    }
-    const tally = guesses.get(email) ?? { count: 0, until: now + WRONG_PASSWORD_WINDOW_MS };
-    if (tally.count >= WRONG_PASSWORDS_ALLOWED) throw rateLimited(tally.until - now);
-    tally.count += 1;
-    guesses.set(email, tally);
-    return tally;
+  /** @type {<Result>(job: () => Promise<Result>) => Promise<Result>} */
+  async function inTurn(job) {
+    if (queue.length() < MOST_WAITING) return queue.push(job);
+    throw new ApiError(429, 'rate_limited', 'The server is busy. Try again in a moment.', { retryAfter: 10 });
   }
 
   return {
+    /** @param {string} password */
+    hash: (password) => inTurn(() => hash(password, COST)),
+
     /**
-     * Throws unless the password is right.
-     * @param {string} email
-     * @param {string} password
-     * @param {string | null | undefined} passwordHash
+     * Throws unless the password is right. Only wrong ones stay counted.
+     * @param {{ email: string, password: string, passwordHash?: string | null, address: string }} guess
      */
-    async check(email, password, passwordHash) {
-      // Counted before the slow check, so that guesses made in parallel count too.
-      const tally = countGuess(email);
-      if (!(await verify(passwordHash ?? (await decoy), password))) throw wrongCredentials();
-      tally.count -= 1;
-      if (tally.count === 0) guesses.delete(email);
-    },
-    /** @param {string} email */
-    forgetGuesses: (email) => guesses.delete(email),
+    check: ({ email, password, passwordHash, address }) =>
+      inTurn(async () => {
+        // With the hash in the key, a new password starts with no count.
+        const account = `${email} ${passwordHash}`;
+        const counts = /** @type {const} */ ([
+          [attempts, address],
+          [guessesFromAddress, `${account} ${address}`],
+          [guessesAtAccount, account],
+        ]);
+        // Counted before the slow check, so that guesses made in parallel count too.
+        for (const [limit, key] of counts) await limit.count(key);
+        if (!(await verify(passwordHash ?? (await decoy), password))) throw wrongCredentials();
+        await Promise.all(counts.map(([limit, key]) => limit.giveBack(key)));
+      }),
   };
 }

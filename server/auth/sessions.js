@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { signInEnded } from '../errors.js';
+import { isVerified, lockUser } from './accounts.js';
 import { findToken, issueToken, LIFETIME_MS } from './tokens.js';
 
 /** @import { Db } from '../database/tables.js' */
+/** @typedef {{ userId: string, sessionId: string }} Caller */
 
 /**
  * @param {Db} db
@@ -27,6 +29,7 @@ async function issueTokens(db, { id: sessionId, userId }, predecessor) {
  * @param {string} userId
  */
 export async function startSession(transaction, userId) {
+  if (!isVerified(await lockUser(transaction, 'id', userId))) throw signInEnded();
   const session = { id: randomUUID(), userId };
   await transaction.insertInto('sessions').values(session).execute();
   return issueTokens(transaction, session, null);
@@ -37,16 +40,22 @@ export async function startSession(transaction, userId) {
  * sign-in can only come from a copy, and ends it.
  * @param {Db} db
  * @param {string} refreshToken
+ * @param {import('../limits.js').Limits} limits
  */
-export async function refreshSession(db, refreshToken) {
+export async function refreshSession(db, refreshToken, limits) {
+  const { userId, sessionId } = await callerWith(db, 'refresh', refreshToken);
+  await limits.refreshes.count(userId);
   const tokens = await db.transaction().execute(async (transaction) => {
-    const token = await findToken(transaction, 'refresh', refreshToken);
-    if (!token) return null;
+    await lockUser(transaction, 'id', userId);
     const session = await transaction
       .selectFrom('sessions')
       .selectAll()
-      .where('id', '=', token.sessionId)
-      .executeTakeFirstOrThrow();
+      .where('id', '=', sessionId)
+      .forUpdate()
+      .executeTakeFirst();
+    // Read again: a reset or a sign-out may have come before the locks.
+    const token = await findToken(transaction, 'refresh', refreshToken);
+    if (!session || !token) return null;
     if (session.lastRefreshed !== token.hash && session.lastRefreshed !== token.detail) {
       await endSession(transaction, token.hash);
       return null;
@@ -78,12 +87,28 @@ export function endSession(db, refreshTokenHash) {
 }
 
 /**
- * The id of the user whose access token this is.
  * @param {Db} db
- * @param {string} [authorization] the header
+ * @param {'access' | 'refresh'} kind
+ * @param {string} token
+ * @returns {Promise<Caller>}
  */
-export async function authenticate(db, authorization = '') {
-  const token = await findToken(db, 'access', authorization.match(/^Bearer (.+)$/i)?.[1] ?? '');
-  if (!token?.userId) throw signInEnded();
-  return token.userId;
+async function callerWith(db, kind, token) {
+  const { userId, sessionId } = (await findToken(db, kind, token)) ?? {};
+  if (!userId || !sessionId) throw signInEnded();
+  return { userId, sessionId };
 }
+
+/**
+ * Lets only signed-in calls reach these routes.
+ * @param {import('fastify').FastifyInstance} routes
+ * @param {Db} db
+ */
+export function requireSignIn(routes, db) {
+  routes.decorateRequest('caller', null).addHook('onRequest', async (request) => {
+    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+    request.setDecorator('caller', await callerWith(db, 'access', token));
+  });
+}
+
+/** @type {(request: import('fastify').FastifyRequest) => Caller} */
+export const callerOf = (request) => request.getDecorator('caller');

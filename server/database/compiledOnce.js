@@ -1,8 +1,5 @@
 /** @import { Db } from './tables.js' */
 
-/** A larger query is mostly its rows, and its size seldom comes again. */
-const MOST_VALUES = 16;
-
 /** Stands in a compiled query for one value of each call. No literal of the query can be mistaken for it. */
 class Slot {
   /** @param {number} index */
@@ -27,22 +24,38 @@ function mapValues(input, replace) {
 }
 
 /**
+ * In the order that `mapValues` visits them.
+ * @param {any} input
+ * @param {unknown[]} values
+ */
+function listValues(input, values = []) {
+  if (input === null || typeof input !== 'object') values.push(input);
+  else for (const item of Object.values(input)) listValues(item, values);
+  return values;
+}
+
+/**
  * For the queries of every sync call, where building the SQL costs more than running it.
- * `build` must pass its arguments on without looking at them, and at most one of them may be a list.
+ * `build` must pass its arguments on without looking at them. At most one of them may be a list, which must be short.
  * @template {unknown[]} Args
  * @template Row
  * @param {(db: Db, ...args: Args) => import('kysely').Compilable<Row>} build
  */
 export function compiledOnce(build) {
-  /** @type {import('kysely').CompiledQuery<Row>[]} By number of values. */
-  const templates = [];
+  /** @type {WeakMap<object, import('kysely').CompiledQuery<Row>[]>} By database, then by number of values. */
+  const compiled = new WeakMap();
 
   return async (/** @type {Db} */ db, /** @type {Args} */ ...args) => {
-    /** @type {unknown[]} */
-    const values = [];
-    const slots = mapValues(args, (value) => new Slot(values.push(value) - 1));
-    const template = templates[values.length] ?? build(db, .../** @type {Args} */ (slots)).compile();
-    if (values.length <= MOST_VALUES) templates[values.length] = template;
+    const { adapter } = /** @type {any} */ (db).getExecutor();
+    const templates = compiled.get(adapter) ?? [];
+    const values = listValues(args);
+    if (!templates[values.length]) {
+      let index = 0;
+      const slots = mapValues(args, () => new Slot(index++));
+      templates[values.length] = build(db, .../** @type {Args} */ (slots)).compile();
+      compiled.set(adapter, templates);
+    }
+    const template = templates[values.length];
     const parameters = template.parameters.map((each) => (each instanceof Slot ? values[each.index] : each));
     return (await db.executeQuery({ ...template, parameters })).rows;
   };

@@ -6,9 +6,10 @@
  * @property {string} email
  * @property {string | null} passwordHash Null for someone who only uses a provider.
  * @property {string} createdAt ISO 8601.
- * @property {number | null} unverifiedUntil When the account is cleared away; null once verified.
+ * @property {number | null} unverifiedUntil When the account is cleared away: null once verified, 0 once deleted.
  * @property {number} counter Orders the account's changes.
  * @property {string} mark The newest mark.
+ * @property {number} bytes What counts against the quota.
  */
 
 /**
@@ -33,6 +34,17 @@
  */
 
 /**
+ * @typedef {object} ReceiptRow The columns after `replaced` are set only beside it.
+ * @property {string} userId
+ * @property {string} id The change's.
+ * @property {string | null} replaced JSON: a copy that the change overwrote unseen.
+ * @property {string | null} recordId
+ * @property {string | null} owedTo The sign-in that sent the change.
+ * @property {number | null} counter The change's.
+ * @property {number | null} keptAt
+ */
+
+/**
  * @typedef {object} Tables
  * @property {UserRow} users
  * @property {{ hash: string, userId: string }} identities
@@ -40,11 +52,34 @@
  * @property {{ id: string, userId: string, lastRefreshed: string | null }} sessions
  * @property {TokenRow} tokens
  * @property {RecordRow} records
- * @property {{ userId: string, id: string, replaced: string | null }} receipts
+ * @property {ReceiptRow} receipts
  * @property {{ userId: string, counter: number, mark: string }} marks
- * @property {{ requestedAt: number }} pendingScrubs
+ * @property {{ padding: string }} probes
  */
 
 /** @typedef {import('kysely').Kysely<Tables>} Db */
 
-export {};
+/**
+ * What differs between SQLite and PostgreSQL.
+ * @typedef {object} Database
+ * @property {Db} db
+ * @property {<Result>(job: (transaction: Db) => Promise<Result>) => Promise<Result>} commit Runs a push, which may refuse only before it writes.
+ * @property {(options: { keyPrefix: string, points: number, duration: number }) => import('rate-limiter-flexible').RateLimiterAbstract} createLimiter
+ * @property {(userId: string) => void} announce Tells every process that an account has changed.
+ * @property {(wake: (userId?: string) => void) => void} listen With no id, any account may have.
+ * @property {() => void} noteDeletion Its text is then cleared from the files.
+ * @property {() => Promise<unknown>} tidyFiles Does now what is due of that.
+ * @property {() => Promise<void>} close
+ */
+
+/** The tables that hold people's data, each after those that it refers to. */
+export const TABLES = /** @type {const} */ ([
+  'users',
+  'identities',
+  'deletedIdentities',
+  'sessions',
+  'tokens',
+  'records',
+  'receipts',
+  'marks',
+]);

@@ -2,10 +2,11 @@
 import formBody from '@fastify/formbody';
 import * as v from 'valibot';
 import * as credentials from '../../src/domain/credentials.js';
-import { findUser } from '../auth/accounts.js';
-import { hashPassword, wrongCredentials } from '../auth/passwords.js';
+import { findUser, isVerified, lockUser, maySignUp, signUpClosed } from '../auth/accounts.js';
+import { wrongCredentials } from '../auth/passwords.js';
 import { findToken, spendToken } from '../auth/tokens.js';
 import { ApiError, parseRequest } from '../errors.js';
+import { addressOf } from '../limits.js';
 import { expectsPage, messagePage, passwordPage, REVEAL_SCRIPT, sendPage } from '../pages.js';
 
 /** @import { Db, UserRow } from '../database/tables.js' */
@@ -70,14 +71,14 @@ const toFieldError = ({ status, message }) => ({
 });
 
 /** @type {import('../app.js').Routes} */
-export async function linkPageRoutes(app, { db, passwords, limitByAddress }) {
+export async function linkPageRoutes(app, { db, passwords, limits, settings }) {
   /**
    * Each does its slow hashing first, and returns the step that belongs in the transaction.
-   * @type {Record<LinkKind, (user: UserRow, password: string) => Promise<(transaction: Db) => Promise<void>>>}
+   * @type {Record<LinkKind, (user: UserRow, password: string, address: string) => Promise<(transaction: Db) => Promise<void>>>}
    */
   const prepare = {
-    async verify({ id, email, passwordHash }, password) {
-      await passwords.check(email, password, passwordHash);
+    async verify({ id, email, passwordHash }, password, address) {
+      await passwords.check({ email, password, passwordHash, address });
       return async (transaction) => {
         // Another sign-up may have replaced the password during the check.
         if ((await findUser(transaction, 'id', id))?.passwordHash !== passwordHash) throw wrongCredentials();
@@ -89,12 +90,11 @@ export async function linkPageRoutes(app, { db, passwords, limitByAddress }) {
           .execute();
       };
     },
-    async reset({ id, email }, password) {
-      const changes = { passwordHash: await hashPassword(password), unverifiedUntil: null };
+    async reset({ id }, password) {
+      const changes = { passwordHash: await passwords.hash(password), unverifiedUntil: null };
       return async (transaction) => {
         await transaction.updateTable('users').set(changes).where('id', '=', id).execute();
         await transaction.deleteFrom('tokens').where('userId', '=', id).execute();
-        passwords.forgetGuesses(email);
       };
     },
   };
@@ -110,14 +110,17 @@ export async function linkPageRoutes(app, { db, passwords, limitByAddress }) {
 
   /**
    * @param {LinkKind} kind
-   * @param {unknown} body
+   * @param {import('fastify').FastifyRequest} request
    */
-  async function spendLink(kind, body) {
-    const { token, password } = parseRequest(LINKS[kind].schema, body);
+  async function spendLink(kind, request) {
+    const { token, password } = parseRequest(LINKS[kind].schema, request.body);
     const user = await ownerOf(kind, token);
     if (!user) throw invalidLink();
-    const finish = await prepare[kind](user, password);
+    // The list may have changed since the sign-up.
+    if (!isVerified(user) && !maySignUp(settings, user.email)) throw signUpClosed();
+    const finish = await prepare[kind](user, password, addressOf(request));
     await db.transaction().execute(async (transaction) => {
+      await lockUser(transaction, 'id', user.id);
       if (!(await spendToken(transaction, kind, token))) throw invalidLink();
       await finish(transaction);
     });
@@ -146,15 +149,21 @@ export async function linkPageRoutes(app, { db, passwords, limitByAddress }) {
     // Mail scanners open links, so a GET spends nothing.
     app.get(path, (request, reply) => showForm(reply, request.query));
 
-    app.post(path, { onRequest: limitByAddress }, async (request, reply) => {
-      const isForm = expectsPage(request);
-      try {
-        const { email } = await spendLink(kind, request.body);
-        return isForm ? sendPage(reply, 200, messagePage({ ...done, account: email })) : {};
-      } catch (error) {
-        if (isForm && error instanceof ApiError) return showForm(reply, request.body, error);
-        throw error;
-      }
-    });
+    // Checking the password counts a verification, if it is wrong.
+    app.post(
+      path,
+      { onRequest: kind === 'verify' ? limits.anyCall : limits.attempt },
+      async (request, reply) => {
+        const isForm = expectsPage(request);
+        try {
+          const { email } = await spendLink(kind, request);
+          return isForm ? sendPage(reply, 200, messagePage({ ...done, account: email })) : {};
+        } catch (error) {
+          if (isForm && error instanceof ApiError && !error.retryAfter)
+            return showForm(reply, request.body, error);
+          throw error;
+        }
+      },
+    );
   }
 }

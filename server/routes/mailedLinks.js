@@ -1,16 +1,26 @@
 // The calls that mail a link: sign-up, a new verification link, and password reset.
 import * as credentials from '../../src/domain/credentials.js';
-import { findUser, isVerified, signUp } from '../auth/accounts.js';
-import { hashPassword } from '../auth/passwords.js';
+import { findUser, isVerified, maySignUp, signUp, signUpClosed } from '../auth/accounts.js';
 import { issueToken } from '../auth/tokens.js';
-import { describeFault, parseRequest } from '../errors.js';
+import { ApiError, describeFault, parseRequest } from '../errors.js';
 import { LINKS } from './linkPages.js';
 
 /** @import { UserRow } from '../database/tables.js' */
 
 /** @type {import('../app.js').Routes} */
-export async function mailedLinkRoutes(app, { db, log, mailer, publicUrl, limitByAddress }) {
-  const limited = { onRequest: limitByAddress };
+export async function mailedLinkRoutes(app, { db, log, mailer, publicUrl, limits, passwords, settings }) {
+  app.addHook('onRequest', limits.attempt);
+
+  /**
+   * Each kind has its own count, so that a flood of one cannot keep a person from another.
+   * @param {string} kind
+   * @param {UserRow} user
+   */
+  const mayMail = (kind, { email }) =>
+    limits.mails.count(`${kind} ${email}`).then(
+      () => true,
+      (refusal) => (refusal instanceof ApiError ? false : Promise.reject(refusal)),
+    );
 
   /**
    * @param {keyof typeof LINKS} kind
@@ -19,15 +29,16 @@ export async function mailedLinkRoutes(app, { db, log, mailer, publicUrl, limitB
   async function mailLink(kind, user) {
     const accountEndsAt = user.unverifiedUntil ?? Infinity;
     // It only waits for the next clean-up.
-    if (accountEndsAt <= Date.now()) return;
+    if (accountEndsAt <= Date.now() || !(await mayMail(kind, user))) return;
     const token = await issueToken(db, kind, { userId: user.id }, accountEndsAt);
     mailer.send(kind, user.email, `${publicUrl()}${LINKS[kind].path}?token=${token}`);
   }
 
   /** @param {UserRow} user */
   async function mailVerification(user) {
-    if (isVerified(user)) mailer.send('alreadyRegistered', user.email, publicUrl());
-    else await mailLink('verify', user);
+    if (!isVerified(user)) await mailLink('verify', user);
+    else if (await mayMail('alreadyRegistered', user))
+      mailer.send('alreadyRegistered', user.email, publicUrl());
   }
 
   /**
@@ -36,7 +47,7 @@ export async function mailedLinkRoutes(app, { db, log, mailer, publicUrl, limitB
    * @param {(user: UserRow) => Promise<void>} mail
    */
   const mailOnRequest = (path, mail) =>
-    app.post(path, limited, async (request, reply) => {
+    app.post(path, async (request, reply) => {
       const { email } = parseRequest(credentials.resetRequestSchema, request.body);
       const user = await findUser(db, 'email', email);
       // Answered first: the time that storing a link takes would tell who has an account.
@@ -45,9 +56,10 @@ export async function mailedLinkRoutes(app, { db, log, mailer, publicUrl, limitB
       return reply;
     });
 
-  app.post('/auth/signup', limited, async (request, reply) => {
+  app.post('/auth/signup', async (request, reply) => {
     const { email, password } = parseRequest(credentials.signUpSchema, request.body);
-    const passwordHash = await hashPassword(password);
+    if (!maySignUp(settings, email)) throw signUpClosed();
+    const passwordHash = await passwords.hash(password);
     const user = await db.transaction().execute((transaction) => signUp(transaction, email, passwordHash));
     await mailVerification(user);
     return reply.status(202).send({});

@@ -22,7 +22,9 @@ const exchangeSchema = v.object({ code: v.string(), codeVerifier: v.string() });
 const EXPIRED = { title: 'This sign-in has expired', text: 'Go back to the app and try again.' };
 
 /** @type {import('../app.js').Routes} */
-export async function oauthRoutes(app, { db, log, settings: { providers }, publicUrl, limitByAddress }) {
+export async function oauthRoutes(app, { db, log, settings, publicUrl, limits }) {
+  const { providers, privacyUrl } = settings;
+
   /** @param {import('fastify').FastifyRequest} request */
   function providerOf(request) {
     const { name } = /** @type {{ name: string }} */ (request.params);
@@ -42,7 +44,7 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
     try {
       const identity = await identify(provider, answer, attempt.verifier);
       return await db.transaction().execute(async (transaction) => {
-        const account = await accountFor(transaction, provider.name, identity);
+        const account = await accountFor(transaction, provider.name, identity, settings);
         if ('error' in account) return account;
         return {
           code: await issueToken(transaction, 'oauthCode', { ...account, detail: attempt.code_challenge }),
@@ -57,9 +59,10 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
   app.get('/auth/providers', async () => ({
     google: providers.has('google'),
     github: providers.has('github'),
+    privacyUrl,
   }));
 
-  app.get('/auth/oauth/:name', { onRequest: limitByAddress }, async (request, reply) => {
+  app.get('/auth/oauth/:name', { onRequest: limits.anyCall }, async (request, reply) => {
     const provider = providerOf(request);
     const verifier = randomPKCECodeVerifier();
     /** @type {Attempt} */
@@ -81,7 +84,7 @@ export async function oauthRoutes(app, { db, log, settings: { providers }, publi
     return reply.redirect(`${attempt.client === 'app' ? APP_RETURN_URL : `${publicUrl()}/`}?${query}`);
   });
 
-  app.post('/auth/oauth/exchange', async (request) => {
+  app.post('/auth/oauth/exchange', { onRequest: limits.anyCall }, async (request) => {
     const { code, codeVerifier } = parseRequest(exchangeSchema, request.body);
     const { userId, detail: challenge } = (await spendToken(db, 'oauthCode', code)) ?? {};
     if (!userId || challenge !== sha256(codeVerifier)) {

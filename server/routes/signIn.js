@@ -1,25 +1,28 @@
 import * as v from 'valibot';
 import { signInSchema } from '../../src/domain/credentials.js';
-import { findUser, isVerified } from '../auth/accounts.js';
+import { findUser, isVerified, lockUser } from '../auth/accounts.js';
 import { wrongCredentials } from '../auth/passwords.js';
 import { endSession, refreshSession, startSession } from '../auth/sessions.js';
 import { sha256 } from '../auth/tokens.js';
 import { ApiError, parseRequest } from '../errors.js';
+import { addressOf } from '../limits.js';
 
 const refreshTokenSchema = v.object({ refreshToken: v.string() });
-const hashSchema = v.object({ refreshTokenHash: v.optional(v.string()) });
+const hashSchema = v.object({ refreshTokenHash: v.optional(v.pipe(v.string(), v.regex(/^[\w-]*$/))) });
 const accountStatusSchema = v.object({ userId: v.pipe(v.string(), v.uuid()) });
 
 /** @type {import('../app.js').Routes} */
-export async function signInRoutes(app, { db, passwords, limitByAddress }) {
-  app.post('/auth/login', { onRequest: limitByAddress }, async (request) => {
+export async function signInRoutes(app, { db, passwords, limits }) {
+  app.addHook('onRequest', limits.anyCall);
+
+  app.post('/auth/login', async (request) => {
     const { email, password } = parseRequest(signInSchema, request.body);
     const passwordHash = (await findUser(db, 'email', email))?.passwordHash;
-    await passwords.check(email, password, passwordHash);
+    await passwords.check({ email, password, passwordHash, address: addressOf(request) });
 
     return db.transaction().execute(async (transaction) => {
       // Read again: a reset or a deletion may have come during the slow check.
-      const user = await findUser(transaction, 'email', email);
+      const user = await lockUser(transaction, 'email', email);
       if (!user || user.passwordHash !== passwordHash) throw wrongCredentials();
       if (!isVerified(user)) {
         throw new ApiError(
@@ -33,7 +36,7 @@ export async function signInRoutes(app, { db, passwords, limitByAddress }) {
   });
 
   app.post('/auth/refresh', async (request) =>
-    refreshSession(db, parseRequest(refreshTokenSchema, request.body).refreshToken),
+    refreshSession(db, parseRequest(refreshTokenSchema, request.body).refreshToken, limits),
   );
 
   app.post('/auth/logout', async (request, reply) => {
@@ -46,8 +49,8 @@ export async function signInRoutes(app, { db, passwords, limitByAddress }) {
   });
 
   // Needs no sign-in, since a deletion ends them all. Only the account's devices know its random id.
-  app.post('/auth/account-status', { onRequest: limitByAddress }, async (request) => {
+  app.post('/auth/account-status', { onRequest: limits.attempt }, async (request) => {
     const { userId } = parseRequest(accountStatusSchema, request.body);
-    return { exists: Boolean(await findUser(db, 'id', userId)) };
+    return { exists: isVerified(await findUser(db, 'id', userId)) };
   });
 }

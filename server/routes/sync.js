@@ -1,10 +1,12 @@
+import compress from '@fastify/compress';
 import * as v from 'valibot';
 import { LIMITS } from '../../src/domain/limits.js';
 import { LONGEST_WAIT_MS } from '../../src/domain/protocol.js';
 import { uuid } from '../../src/domain/schemas.js';
-import { shareCommits } from '../database/shareCommits.js';
+import { callerOf } from '../auth/sessions.js';
 import { ApiError, parseRequest } from '../errors.js';
 import { readCursor, readPosition } from '../sync/marks.js';
+import { releaseDelivered } from '../sync/owedCopies.js';
 import { pull } from '../sync/pull.js';
 import { push } from '../sync/push.js';
 import { createWaitingRoom } from '../sync/waiting.js';
@@ -29,45 +31,45 @@ const pullSchema = v.object({
 });
 
 /** @type {import('../app.js').Routes} */
-export async function syncRoutes(app, { db, settings }) {
-  const limitByAccount = app.rateLimit({
-    max: settings.syncRateLimit,
-    keyGenerator: (request) => request.getDecorator('userId'),
-  });
-  app.addHook('onRequest', limitByAccount);
-  const inSharedCommit = shareCommits(db);
-  const startedAt = Date.now();
+export async function syncRoutes(app, { db, database, limits, settings }) {
+  app.addHook('onRequest', async (request) => void (await limits.sync.count(callerOf(request).userId)));
+  const server = { startedAt: Date.now(), quota: settings.quotaBytes };
   const waitingRoom = createWaitingRoom();
-  app.addHook('preClose', async () => waitingRoom.wakeAll());
+  database.listen(waitingRoom.wake);
+  app.addHook('preClose', async () => waitingRoom.close());
+  await app.register(compress, { global: false, encodings: ['gzip'], zlibOptions: { level: 1 } });
 
   app.post('/sync', { bodyLimit: LIMITS.pushBytes }, async (request) => {
     const body = parseRequest(pushSchema, request.body);
     if (body.changes.length > LIMITS.changesPerPush) {
       throw new ApiError(413, 'too_large', `Send at most ${LIMITS.changesPerPush} changes at a time.`);
     }
-    const userId = /** @type {string} */ (request.getDecorator('userId'));
-    const answer = await inSharedCommit((transaction) => push(transaction, userId, body, startedAt));
-    if (answer?.results.some(({ status }) => status === 'applied')) waitingRoom.wake(userId);
+    const caller = callerOf(request);
+    const { hasChanged, hasDeleted, ...answer } = await database.commit((transaction) =>
+      push(transaction, caller, body, server),
+    );
+    if (hasChanged) database.announce(caller.userId);
+    if (hasDeleted) database.noteDeletion();
     return answer;
   });
 
   app.get('/sync/wait', async (request, reply) => {
-    const userId = /** @type {string} */ (request.getDecorator('userId'));
+    const { userId } = callerOf(request);
     const { after, mark } = readCursor(parseRequest(waitSchema, request.query).since);
     const hasChanged = async () => (await readPosition(db, userId, [mark])).counter > after;
-    // Entered before the first look, so that no push can fall between the two.
-    const { woken, leave } = waitingRoom.enter(userId, LONGEST_WAIT_MS);
-    reply.raw.once('close', leave);
-    if (!(await hasChanged())) await woken;
-    leave();
-    return { changed: !reply.raw.destroyed && (await hasChanged()) };
+    return {
+      changed: await waitingRoom.wait(userId, hasChanged, { ms: LONGEST_WAIT_MS, response: reply.raw }),
+    };
   });
 
   app.get('/sync', async (request, reply) => {
-    const query = parseRequest(pullSchema, request.query);
+    const [caller, query] = [callerOf(request), parseRequest(pullSchema, request.query)];
     const page = await db
       .transaction()
-      .execute((transaction) => pull(transaction, request.getDecorator('userId'), query));
-    return reply.type('application/json; charset=utf-8').send(page);
+      .setIsolationLevel('repeatable read')
+      .execute((transaction) => pull(transaction, caller.userId, query));
+    if (query.mark) await releaseDelivered(database, caller, query.mark);
+    reply.type('application/json; charset=utf-8').compress(page);
+    return reply;
   });
 }

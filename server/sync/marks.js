@@ -10,7 +10,7 @@ import { selectMark, selectPosition } from './queries.js';
 export const drawMark = (counter) => `${counter}_${Date.now()}_${randomUUID()}`;
 
 /** @param {string} mark */
-const counterOf = (mark) => Number(mark.match(/^\d{1,15}/)?.[0] ?? -1);
+export const counterOf = (mark) => Number(mark.match(/^\d{1,15}/)?.[0] ?? -1);
 
 /**
  * A lost mark was drawn between the backup and the restore, so its time tells the copies that were
@@ -44,8 +44,8 @@ export function readCursor(cursor) {
  * @param {string} userId
  * @param {(string | null | undefined)[]} presented
  */
-export async function readPosition(transaction, userId, presented) {
-  const [position] = await selectPosition(transaction, userId);
+export async function readPosition(transaction, userId, presented, select = selectPosition) {
+  const [position] = await select(transaction, userId);
   if (!position) throw signInEnded();
 
   for (const mark of presented) {

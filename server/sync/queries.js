@@ -1,10 +1,24 @@
 // Every query that a sync call makes.
 import { compiledOnce } from '../database/compiledOnce.js';
 
-/** @import { Tables } from '../database/tables.js' */
+/** @import { Db, Tables } from '../database/tables.js' */
 
-export const selectPosition = compiledOnce((db, /** @type {string} */ userId) =>
-  db.selectFrom('users').select(['counter', 'mark']).where('id', '=', userId),
+/**
+ * @param {Db} db
+ * @param {string} userId
+ */
+const positionOf = (db, userId) =>
+  db
+    .selectFrom('users')
+    .select(['counter', 'mark', 'bytes'])
+    .where('id', '=', userId)
+    .where('unverifiedUntil', 'is', null);
+
+export const selectPosition = compiledOnce(positionOf);
+
+/** Pushes to one account take turns, so that its counter rises in the order of their commits. */
+export const lockPosition = compiledOnce((db, /** @type {string} */ userId) =>
+  positionOf(db, userId).forNoKeyUpdate(),
 );
 
 export const selectMark = compiledOnce((db, /** @type {string} */ userId, /** @type {number} */ counter) =>
@@ -48,14 +62,27 @@ export const upsertRecords = compiledOnce((db, /** @type {Tables['records'][]} *
     ),
 );
 
-export const insertReceipts = compiledOnce((db, /** @type {Tables['receipts'][]} */ rows) =>
+export const insertReceipts = compiledOnce((db, /** @type {{ userId: string, id: string }[]} */ rows) =>
   db.insertInto('receipts').values(rows),
+);
+
+export const selectOwedCopies = compiledOnce(
+  (db, /** @type {{ userId: string, sessionId: string, through: number }} */ owed) =>
+    db
+      .selectFrom('receipts')
+      .select('id')
+      .where('userId', '=', owed.userId)
+      .where('owedTo', '=', owed.sessionId)
+      .where('counter', '<=', owed.through)
+      .where('replaced', 'is not', null)
+      .limit(100),
 );
 
 export const insertMark = compiledOnce((db, /** @type {Tables['marks']} */ row) =>
   db.insertInto('marks').values(row),
 );
 
-export const updatePosition = compiledOnce((db, /** @type {Tables['marks']} */ { userId, counter, mark }) =>
-  db.updateTable('users').set({ counter, mark }).where('id', '=', userId),
+export const updatePosition = compiledOnce(
+  (db, /** @type {Tables['marks'] & { bytes: number }} */ { userId, ...position }) =>
+    db.updateTable('users').set(position).where('id', '=', userId),
 );

@@ -1,34 +1,44 @@
 // The requests that devices hold open until their account changes.
 
 export function createWaitingRoom() {
-  /** @type {Map<string, Set<() => void>>} */
+  /** @type {Map<string, Set<{ wake: () => void, leave: () => void }>>} */
   const byAccount = new Map();
-
-  /** @param {string} userId */
-  const wake = (userId) => byAccount.get(userId)?.forEach((leave) => leave());
+  let isClosed = false;
+  const everyone = () => [...byAccount.values()].flatMap((waiters) => [...waiters]);
 
   return {
-    wake,
-    wakeAll: () => [...byAccount.keys()].forEach(wake),
+    /** @param {string} [userId] */
+    wake: (userId) => (userId ? byAccount.get(userId) : everyone())?.forEach(({ wake }) => wake()),
+    close() {
+      isClosed = true;
+      everyone().forEach(({ leave }) => leave());
+    },
 
     /**
-     * `woken` resolves when the account changes, when the time is up, or on `leave`.
+     * Looks at once and after each wake. Resolves with false when the time is up, or the caller has gone.
      * @param {string} userId
-     * @param {number} ms
+     * @param {() => Promise<boolean>} hasChanged
+     * @param {{ ms: number, response: import('node:http').ServerResponse }} limits
      */
-    enter(userId, ms) {
-      const waiting = byAccount.get(userId) ?? new Set();
-      let resolve = () => {};
-      /** @type {Promise<void>} */
-      const woken = new Promise((settle) => (resolve = settle));
-      const timer = setTimeout(leave, ms);
-      function leave() {
+    async wait(userId, hasChanged, { ms, response }) {
+      let [isOver, resume] = [isClosed, () => {}];
+      const waiter = { wake: () => resume(), leave: () => void ((isOver = true), resume()) };
+      const waiters = byAccount.get(userId) ?? new Set();
+      byAccount.set(userId, waiters.add(waiter));
+      const timer = setTimeout(waiter.leave, ms);
+      response.once('close', waiter.leave);
+      try {
+        while (!isOver) {
+          // Made before the look, so that no push can fall between the two.
+          const woken = new Promise((resolve) => (resume = () => resolve(null)));
+          if (await hasChanged()) return true;
+          await woken;
+        }
+        return false;
+      } finally {
         clearTimeout(timer);
-        if (waiting.delete(leave) && waiting.size === 0) byAccount.delete(userId);
-        resolve();
+        if (waiters.delete(waiter) && waiters.size === 0) byAccount.delete(userId);
       }
-      byAccount.set(userId, waiting.add(leave));
-      return { woken, leave };
     },
   };
 }

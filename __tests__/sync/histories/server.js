@@ -1,26 +1,27 @@
 // The real server, reached without sockets so that no timing of the machine enters a history.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { sql } from 'kysely';
 import { buildApp } from '../../../server/app';
 import { signUp } from '../../../server/auth/accounts';
 import { startSession } from '../../../server/auth/sessions';
-import { openDatabase } from '../../../server/database/open';
+import { TABLES } from '../../../server/database/tables';
 import { readSettings } from '../../../server/settings';
-import { scratchFolder } from '../../support/client';
 import { answered } from '../../support/network';
+import { openScratchDatabase } from '../../support/storage';
 
 export async function createServer() {
-  let db, app, backup;
-  async function start(file) {
-    db = await openDatabase(file);
-    app = await buildApp({ settings: readSettings({ SYNC_RATE_LIMIT: '100000' }), db, log: () => {} });
+  let database, db, app, backup;
+  async function start(tables = []) {
+    database = await openScratchDatabase();
+    db = database.db;
+    for (const [table, rows] of tables)
+      if (rows.length > 0) await db.insertInto(table).values(rows).execute();
+    const settings = readSettings({ AUTH_RATE_LIMIT: '100000', SYNC_RATE_LIMIT: '100000' });
+    app = await buildApp({ settings, database, log: () => {} });
   }
   async function stop() {
     await app.close();
-    await db.destroy();
+    await database.close();
   }
-  await start(':memory:');
+  await start();
   const user = await signUp(db, 'planner@example.com', 'unused');
   await db.updateTable('users').set({ unverifiedUntil: null }).execute();
 
@@ -44,10 +45,14 @@ export async function createServer() {
       return answered(request, reply.statusCode, reply.body);
     },
     async backUp() {
-      const { folder, remove } = scratchFolder();
-      await sql`vacuum into ${path.join(folder, 'backup')}`.execute(db);
-      backup = readFileSync(path.join(folder, 'backup'));
-      remove();
+      backup = await db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((transaction) =>
+          Promise.all(
+            TABLES.map(async (table) => [table, await transaction.selectFrom(table).selectAll().execute()]),
+          ),
+        );
     },
     async restore() {
       await stop();

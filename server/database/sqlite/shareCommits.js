@@ -1,7 +1,7 @@
 import { setImmediate as afterThisTurn } from 'node:timers/promises';
-import { ApiError } from '../errors.js';
+import { ApiError } from '../../errors.js';
 
-/** @import { Db } from './tables.js' */
+/** @import { Db } from '../tables.js' */
 
 /**
  * Waiting for the disk is most of what a small write costs, so jobs that arrive together share one
@@ -37,6 +37,6 @@ export function shareCommits(db) {
       await (outcome = job(transaction)).catch((error) => error instanceof ApiError || Promise.reject(error));
     });
     await committed;
-    return outcome;
+    return /** @type {Promise<Result>} */ (outcome);
   };
 }
