@@ -21,7 +21,7 @@ import { deletionAnswered, deletionAsked, signedIn, signInEnded, wiped } from '.
  * @property {boolean} isWriteFailing
  * @property {boolean} isEditing An editor holds text that is not saved yet.
  * @property {string | null} openNoteId
- * @property {'fine' | 'offline' | 'failing' | 'outdated'} sync
+ * @property {'fine' | 'offline' | 'failing' | 'outdated' | 'full'} sync
  * @property {number} fetched Records received so far by a pull of several pages.
  * @property {Sheet | null} sheet
  * @property {Toast | null} toast What a person just did.

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { EmailField, PasswordField, useTypedEmail } from '../components/forms/AccountFields';
 import { MailSent } from '../components/forms/MailSent';
+import { PrivacyLink } from '../components/forms/PrivacyLink';
 import { Form, Screen } from '../components/shell/Screen';
 import { Button } from '../components/ui/Button';
 import { ErrorText } from '../components/ui/Text';
@@ -72,6 +73,7 @@ export function CreateAccount({ navigation }) {
         />
         <ErrorText>{error?.message}</ErrorText>
         <Button label="Create account" isBusy={isBusy} onPress={submit} />
+        <PrivacyLink />
       </Form>
     </Screen>
   );

@@ -24,7 +24,7 @@ export function createAuthApi(server) {
   }
 
   return {
-    /** @returns {Promise<{ google: boolean, github: boolean }>} */
+    /** @returns {Promise<{ google: boolean, github: boolean, privacyUrl?: string }>} */
     async providers() {
       const { data } = await http.get('/auth/providers');
       if (typeof data?.google !== 'boolean') throw unreadableReply();

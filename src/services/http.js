@@ -30,12 +30,13 @@ export const unreadableReply = () => new RequestError('foreign', 'The reply was 
 const API_ERRORS = {
   400: ['invalid_request', 'invalid_token'],
   401: ['invalid_token', 'invalid_credentials'],
-  403: ['email_unverified', 'https_required'],
+  403: ['email_unverified', 'https_required', 'signup_closed'],
   404: ['not_found'],
   410: ['unknown_cursor'],
   413: ['too_large'],
   429: ['rate_limited'],
   500: ['server_error'],
+  507: ['quota_exceeded'],
 };
 
 /** @param {unknown} error */

@@ -15,6 +15,7 @@ const SYNC_WARNINGS = {
   fine: null,
   offline: 'Offline – changes saved on this device',
   failing: 'Can’t sync just now – changes saved on this device',
+  full: 'Your account is full. Delete something to sync again – changes saved on this device',
   outdated: 'Update your server to sync – changes saved on this device',
 };
 

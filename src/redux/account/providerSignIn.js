@@ -15,6 +15,8 @@ export const PROVIDER_NAMES = { google: 'Google', github: 'GitHub' };
 const REFUSALS = {
   email_unverified: (provider) =>
     `${provider} cannot vouch for your email address. Use email and password instead.`,
+  signup_closed: (provider) =>
+    `This server is not open to the email address of that ${provider} account. Ask whoever runs it to add you.`,
   account_deleted: (provider) =>
     `This account was deleted. Its ${provider} sign-in stays closed for 30 days, unless you create the account again by email.`,
 };

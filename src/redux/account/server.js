@@ -8,6 +8,12 @@ import { serverChosen } from '../events';
 export const selectSignInServer = ({ workspace, status }) =>
   workspace.chosenServerUrl ?? workspace.serverUrl ?? status.defaultServerUrl;
 
+/** @returns {Thunk<Promise<string | undefined>>} */
+export const fetchPrivacyUrl =
+  () =>
+  async (_dispatch, getState, { authAt }) =>
+    (await authAt(selectSignInServer(getState())).providers()).privacyUrl?.match(/^https?:.+/)?.[0];
+
 /**
  * @param {string} name
  * @param {import('../../services/http').RequestError} error

@@ -129,14 +129,14 @@ export function asSent({ id, entity, entityId, op, payload, base, queuedAt, rest
 
 /**
  * The front of the queue. A record's second change waits for the answer to its first.
- * @param {Workspace} workspace
+ * @param {QueuedChange[][]} pages
  * @param {number} size
  */
-export function nextBatch({ tables }, size) {
+export function nextBatch(pages, size) {
   /** @type {Map<string, QueuedChange>} */
   const batch = new Map();
   let length = 0;
-  for (const page of tables.queue) {
+  for (const page of pages) {
     for (const change of page) {
       length += JSON.stringify(asSent(change)).length + 1;
       const isFull = batch.size === size || (batch.size > 0 && length > BATCH_LENGTH);
@@ -146,6 +146,18 @@ export function nextBatch({ tables }, size) {
   }
   return [...batch.values()];
 }
+
+/** @type {(workspace: Workspace, change: Change) => boolean} */
+export const isLatest = (workspace, { id, entityId }) => changesOf(workspace, entityId).at(-1)?.id === id;
+
+/**
+ * The queued deletes, each standing for all the changes to its record, so that it can go ahead of them.
+ * @param {Workspace} workspace
+ */
+export const deletesIn = (workspace) =>
+  workspace.tables.queue
+    .flatMap((page) => page.filter((change) => change.op === 'delete' && isLatest(workspace, change)))
+    .map((change) => ({ ...change, ...combine(changesOf(workspace, change.entityId)[0], change) }));
 
 /** @param {Workspace} workspace */
 export const isQueueEmpty = ({ tables }) => tables.queue.every((page) => page.length === 0);

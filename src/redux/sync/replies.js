@@ -5,7 +5,7 @@ import { copyIn, live } from '../../domain/copies';
 import { lossTo } from '../../domain/notices';
 import { openBatch } from '../edits/batch';
 import { carryEdits } from '../edits/series';
-import { changesOf, combine } from './queue';
+import { changesOf, combine, isLatest } from './queue';
 
 /** @import { ChangeResult, Copy, PendingChange } from '../../domain/types' */
 /** @import { Batch } from '../edits/batch' */
@@ -31,8 +31,9 @@ function takeConflict(batch, change, record, lineage) {
  * @param {import('../store').State} state
  * @param {PendingChange[]} changes
  * @param {ChangeResult[]} results
+ * @param {boolean} isOutOfTurn whether each stood for all its record's changes, which are then removed one by one
  */
-export function readResults(state, changes, results) {
+export function readResults(state, changes, results, isOutOfTurn) {
   const batch = openBatch(state);
   const merges = [];
   const ownIds = new Set();
@@ -42,12 +43,14 @@ export function readResults(state, changes, results) {
     const { status, record, lineage, replaced, error } = results[index];
     // Only the receipt of a change that 0.1.0 sent can hold one.
     if (replaced) batch.report(lossTo({ entity, lost: replaced, side: 'elsewhere' }, copyIn(sent)));
+    if (isOutOfTurn && !isLatest(state.workspace, sent)) continue;
     if (!record && status !== 'rejected') {
+      if (isOutOfTurn) batch.take(entity, entityId, copyIn(sent));
       ownIds.add(entityId);
       continue;
     }
 
-    const later = changesOf(state.workspace, entityId).at(1);
+    const later = isOutOfTurn ? undefined : changesOf(state.workspace, entityId).at(1);
     // The later change will bring the server's copy back with its own result.
     if (status === 'applied' && later) continue;
     batch.take(entity, entityId, record);

@@ -5,7 +5,7 @@ import { RequestError } from '../../services/http';
 import { tidyUp } from '../edits/tidyUp';
 import { changesSent, pulled, pushAnswered, serverForgot } from '../events';
 import { editsMerged, pageFetched, syncChanged } from '../statusSlice';
-import { asSent, isQueueEmpty, nextBatch } from './queue';
+import { asSent, deletesIn, isQueueEmpty, nextBatch } from './queue';
 import { readResults } from './replies';
 import { changesToResend } from './resend';
 
@@ -23,6 +23,8 @@ const mayBeTooLarge = (error) =>
 export function createRound(store, session, save) {
   let batchSize = LIMITS.changesPerPush;
   let pageSize = LIMITS.recordsPerPage;
+  /** Whether the server had no room for the front of the queue. */
+  let isFull = false;
   /** @type {Set<string>} Records that tidying up leaves alone, or it would send the same change for ever. */
   const refused = new Set();
 
@@ -38,26 +40,46 @@ export function createRound(store, session, save) {
     store.dispatch(event);
   }
 
-  async function pushBatch() {
-    const changes = nextBatch(workspace(), batchSize);
-    const through = changes[changes.length - 1].position;
-    report(changesSent({ through }));
+  const reportContact = () => report(syncChanged(isFull ? 'full' : 'fine'));
+
+  /**
+   * @param {import('../workspace').QueuedChange[]} changes
+   * @param {number} [through] the last position, if they are the front of the queue
+   */
+  async function push(changes, through) {
     await save();
     const { mark, cursor } = workspace();
     const answer = await session
       .push({ changes: changes.map(asSent), mark, since: cursor })
       .catch((error) => {
         if (mayBeTooLarge(error)) batchSize = Math.ceil(changes.length / 2);
-        throw error;
+        if (error.code !== 'too_large' || changes.length === 1) throw error;
       });
+    if (!answer) return;
     session.assertOpen();
     answer.results.forEach(
       ({ status }, index) => status === 'rejected' && refused.add(changes[index].entityId),
     );
-    const { hasMerged, ...outcome } = readResults(store.getState(), changes, answer.results);
-    report(pushAnswered({ ...outcome, through, mark: answer.mark }));
+    const { hasMerged, ...outcome } = readResults(store.getState(), changes, answer.results, !through);
+    report(pushAnswered({ ...outcome, through: through ?? 0, mark: answer.mark }));
     if (hasMerged) report(editsMerged());
-    report(syncChanged('fine'));
+    if (through) report(syncChanged('fine'));
+  }
+
+  /** In a full account the deletes go first, since they may make room for the rest. */
+  async function pushQueue() {
+    isFull = false;
+    while (!isQueueEmpty(workspace()) && !isFull) {
+      const changes = nextBatch(workspace().tables.queue, batchSize);
+      const through = changes[changes.length - 1].position;
+      report(changesSent({ through }));
+      await push(changes, through).catch((error) => {
+        if (error.code !== 'quota_exceeded') throw error;
+        const deletes = nextBatch([deletesIn(workspace())], batchSize);
+        isFull = deletes.length === 0;
+        if (!isFull) return push(deletes);
+      });
+    }
   }
 
   /** @param {string | null} since */
@@ -84,7 +106,7 @@ export function createRound(store, session, save) {
     try {
       while (more) {
         const page = await fetchPage(cursor);
-        report(syncChanged('fine'));
+        reportContact();
         ({ cursor, more } = page);
         gathered.push(...page.changes);
         if (more) report(pageFetched(stored + gathered.length));
@@ -98,7 +120,7 @@ export function createRound(store, session, save) {
 
   async function exchange() {
     await session.checkProtocol();
-    while (!isQueueEmpty(workspace())) await pushBatch();
+    await pushQueue();
     await pull();
     if (isQueueEmpty(workspace())) store.dispatch(tidyUp(refused));
   }
@@ -116,7 +138,7 @@ export function createRound(store, session, save) {
         report(serverForgot({ owner, lostAt, changes: changesToResend(workspace(), owner, lostAt), notice }));
         await exchange();
       }
-    } while (!isQueueEmpty(workspace()));
+    } while (!isQueueEmpty(workspace()) && !isFull);
     batchSize = Math.min(2 * batchSize, LIMITS.changesPerPush);
     pageSize = Math.min(2 * pageSize, LIMITS.recordsPerPage);
   };

@@ -1,4 +1,5 @@
 import app from '../../../app.json';
+import { PrivacyLink } from '../../components/forms/PrivacyLink';
 import { ServerLine } from '../../components/forms/ServerLine';
 import { ExportButton } from '../../components/shell/ExportButton';
 import { Form, Screen } from '../../components/shell/Screen';
@@ -42,6 +43,7 @@ export function Settings({ navigation }) {
           <Text selectable>{email}</Text>
           <ServerLine url={serverUrl} onChange={changeServer} />
           <SignOut />
+          <PrivacyLink />
         </Section>
         {notifications && <Reminders notifications={notifications} />}
         <Section title="Workspace">
