@@ -106,6 +106,17 @@ test('title matches come first, then open items, then the newest', () => {
   );
 });
 
+test.each([
+  ['task', (at) => aTask({ createdAt: new Date(at).toISOString() })],
+  ['task', (at) => aTask({ title: `Run ${at}`, createdAt: null })],
+  ['milestone', (order) => aMilestone(goal, { order })],
+  ['note', (at) => aNote(goal, { title: `Run ${at}` })],
+  ['checkIn', (at) => aCheckIn({ challenges: 'Run', createdAt: timeIn(-at / 1000) })],
+])('results of one rank go as in a list of their kind: %s', (entity, make) => {
+  const records = Array.from({ length: 250 }, (_, at) => make(at));
+  expect(search(entity, [...records].reverse(), 'run')).toEqual(records);
+});
+
 test('a repeat is its open occurrence where that matches, and otherwise the latest that does', () => {
   const repeat = { title: 'Stretch', recurrence: { kind: 'daily' } };
   const first = aTask({ ...repeat, title: 'Stretch calf', notes: 'cramp', ...done(-3) });

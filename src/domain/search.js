@@ -1,6 +1,7 @@
 // Finds words in records. Text and query are folded alike, so that a match is a plain substring.
 /* eslint-disable no-misleading-character-class -- these classes list marks one by one, on purpose */
 import { DESCRIPTORS } from './entities/index.js';
+import { compareTasks, compareText } from './ordering.js';
 import { seriesOf } from './series.js';
 
 /** @import { Entity, Task, Values } from './types.js' */
@@ -79,6 +80,16 @@ function rankOf({ status, date, completedAt, updatedAt }) {
   return (isOpen ? 0 : CLOSED) + (seconds > 0 && seconds < CLOSED ? CLOSED - seconds : CLOSED - 1);
 }
 
+/** Ties are settled only this far down, since that takes a callback. */
+const ORDERED_IN_FULL = 200;
+
+/**
+ * An import or a paste gives many records one rank. They go as in their own lists; a field that a kind lacks is a tie.
+ * @type {(a: any, b: any) => number}
+ */
+const compareTied = (a, b) =>
+  a.mood ? compareText(b.createdAt, a.createdAt) : a.order - b.order || compareTasks(a, b);
+
 /** @type {(entity: Entity, records: Values[]) => Batch} */
 export function batchOf(entity, records) {
   const fields = bodyFields(entity);
@@ -130,6 +141,13 @@ export function find(batches, words) {
   }
   // A typed array sorts with no callback. Each key carries its hit's place as a remainder.
   const keys = new Float64Array(ranks.map((rank, place) => rank * hits.length + place)).sort();
+  const placeAt = (/** @type {number} */ at) => keys[at] % hits.length;
+  let end = ORDERED_IN_FULL;
+  while (end < hits.length && ranks[placeAt(end)] === ranks[placeAt(end - 1)]) end++;
+  keys.subarray(0, end).sort((a, b) => {
+    const [first, second] = [a % hits.length, b % hits.length];
+    return ranks[first] - ranks[second] || compareTied(hits[first].record, hits[second].record);
+  });
   return hits.map((_, at) => hits[keys[at] % hits.length]);
 }
 
