@@ -56,9 +56,25 @@ test('a project becomes a goal with its milestones, tasks and notes, in the file
   expect(new Set(tasks.map(({ id }) => id)).size).toBe(6);
   expect(new Set(tasks.map(({ createdAt }) => createdAt)).size).toBe(6);
   expect(reading.remarks).toEqual([
-    { place: 'Line 15', text: expect.stringContaining('every last workday') },
+    {
+      place: 'Line 15',
+      text: '“Read the meter”: could not read “Due: every last workday”. That is kept in the task’s notes.',
+    },
   ]);
 });
+
+test.each([
+  ['daily', { kind: 'daily' }],
+  ['Daily at 9am', { kind: 'daily' }],
+  ['every morning', { kind: 'daily' }],
+  ['weekly', { kind: 'weekly', weekdays: [2] }],
+  ['monthly on the 5th', { kind: 'monthly', dayOfMonth: 5 }],
+  ['yearly', { kind: 'monthly', dayOfMonth: 5, every: 12 }],
+])('%s is a repeat', (date, recurrence) =>
+  expect(recordsOf(read(withRows(['task', 'A', date])), 'task')).toMatchObject([
+    { dueDate: '2027-01-05', recurrence },
+  ]),
+);
 
 const { data: ROWS } = Papa.parse(CLEAN, { skipEmptyLines: true });
 test.each([

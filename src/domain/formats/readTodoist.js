@@ -118,7 +118,7 @@ export function* readTodoist(text, fileName, { today, now, weekStart, isDayFirst
       });
       above.task = Object.assign(task, { seriesId: when?.recurrence ? task.id : null });
       if (unread.length > 0)
-        return `“${title}” keeps what could not be read in its notes. ${unread.join('. ')}`;
+        return `“${title}”: could not read “${unread.join('” or “')}”. That is kept in the task’s notes.`;
     },
 
     note(row) {

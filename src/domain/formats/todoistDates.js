@@ -6,9 +6,11 @@ import { monthNamed, plain } from '../quickAdd/words.js';
 const HALF_A_YEAR = 182;
 const IN_NUMBERS = /(?:^| )(\d\d?)\/(\d\d?)(?:\/\d+)?(?: |$)/;
 
-/** "12-Jan-27" and "12.01.27 00:00:00" become "12 jan 2027" and "12/01/27". @param {string} cell */
+/** "12-Jan-27" and "12.01.27 00:00:00" become "12 jan 2027" and "12/01/27", and "daily" "every day". @param {string} cell */
 const respelled = (cell) =>
   plain(cell)
+    .replace(/^(daily|everyday|every (morning|afternoon|evening|night))\b/, 'every day')
+    .replace(/^(week|month|year)ly\b/, 'every $1')
     .replace(/(\d)[t ]\d\d?:\d\d:\d\d.*$/, '$1')
     .replace(/^(\d\d?)[-/. ]+([a-z]{3,9})\.?[-/. ]+(\d\d)$/, '$1 $2 20$3')
     .replace(/^([a-z]{3,9}\.? \d\d?,?) (\d\d)$/, '$1 20$2')
