@@ -101,6 +101,7 @@ test('each goal’s days stand beside the others, with a verdict only on evidenc
   await openPatterns([swim, office, piano, gave, ...checkIns, ...swims, ...lessons]);
   await see('3.0 on 10 days · 3.0 on 20 others');
   expect(isShown(/^(Higher|Lower)$/)).toBe(false);
+  expect(screen.getAllByText(/^(Its days|Others)$/, { includeHiddenElements: true })).toHaveLength(2);
 
   await press('Energy', 'radio');
   await world.account.push([deleteOf(gave)]);
@@ -113,8 +114,20 @@ test('each goal’s days stand beside the others, with a verdict only on evidenc
   ]);
 
   await choose('Goal', 'Piano');
-  await control('button', 'Wednesday, December 9: no check-in');
+  await control('button', 'Wednesday, December 9: no energy for this goal');
   expect(listed(/^\d\.\d on/)).toEqual(['3.0 on 2 days · 2.6 on 28 others']);
+});
+
+test('under a goal filter, nothing denies the check-ins that do not name it', async () => {
+  const goal = aGoal();
+  await openPatterns([goal, aTask({ goalId: goal.id, ...doneOn('2027-01-02') }), rated('2027-01-04', 4, 4)]);
+  await choose('Goal', goal.title);
+  await press('Monday, January 4: no mood for this goal');
+  await see('Nothing for this goal on this day.');
+  await see(/^Check in on this goal’s days, and/);
+  await press('Timeline', 'tab');
+  await see(/^No check-in names this goal in these 30 days/);
+  expect(isShown(/^No check-ins/)).toBe(false);
 });
 
 test('with no data it says what would fill it, and while covered it works nothing out', async () => {

@@ -76,6 +76,17 @@ test('the week stands beside the one before, from either week start, and without
   expect(listed(/→/)).toEqual(['1 milestone · 0% → 33%', '2 tasks · 0% → 50%']);
 });
 
+test('an empty week after a busy one is not greeted as a first', async () => {
+  await openWith([old(), aTask(doneOn('2026-12-22')), rated('2026-12-29', 3, 3)]);
+  await tap('Weekly review');
+  await see('Focus this week');
+  expect(totals().slice(0, 2)).toEqual([
+    'steps done: 0. 1 the week before.',
+    'mood: 3.0. No check-ins the week before.',
+  ]);
+  expect(isShown(/are counted here/)).toBe(false);
+});
+
 test('a goal that stood still gets a next step, a pause or a pass, and what is left over is moved', async () => {
   const goals = ['Story', 'Piano', 'Savings'].map((title, index) =>
     old({ title, why: `Reason ${index}`, priority: ['high', 'medium', 'low'][index] }),

@@ -21,7 +21,7 @@ export function ChartCard({ goalId, span, onSpanChange }) {
   const means = meanRatings(points);
   const [mood, energy] = [means.mood, means.energy].map(oneDecimal);
   const summary =
-    `Mood and energy over ${span} days, with check-ins on ${counted(points.length, 'day')}. ` +
+    `Mood and energy over ${span} days, with check-ins ${goalId ? 'that name this goal ' : ''}on ${counted(points.length, 'day')}. ` +
     `Mood averages ${mood} and energy ${energy}, out of 5.`;
 
   return (
@@ -29,7 +29,9 @@ export function ChartCard({ goalId, span, onSpanChange }) {
       <Segmented label="Chart period" options={SPANS} value={span} onChange={onSpanChange} />
       {points.length === 0 ? (
         <Text color="muted" isCentred style={styles.empty}>
-          No check-ins in these {span} days. Check in to chart your mood and energy.
+          {goalId
+            ? `No check-in names this goal in these ${span} days. Name it under Related goals when you check in.`
+            : `No check-ins in these ${span} days. Check in to chart your mood and energy.`}
         </Text>
       ) : (
         <View accessible role="img" aria-label={summary} style={styles.figure}>

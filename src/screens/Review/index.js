@@ -48,7 +48,7 @@ export function Review({ navigation }) {
     },
     {
       key: 'focus',
-      title: 'Focus next week',
+      title: 'Focus this week',
       items: active.map((goal) => ({ id: `focus ${goal.id}`, goal })),
       Item: FocusGoal,
     },

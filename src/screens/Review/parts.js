@@ -25,7 +25,7 @@ export function Totals({ week, before }) {
   const rating = (/** @type {'mood' | 'energy'} */ measure) => [
     oneDecimal(week[measure]),
     measure,
-    before[measure] === null ? 'None' : oneDecimal(before[measure]),
+    before[measure] === null ? 'No check-ins' : oneDecimal(before[measure]),
   ];
   const figures = [
     [
@@ -37,8 +37,8 @@ export function Totals({ week, before }) {
     rating('energy'),
   ];
   const lacking = [
-    week.steps === 0 && 'Tasks and milestones that you finish are counted here.',
-    week.mood === null && 'Check in to see a week’s mood and energy.',
+    week.steps + before.steps === 0 && 'Tasks and milestones that you finish are counted here.',
+    (week.mood ?? before.mood) === null && 'Check in to see a week’s mood and energy.',
   ]
     .filter(Boolean)
     .join(' ');

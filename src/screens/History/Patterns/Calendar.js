@@ -29,6 +29,7 @@ export function Calendar({ goalId, measure, chosen, onChoose }) {
   const last = pagesBack === 0 ? today : addDays(first, DAYS - 1);
   const rated = useFocusedSelector((state) => selectRatedDays(state, first, last, goalId));
   const ratings = new Map(rated.map((each) => [each.day, each[measure]]));
+  const unrated = goalId ? `no ${measure} for this goal` : 'no check-in';
 
   /** @param {string} day */
   function cell(day) {
@@ -39,7 +40,7 @@ export function Calendar({ goalId, measure, chosen, onChoose }) {
     return (
       <ButtonOver
         key={day}
-        name={`${longDay(day)}: ${shown ? `${measure} ${shown}` : 'no check-in'}`}
+        name={`${longDay(day)}: ${shown ? `${measure} ${shown}` : unrated}`}
         onPress={() => onChoose(day === chosen ? null : day)}
         style={[
           styles.column,

@@ -16,7 +16,7 @@ import { selectGoalPatterns, selectWeekdayMeans } from '../../../redux/selectors
 import { SPANS } from '../ChartCard';
 import { Entry } from '../Entry';
 import { Calendar } from './Calendar';
-import { GoalPattern, WeekdayMeans } from './rows';
+import { DotKey, GoalPattern, WeekdayMeans } from './rows';
 
 const MEASURES = optionsFor(['mood', 'energy']);
 const ABOUT_GOALS =
@@ -46,24 +46,26 @@ export function Patterns({ goalId, span, onSpanChange }) {
 
   const name = capitalised(measure);
   const weekdays = means.some((mean) => mean !== null) ? [{ id: 'weekdays', name, means }] : [];
+  const shownGoals = goals.filter(({ id }) => !goalId || id === goalId);
   const sections = [
     ...(day && entries
       ? [
           orHint(
             { key: 'day', title: fullDay(day, today), items: entries, Item: Entry },
-            'Nothing was recorded on this day.',
+            goalId ? 'Nothing for this goal on this day.' : 'Nothing was recorded on this day.',
           ),
         ]
       : []),
     orHint(
       { key: 'weekdays', title: `${name} by weekday`, items: weekdays, Item: WeekdayMeans },
-      `Check in, and your ${measure} on each weekday will show here.`,
+      `Check in${goalId ? ' on this goal’s days' : ''}, and your ${measure} on each weekday will show here.`,
     ),
     orHint(
       {
         key: 'goals',
         title: `${name} on each goal’s days`,
-        items: goals.filter(({ id }) => !goalId || id === goalId),
+        action: shownGoals.length > 0 && <DotKey />,
+        items: shownGoals,
         Item: GoalPattern,
       },
       'Check in on days when you work on a goal, and on days when you do not.',

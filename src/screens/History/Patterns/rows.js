@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { counted, oneDecimal, weekdayName, weekdaysFrom } from '../../../components/ui/format';
-import { FILL } from '../../../components/ui/layout';
+import { FILL, Inline } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { RADIUS, RATING_COLORS, SPACE, themed } from '../../../components/ui/theme';
 import { useAppSelector } from '../../../redux/hooks';
@@ -44,9 +44,12 @@ export function WeekdayMeans({ item: { name, means } }) {
 /** @param {{ item: ReturnType<typeof import('../../../redux/selectors/patterns').selectGoalPatterns>[number] }} props */
 export function GoalPattern({ item: { goal, own, others, hasEnough, verdict } }) {
   const styles = useStyles();
-  const place = (/** @type {number} */ mean) => ({
-    left: /** @type {`${number}%`} */ (`${(mean - 1) * 25}%`),
-  });
+  const place = (/** @type {number} */ mean) => [
+    styles.onScale,
+    {
+      left: /** @type {`${number}%`} */ (`${(mean - 1) * 25}%`),
+    },
+  ];
   const rest =
     others.count === 0 ? 'no other days' : `${oneDecimal(others.mean)} on ${counted(others.count, 'other')}`;
   return (
@@ -77,6 +80,18 @@ export function GoalPattern({ item: { goal, own, others, hasEnough, verdict } })
   );
 }
 
+export function DotKey() {
+  const styles = useStyles();
+  return (
+    <Inline aria-hidden gap="xs">
+      <View style={[styles.dot, styles.own]} />
+      <Text type="detail">Its days </Text>
+      <View style={styles.dot} />
+      <Text type="detail">Others</Text>
+    </Inline>
+  );
+}
+
 const useStyles = themed((colors) => ({
   bars: { flexDirection: 'row', alignItems: 'flex-end', padding: SPACE.md },
   weekday: { flex: 1, alignItems: 'center', gap: 2 },
@@ -97,12 +112,10 @@ const useStyles = themed((colors) => ({
     marginHorizontal: DOT_SIZE / 2,
     backgroundColor: colors.line,
   },
+  onScale: { position: 'absolute', top: 1, margin: -DOT_SIZE / 2 },
   dot: {
-    position: 'absolute',
-    top: 1,
     width: DOT_SIZE,
     height: DOT_SIZE,
-    margin: -DOT_SIZE / 2,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.control,
