@@ -7,6 +7,7 @@ import {
   isShown,
   listed,
   onServer,
+  openGoal,
   openNotes,
   openTab,
   openWith,
@@ -17,8 +18,9 @@ import {
   tap,
   tick,
   type,
+  untilIdle,
 } from '../support/app';
-import { aGoal, aMilestone, aNote, aTask } from '../support/records';
+import { aGoal, aMilestone, aNote, aTask, dayIn, done } from '../support/records';
 
 setUpApp();
 
@@ -144,4 +146,41 @@ test('a cleared note goes when its editor closes, and a new goal cannot start ar
   await press('New goal');
   await control('radio', 'Paused');
   expect(screen.queryByRole('radio', { name: 'Archived' })).toBeNull();
+});
+
+test('Due today keeps its count once all of it is done', async () => {
+  await openWith([aTask({ dueDate: dayIn(0) }), aTask({ title: 'Later', dueDate: dayIn(1) })]);
+  await tick('Easy run');
+  await gone('Easy run');
+  expect(listed(/^(Due today|1 done)$/)).toEqual(['Due today', '1 done']);
+});
+
+test('a late task says so wherever no heading does, and a finished one gives the day it was done', async () => {
+  const goal = aGoal();
+  const dates = () => listed(/^(Late|Done|Jan \d$)/);
+  await openWith([
+    goal,
+    aTask({ goalId: goal.id, dueDate: '2027-01-02' }),
+    aTask({ goalId: goal.id, title: 'Socks', dueDate: '2027-01-01', ...done(-1) }),
+  ]);
+  await see('Easy run');
+  expect(dates()).toEqual(['Jan 2']);
+  await openTab('Tasks');
+  await see('By priority');
+  expect(dates()).toEqual(['Jan 2']);
+  await tap('By priority');
+  await see('Late · Jan 2');
+  await openGoal(goal.title);
+  await see('Socks');
+  expect(dates()).toEqual(['Late · Jan 2', 'Done yesterday']);
+});
+
+test('a new goal opens with no word about where it went', async () => {
+  await openWith();
+  await press('Add your first goal');
+  await type('Title', 'Learn Welsh');
+  await press('Save');
+  await control('button', 'Edit');
+  await untilIdle();
+  expect(isShown(/^Saved in/)).toBe(false);
 });

@@ -139,7 +139,7 @@ test('errors, Undo, dialogs and going offline are spoken, once each', async () =
   expect(phone.spoken).toEqual([
     `Completed: ${SECRET_TITLE}. Undo is offered.`,
     'Offline – changes saved on this device',
-    expect.stringMatching(/^Not saved yet/),
+    'Not saved yet. Check Title.',
     'Enter a title.',
     'Discard changes?',
   ]);

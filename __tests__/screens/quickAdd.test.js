@@ -10,9 +10,11 @@ import {
   openGoal,
   openTab,
   openWith,
+  passTime,
   press,
   pressBack,
   see,
+  setClock,
   setUpApp,
   type,
   world,
@@ -34,7 +36,7 @@ test('one tap and one line make a task with a goal, a repeat and a priority', as
   await type('Title', 'Long run every sat #half !high');
   for (const chip of ['Every Sat, from Jan 9', goal.title, 'High']) await control('button', `Remove ${chip}`);
   await press('Add');
-  await see(`Added “Long run” · Every Sat, from Jan 9 · ${goal.title}`);
+  await see(`Added “Long run” · In Tasks · Every Sat, from Jan 9 · ${goal.title}`);
   expect(await field('Title')).toHaveDisplayValue('');
   const task = await onServer({
     title: 'Long run',
@@ -83,7 +85,7 @@ test('a paste makes one task for each line, all or none, with one Undo', async (
 
   await type('Title', '- Wash\r\n\r\n- Dry\r\n- Iron tomorrow\r\n- Air\r\n');
   await press('Add 4 tasks');
-  await see('Added 4 tasks');
+  await see('Added 4 tasks · In Tasks');
   expect(listed(/^(Fine|Wash|Dry|Iron|Air)$/)).toEqual(['Wash', 'Dry', 'Air', 'Iron']);
   await press('Undo');
   await gone('Wash');
@@ -140,4 +142,15 @@ test('typed text outlasts closing the sheet, and goes with More options to an ed
   await press('New task');
   await waitFor(async () => expect(await field('Title')).toHaveDisplayValue(''));
   expect(isShown(/^Added/)).toBe(false);
+});
+
+test('left open past midnight, it adds for the new day', async () => {
+  setClock(2027, 0, 5, 23, 59);
+  await openWith();
+  await press('New task');
+  await type('Title', 'Stretch');
+  await passTime(120_000);
+  await press('Add');
+  await see('Added “Stretch” · In Tasks · Today');
+  await onServer({ title: 'Stretch', dueDate: '2027-01-06' });
 });

@@ -4,7 +4,6 @@ import {
   atRest,
   choose,
   field,
-  gone,
   isShown,
   onServer,
   openGoal,
@@ -124,6 +123,21 @@ test('finishing a milestone says what becomes of its repeat, and the completed g
   await see('Nothing needs attention');
 });
 
+test('finishing a milestone says when that would count a repeat before its day', async () => {
+  const goal = aGoal();
+  const milestone = aMilestone(goal);
+  await openWith([
+    goal,
+    milestone,
+    aDailyTask({ goalId: goal.id, milestoneId: milestone.id, dueDate: dayIn(1) }),
+  ]);
+  await openGoal(goal.title);
+  await tick(milestone.title);
+  await see(/A repeat that is not due yet would count as done today\.$/);
+  await press('Complete tasks');
+  await onServer({ status: 'done', dueDate: dayIn(1) });
+});
+
 test('deleting the last open step asks to complete the goal, and undoing that offers to reopen it', async () => {
   const goal = aGoal();
   await openWith([
@@ -165,10 +179,11 @@ test('undoing a tick from inside the next occurrence’s editor blames no other 
   await openWith([aDailyTask()]);
   await tick('Easy run');
   await see('Tomorrow');
-  await gone('Due today');
+  await untilIdle();
   await tap('Easy run');
-  await type('Notes', 'For tomorrow');
   await press('Undo');
+  await see('This task has been deleted.');
+  await type('Notes', 'For tomorrow');
   await see('This task has been deleted. Saving brings it back.');
   await press('Save');
   await onServer({ notes: 'For tomorrow', dueDate: dayIn(1) });

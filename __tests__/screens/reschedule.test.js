@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  arrived,
   choose,
   control,
   hasButton,
@@ -26,6 +27,14 @@ const serverHas = (expected) =>
     const tasks = (await world.account.copies()).filter((copy) => 'recurrence' in copy);
     expect(tasks.map(({ status, dueDate }) => `${status} ${dueDate}`).sort()).toEqual(expected);
   });
+const swipe = () =>
+  act(
+    () =>
+      void screen
+        .getAllByRole('button')
+        .find(({ props }) => props.accessibilityActions?.length)
+        .props.onAccessibilityAction({ nativeEvent: { actionName: 'Delete' } }),
+  );
 
 test.each([
   ['Today', '2027-01-05'],
@@ -57,7 +66,7 @@ test('Skip and Catch up say where a repeat goes, and complete nothing', async ()
   await openWith([runs()]);
   await press('Reschedule Easy run');
   await see('Every Mon, Wed and Sat · Due Wed, Dec 23, 2026');
-  await see('Skips 6 · Next is Tomorrow');
+  await see('Skips 6 · Next is tomorrow');
   await press('Skip this one');
   await serverHas(['open 2026-12-26']);
   await press('Reschedule Easy run');
@@ -76,6 +85,14 @@ test('a late tick counts from the due date, and its bar offers to catch up', asy
   await serverHas(['done 2026-12-23', 'open 2026-12-26']);
   await press('Catch up');
   await serverHas(['done 2026-12-23', 'open 2027-01-06']);
+});
+
+test('catching up after a tick does not make a repeat due again today', async () => {
+  await openWith([aTask({ dueDate: '2026-12-22', recurrence: { kind: 'daily' } })]);
+  await tick('Easy run');
+  await press('Catch up');
+  await see('Caught up to tomorrow: Easy run');
+  await serverHas(['done 2026-12-22', 'open 2027-01-06']);
 });
 
 test('after ten days ill, two taps clear Overdue with no false completion, and one Undo brings it back', async () => {
@@ -97,8 +114,9 @@ test('after ten days ill, two taps clear Overdue with no false completion, and o
   await see('Show 34 more');
   await press('Reschedule');
   await see('Move 36 overdue tasks');
+  await see(/^Repeats skip what was missed/);
   await press('Today');
-  await see('Moved 36 tasks');
+  await see('Moved 36 tasks, 1 repeat to a later day');
   await serverHas(['open 2026-12-01', ...Array(35).fill('open 2027-01-05'), 'open 2027-01-06']);
   await see('Run 16 km');
   await press('Undo');
@@ -132,20 +150,26 @@ test('deleting a repeat asks whether to skip this one or end it', async () => {
   await onServer({ dueDate: '2026-12-26', notes: 'Typed first' });
 
   await openTab('Tasks');
-  const swipe = () =>
-    act(
-      () =>
-        void screen
-          .getAllByRole('button')
-          .find(({ props }) => props.accessibilityActions?.length)
-          .props.onAccessibilityAction({ nativeEvent: { actionName: 'Delete' } }),
-    );
   await see('Easy run');
   swipe();
   await press('Cancel');
   swipe();
   await press('End the repeat');
   await onServer({ deleted: true });
+});
+
+test('ending a repeat by swipe keeps, in a notice, what arrived during the question', async () => {
+  const task = runs();
+  await openWith([task]);
+  await openTab('Tasks');
+  await see('Easy run');
+  swipe();
+  await see('Skip this one, or end it?');
+  await world.account.push([editOf(task, { notes: 'Unseen words' })]);
+  await arrived('Unseen words');
+  await press('End the repeat');
+  await tap('Review 1');
+  await see('Unseen words');
 });
 
 test('the editor sets repeats by weeks, by years and from completion', async () => {

@@ -75,7 +75,7 @@ test('results are grouped by kind, and each row opens its record', async () => {
     'Check-ins',
   ]);
   expect(shown(/.knee strap|physio/)).toEqual(['Ask the physio about my knee', 'Buy a knee strap']);
-  await see('Run a half marathon · Done Yesterday');
+  await see('Run a half marathon · Done yesterday');
   expect(phone.spoken).toContain('6 results');
 
   for (const [row, label] of [

@@ -296,3 +296,38 @@ test('a server that is too old is sent nothing until it has been updated', async
   setOnline(true);
   await onServer({ status: 'done' });
 });
+
+test('a milestone being edited when its goal is deleted promises nothing, and can go to another goal', async () => {
+  const [goal, spare] = [aGoal(), aGoal({ title: 'Spare goal' })];
+  await openWith([
+    goal,
+    spare,
+    aMilestone(goal, { dueDate: dayIn(0) }),
+    aMilestone(spare, { title: 'First' }),
+  ]);
+  await tap('Run 10 km');
+  await type('Description', 'Typed here');
+  await onOtherDevice(remove('goal', goal.id));
+  await see('Its goal was deleted. Choose another goal to keep this milestone.');
+  await choose('Goal', spare.title);
+  await press('Save');
+  await onServer({ description: 'Typed here', goalId: spare.id, order: 1 });
+});
+
+test('a notice says whose each value is', async () => {
+  const task = aTask({ dueDate: dayIn(0) });
+  await openWith([task]);
+  await tap(task.title);
+  await type('Title', 'Mine');
+  await world.account.push([editOf(task, { title: 'Theirs' })]);
+  await arrived('Theirs');
+  await press('Save');
+  await tap(REVIEW);
+  await see('Theirs');
+  expect(listed(/^(Title, |Mine$|Theirs$)/)).toEqual([
+    'Title, from the other device',
+    'Theirs',
+    'Title, now',
+    'Mine',
+  ]);
+});

@@ -40,7 +40,7 @@ export function CheckInEditor({ navigation, route }) {
       <TextField label="Accomplishments" multiline {...bind('accomplishments')} />
       <TextField label="Challenges" multiline {...bind('challenges')} />
       {goals.length > 0 && (
-        <Field label="Related goals">
+        <Field label="Related goals" error={editor.errors.goalIds}>
           <ChipGroup>
             {goals.map(({ id, title }) => (
               <Chip

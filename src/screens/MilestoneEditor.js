@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { DateField } from '../components/forms/DateField';
 import { EditorScreen } from '../components/forms/EditorScreen';
+import { GoalSelect } from '../components/forms/GoalSelect';
 import { useEditor } from '../components/forms/useEditor';
-import { Absent } from '../components/records/EmptyState';
 import { STEP_STATUS_OPTIONS } from '../components/records/labels';
 import { useAskAboutTasks } from '../components/records/questions';
 import { TextField, TitleField } from '../components/ui/Field';
@@ -11,7 +11,6 @@ import { Select } from '../components/ui/Select';
 import { completing, placing } from '../redux/edits/milestones';
 import { useAppSelector } from '../redux/hooks';
 import { selectMilestones } from '../redux/selectors/goals';
-import { selectCopy } from '../redux/selectors/records';
 
 /** @param {import('../navigation/routes').ScreenProps<'MilestoneEditor'>} props */
 export function MilestoneEditor({ route }) {
@@ -21,20 +20,26 @@ export function MilestoneEditor({ route }) {
   const editor = useEditor('milestone', id, { goalId }, chosenPlace !== null);
   const { bind, stored, values } = editor;
   const milestones = useAppSelector((state) => selectMilestones(state, values.goalId));
-  const knowsGoal = useAppSelector((state) => Boolean(selectCopy(state, 'goal', values.goalId)));
-  if (editor.isNew && !knowsGoal) return <Absent noun="goal" />;
+  const [hasMoved, setMoved] = useState(false);
+  /** @param {string | null} chosen */
+  function moveTo(chosen) {
+    setMoved(true);
+    setChosenPlace(null);
+    if (chosen) editor.change({ goalId: chosen });
+  }
 
   const others = milestones.filter((milestone) => milestone.id !== values.id);
   const places = [
     { value: 0, label: '1 · First' },
     ...others.map(({ title }, index) => ({ value: index + 1, label: `${index + 2} · After ${title}` })),
   ];
-  const place = stored ? milestones.indexOf(stored) : others.length;
+  const isPlaced = stored && !hasMoved;
+  const place = isPlaced ? milestones.indexOf(stored) : others.length;
 
   async function save() {
     const taskIds = values.status === 'done' && stored?.status === 'open' ? await askAboutTasks(values) : [];
     if (!taskIds) return;
-    const newPlace = chosenPlace ?? (stored ? null : Infinity);
+    const newPlace = chosenPlace ?? (isPlaced ? null : Infinity);
     editor.save({
       along: (state, saved) => [
         ...(newPlace === null ? [] : placing(state, saved, newPlace)),
@@ -50,6 +55,7 @@ export function MilestoneEditor({ route }) {
       deleteWarning="Its tasks stay with the goal, under Unassigned."
     >
       <TitleField autoFocus={editor.isNew} onSubmitEditing={save} {...bind('title')} />
+      {(editor.goalProblem || hasMoved) && <GoalSelect {...bind('goalId')} onChange={moveTo} />}
       <DateField label="Due date" shortcuts={['No date']} {...bind('dueDate')} />
       <Select label="Order" options={places} value={chosenPlace ?? place} onChange={setChosenPlace} />
       <SegmentedField label="Status" options={STEP_STATUS_OPTIONS} {...bind('status')} />

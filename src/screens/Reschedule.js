@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { DayPicker } from '../components/forms/DateInput';
-import { describeRule } from '../components/records/labels';
+import { dayInSentence, describeRule } from '../components/records/labels';
 import { catchUpOne, moveOverdue, moveTo, skipOne } from '../components/records/moves';
-import { counted, dotted, fullDay, relativeDay, weekdayName } from '../components/ui/format';
+import { counted, dotted, fullDay, weekdayName } from '../components/ui/format';
 import { Icon } from '../components/ui/Icon';
 import { ROW } from '../components/ui/layout';
 import { Sheet } from '../components/ui/Overlay';
@@ -32,7 +32,7 @@ function describe(tasks, isAllOverdue, today) {
     const hasRepeats = tasks.some(({ recurrence }) => recurrence);
     return [
       `Move ${counted(tasks.length, 'overdue task')}`,
-      hasRepeats ? 'Repeats go to their first scheduled day from then.' : '',
+      hasRepeats ? 'Repeats skip what was missed, and go to their first scheduled day from then.' : '',
     ];
   }
   const [{ title, recurrence, dueDate }] = tasks;
@@ -100,7 +100,7 @@ export function Reschedule({ ids, isAllOverdue, onClose }) {
 function RepeatOptions({ task, today, onChoose }) {
   const { dueDate, skipped } = catchUp(task, today);
   const afterSkip = dayAfterSkip(task, today);
-  const next = (/** @type {string} */ day) => `Next is ${relativeDay(day, today)}`;
+  const next = (/** @type {string} */ day) => `Next is ${dayInSentence(day, today)}`;
   return (
     <>
       {!!task.dueDate && task.dueDate < today && (

@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { differingFields } from '../../domain/content';
-import { live } from '../../domain/copies';
+import { isWithdrawn, live } from '../../domain/copies';
 import { blankOf, DESCRIPTORS } from '../../domain/entities';
 import { remove } from '../../redux/edits/write';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
@@ -86,6 +86,11 @@ export function useEditing(entity, id, { start, resume } = {}) {
   const isChanged = Object.keys(edits.typed).length > 0;
   useHoldOpen(isChanged);
 
+  const { noun, links } = DESCRIPTORS[entity];
+  const needsGoal = links.some(({ isRequired }) => isRequired);
+  const { goalId } = /** @type {Values} */ ({ ...current, ...edits.typed });
+  const goal = useAppSelector((state) => (needsGoal ? selectCopy(state, 'goal', goalId) : undefined));
+
   // A key can come between a save and the render that follows it.
   const latest = useRef({ edits, saved: /** @type {Records[E] | undefined} */ (undefined) });
   const [stateAtOpening] = useState(store.getState);
@@ -100,7 +105,12 @@ export function useEditing(entity, id, { start, resume } = {}) {
   }
 
   return {
-    isMissing: !stored && !lastKnown,
+    /** The noun for what its address names and this device lacks. */
+    missing: id ? !stored && !lastKnown && noun : needsGoal && !goal && 'goal',
+    /** Why it cannot be saved where it is. */
+    goalProblem: goal && !live(goal) && `Its goal was deleted. Choose another goal to keep this ${noun}.`,
+    /** An occurrence that was taken back is taken back again, unless it has been edited. */
+    canReturn: isChanged || !isWithdrawn(copy),
     isNew: !id,
     isDeleted: Boolean(copy && !stored),
     isChanged,

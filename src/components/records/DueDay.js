@@ -3,14 +3,14 @@ import { dotted, relativeDay } from '../ui/format';
 import { Text } from '../ui/Text';
 
 /**
- * A due date. Once it has passed it is red, and `late` is said before it.
- * @param {{ day: string, late?: string }} props
+ * A due date. Once it has passed it is red, and says so unless its heading does.
+ * @param {{ day: string, isUnderOverdue?: boolean }} props
  */
-export function DueDay({ day, late }) {
+export function DueDay({ day, isUnderOverdue }) {
   const today = useToday();
   return (
     <Text type="detail" color={day < today ? 'danger' : 'muted'}>
-      {dotted(day < today && late, relativeDay(day, today))}
+      {dotted(day < today && !isUnderOverdue && 'Late', relativeDay(day, today))}
     </Text>
   );
 }

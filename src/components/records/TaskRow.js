@@ -1,5 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { localDay } from '../../domain/localTime';
+import { completionTime } from '../../domain/ordering';
 import { useAppNavigation } from '../../navigation/routes';
 import { setTaskDone } from '../../redux/edits/tasks';
 import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
@@ -7,26 +9,35 @@ import { selectGoal, selectRecord } from '../../redux/selectors/records';
 import { sheetChanged } from '../../redux/statusSlice';
 import { Checkbox } from '../ui/Checkbox';
 import { Detail } from '../ui/Detail';
-import { relativeDay } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE, themed } from '../ui/theme';
 import { ButtonOver } from '../ui/Touchable';
 import { DueDay } from './DueDay';
-import { capitalised } from './labels';
+import { capitalised, dayInSentence } from './labels';
 
 /**
  * @param {object} props
  * @param {import('../../domain/types').Task} props.task
  * @param {boolean} [props.isUnderGoal] the list around it already names its goal
+ * @param {boolean} [props.isUnderOverdue]
  * @param {import('react').ReactNode} [props.title] in place of the plain one
  * @param {import('react').ReactNode} [props.detail] in place of its goal
  * @param {import('react').ReactNode} [props.below]
  * @param {Record<string, () => void>} [props.actions]
  * @param {boolean} [props.isSwiping] a mouse ends its swipe with a click, which must do nothing
  */
-function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, below, actions, isSwiping }) {
+function TaskRowView({
+  task: listed,
+  isUnderGoal,
+  isUnderOverdue,
+  title: shownTitle,
+  detail,
+  below,
+  actions,
+  isSwiping,
+}) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -34,7 +45,7 @@ function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, bel
   const task = useAppSelector((state) => selectRecord(state, 'task', listed.id)) ?? listed;
   const goalTitle = useAppSelector((state) => selectGoal(state, task.goalId)?.title);
 
-  const { id, title, priority, dueDate, recurrence } = task;
+  const { id, title, priority, recurrence } = task;
   const isDone = task.status === 'done';
   const text = detail ?? ((!isUnderGoal && goalTitle) || (priority !== 'medium' && capitalised(priority)));
   const signs = <Detail text={text} priority={priority} repeats={!!recurrence} />;
@@ -57,8 +68,11 @@ function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, bel
         </>
       }
       marks={!text && signs}
-      aside={isDone && !detail && !!dueDate && <Text type="detail">{relativeDay(dueDate, today)}</Text>}
-      trailing={!isDone && <DateButton task={task} isIdle={isSwiping} />}
+      aside={
+        isDone &&
+        !detail && <Text type="detail">Done {dayInSentence(localDay(completionTime(task)), today)}</Text>
+      }
+      trailing={!isDone && <DateButton task={task} isIdle={isSwiping} isUnderOverdue={isUnderOverdue} />}
       actions={actions}
       onPress={() => isSwiping || navigation.navigate('TaskEditor', { id })}
     />
@@ -67,8 +81,8 @@ function TaskRowView({ task: listed, isUnderGoal, title: shownTitle, detail, bel
 
 export const TaskRow = memo(TaskRowView);
 
-/** @param {{ task: import('../../domain/types').Task, isIdle?: boolean }} props */
-function DateButton({ task: { id, title, dueDate }, isIdle }) {
+/** @param {{ task: import('../../domain/types').Task, isIdle?: boolean, isUnderOverdue?: boolean }} props */
+function DateButton({ task: { id, title, dueDate }, isIdle, isUnderOverdue }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   return (
@@ -78,7 +92,11 @@ function DateButton({ task: { id, title, dueDate }, isIdle }) {
       style={styles.target}
     >
       <View style={styles.pill}>
-        {dueDate ? <DueDay day={dueDate} /> : <Icon name="calendar" size={16} />}
+        {dueDate ? (
+          <DueDay day={dueDate} isUnderOverdue={isUnderOverdue} />
+        ) : (
+          <Icon name="calendar" size={16} />
+        )}
       </View>
     </ButtonOver>
   );

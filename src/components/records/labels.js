@@ -1,9 +1,14 @@
 // The words for the values of records.
+import { daysBetween } from '../../domain/days';
 import { GOAL_STATUSES, PRIORITIES, STEP_STATUSES } from '../../domain/entities/fields';
-import { counted, listed, weekdayName } from '../ui/format';
+import { counted, listed, relativeDay, weekdayName } from '../ui/format';
 
 /** @param {string} word */
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
+
+/** A day inside a sentence: "today", "Fri", "18 Apr". @type {(day: string, today: string) => string} */
+export const dayInSentence = (day, today) =>
+  Math.abs(daysBetween(today, day)) <= 1 ? relativeDay(day, today).toLowerCase() : relativeDay(day, today);
 
 /** @type {<const Value extends string>(values: readonly Value[]) => { value: Value, label: string }[]} */
 export const optionsFor = (values) => values.map((value) => ({ value, label: capitalised(value) }));

@@ -1,23 +1,28 @@
 // Rescheduling, with the words for its Undo bar.
 import { localDay } from '../../domain/localTime';
 import { catchingUp, reschedule, skipping } from '../../redux/edits/reschedule';
-import { counted, relativeDay } from '../ui/format';
+import { counted } from '../ui/format';
+import { dayInSentence } from './labels';
 
 /** @type {(done: string) => (moved: import('../../domain/types').Task[]) => string} */
 const saying = (done) => (moved) => {
   if (moved.length > 1) return `${done} ${counted(moved.length, 'task')}`;
   const [{ title, dueDate }] = moved;
-  return `${done} to ${dueDate ? relativeDay(dueDate, localDay(Date.now())) : 'no date'}: ${title}`;
+  return `${done} to ${dueDate ? dayInSentence(dueDate, localDay(Date.now())) : 'no date'}: ${title}`;
 };
 
 /** @param {string} id */
 export const skipOne = (id) => reschedule([id], skipping, saying('Skipped'));
 
-/** @param {string} id */
-export const catchUpOne = (id) => reschedule([id], catchingUp(), saying('Caught up'));
+/** @param {string} id @param {string} [from] in place of today */
+export const catchUpOne = (id, from) => reschedule([id], catchingUp(from), saying('Caught up'));
 
 /** @type {(ids: string[], day: string | null) => import('../../redux/store').Thunk} Exactly there, and a repeat keeps its rule. */
 export const moveTo = (ids, day) => reschedule(ids, () => day, saying('Moved'));
 
 /** @type {(ids: string[], day: string) => import('../../redux/store').Thunk} */
-export const moveOverdue = (ids, day) => reschedule(ids, catchingUp(day), saying('Moved'));
+export const moveOverdue = (ids, day) =>
+  reschedule(ids, catchingUp(day), (moved) => {
+    const later = moved.length > 1 ? moved.filter(({ dueDate }) => dueDate !== day).length : 0;
+    return saying('Moved')(moved) + (later > 0 ? `, ${counted(later, 'repeat')} to a later day` : '');
+  });

@@ -14,11 +14,14 @@ export function useAskAboutTasks() {
   return async (/** @type {import('../../domain/types').Milestone} */ milestone) => {
     const tasks = selectOpenTasks(store.getState(), milestone);
     if (tasks.length === 0) return [];
-    const repeats = tasks.filter(({ recurrence }) => recurrence).length;
-    const aboutRepeats = ` ${counted(repeats, 'repeating task')} will carry on under Unassigned once completed.`;
+    const repeats = tasks.filter(({ recurrence }) => recurrence);
+    const isEarly = repeats.some(({ dueDate }) => dueDate && dueDate > store.getState().status.today);
+    const aboutRepeats =
+      ` ${counted(repeats.length, 'repeating task')} will carry on under Unassigned once completed.` +
+      (isEarly ? ' A repeat that is not due yet would count as done today.' : '');
     return ask({
       title: 'Complete its open tasks?',
-      message: `“${milestone.title}” still has ${counted(tasks.length, 'open task')}.${repeats > 0 ? aboutRepeats : ''}`,
+      message: `“${milestone.title}” still has ${counted(tasks.length, 'open task')}.${repeats.length > 0 ? aboutRepeats : ''}`,
       answers: [
         { label: 'Complete tasks', value: tasks.map(({ id }) => id) },
         { label: 'Leave them open', value: [], kind: 'secondary' },

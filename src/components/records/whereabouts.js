@@ -8,9 +8,10 @@ import { capitalised } from './labels';
 /** @import { Entity, Values } from '../../domain/types' */
 /** @import { State, Thunk } from '../../redux/store' */
 
-/** @type {Partial<Record<Entity, (record: Values, context: { state: State, goal?: string, today: string }) => string>>} */
+/** @type {Partial<Record<Entity, (record: Values, context: { state: State, goal?: string, today: string }) => string | false>>} */
 const PLACES = {
-  goal: ({ status }) => `Saved in Goals, under ${capitalised(status)}`,
+  // Its own screen opens, and Goals lists the active ones unless told otherwise.
+  goal: ({ status }) => status !== 'active' && `Saved in Goals, under ${capitalised(status)}`,
   milestone({ id, goalId }, { state, goal }) {
     const place = selectMilestones(state, goalId).findIndex((milestone) => milestone.id === id) + 1;
     return `Saved as milestone ${place} of ${goal}`;

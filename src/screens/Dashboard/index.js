@@ -67,15 +67,20 @@ function useSections(doneToday) {
     { key: 'next', title: 'Next steps', items: nextSteps, Item: Step },
     { key: 'quiet', title: 'Goals with no activity in 14 days', items: quietGoals, Item: QuietGoal },
   ];
+  // A finished day keeps its heading for the count. With nothing else to list, the empty state has that.
+  const keepsToday = doneToday > 0 && sections.some(({ items }) => items.length > 0);
   return sections
-    .filter(({ items }) => items.length > 0)
+    .filter(({ key, items }) => items.length > 0 || (key === 'today' && keepsToday))
     .map((section) => ({
       count: section.items.length,
       ...section,
-      fold: {
-        isFolded: folded.includes(section.key),
-        toggle: () => dispatch(preferencesChanged({ folded: xor(folded, [section.key]) })),
-      },
+      fold:
+        section.items.length === 0
+          ? undefined
+          : {
+              isFolded: folded.includes(section.key),
+              toggle: () => dispatch(preferencesChanged({ folded: xor(folded, [section.key]) })),
+            },
     }));
 }
 
@@ -147,8 +152,9 @@ export function Dashboard() {
 /** @type {(step: Task | Milestone) => step is Milestone} */
 const isMilestone = (step) => 'order' in step;
 
-/** @param {{ item: Task | Milestone }} props */
-const Step = ({ item }) => (isMilestone(item) ? <MilestoneRow milestone={item} /> : <TaskRow task={item} />);
+/** Whatever is late here is under Overdue. @param {{ item: Task | Milestone }} props */
+const Step = ({ item }) =>
+  isMilestone(item) ? <MilestoneRow milestone={item} /> : <TaskRow task={item} isUnderOverdue />;
 
 /** @param {{ milestone: Milestone }} props */
 function MilestoneRow({ milestone: { id, goalId, title, dueDate } }) {
@@ -160,7 +166,7 @@ function MilestoneRow({ milestone: { id, goalId, title, dueDate } }) {
       title={title}
       leading={<Icon name="milestone" color="warning" size={22} />}
       detail={dotted('Milestone', goalTitle)}
-      aside={!!dueDate && <DueDay day={dueDate} />}
+      aside={!!dueDate && <DueDay day={dueDate} isUnderOverdue />}
     />
   );
 }

@@ -95,7 +95,7 @@ function MilestoneRow({ milestone, firstMoved, isOpen, onToggle, onDrag }) {
         isDone={isDone}
         leading={<Checkbox label={title} isChecked={isDone} onChange={toggle} />}
         detail={isDone ? `Done ${shortDay(localDay(completionTime(milestone)), today)}` : tasks}
-        aside={!isDone && !!dueDate && <DueDay day={dueDate} late="Late" />}
+        aside={!isDone && !!dueDate && <DueDay day={dueDate} />}
         trailing={
           // Screen readers get the row's actions, and keyboards the editor's Order field.
           <Pressable

@@ -18,7 +18,7 @@ export function NoteEditor({ route: { params = {} } }) {
   const note = useAutosave(params);
   const { values, errors, problem, change } = note;
   const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
-  if (note.isMissing) return <Absent noun="note" />;
+  if (note.missing) return <Absent noun={note.missing} />;
 
   async function confirmDelete() {
     const question = {

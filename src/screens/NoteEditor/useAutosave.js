@@ -6,8 +6,8 @@ import { sayWhereItWent } from '../../components/records/whereabouts';
 import { useAppNavigation } from '../../navigation/routes';
 import { noteIn, removeIfCleared, saveNote, settleDrafts } from '../../redux/edits/drafts';
 import { draftDropped, draftKept } from '../../redux/events';
-import { useAppDispatch, useAppSelector, useAppStore } from '../../redux/hooks';
-import { selectCopy, selectDrafts } from '../../redux/selectors/records';
+import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { selectDrafts } from '../../redux/selectors/records';
 import { noteOpened } from '../../redux/statusSlice';
 
 /** @import { Note } from '../../domain/types' */
@@ -16,7 +16,6 @@ const PAUSE_MS = 800;
 /** Someone who never pauses is still saved this often. */
 const LONGEST_UNSAVED_MS = 5000;
 
-const GOAL_DELETED = 'Its goal was deleted. Choose another goal to keep this note.';
 const NOTE_DELETED = 'This note has been deleted. Writing in it brings it back.';
 
 /**
@@ -32,7 +31,7 @@ export function useAutosave({ id, goalId = '' }) {
     start: { goalId },
     resume: draft && { opened: draft.opened, values: noteIn(draft) },
   });
-  const { values, errors, stored } = editing;
+  const { values, errors, stored, goalProblem } = editing;
   const noteId = values.id;
 
   const latest = useRef(editing);
@@ -75,15 +74,10 @@ export function useAutosave({ id, goalId = '' }) {
     [dispatch, navigation, noteId, save],
   );
 
-  const isGoalDeleted = useAppSelector(
-    (state) => 'deleted' in (selectCopy(state, 'goal', values.goalId) ?? {}),
-  );
-  const isRefused = isGoalDeleted || Object.keys(errors).length > 0;
+  const isRefused = goalProblem || Object.keys(errors).length > 0;
   return {
     ...editing,
-    problem: isGoalDeleted
-      ? GOAL_DELETED
-      : (errors.goalId ?? (editing.isDeleted && navigation.isFocused() ? NOTE_DELETED : null)),
+    problem: goalProblem || errors.goalId || (editing.isDeleted && navigation.isFocused() && NOTE_DELETED),
     standing: editing.isChanged ? isRefused && 'Draft on this device' : stored && !isRefused && 'Saved',
 
     /** @param {Partial<Note>} fields */

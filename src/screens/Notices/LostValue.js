@@ -52,17 +52,17 @@ function MarkedLines({ text, other }) {
  * One field of a version that lost, above what that field is now.
  * @param {ReturnType<typeof import('./describe').describeNotice>['values'][number]} props
  */
-export function LostValue({ label, isLong, text, now }) {
+export function LostValue({ label, origin, isLong, text, now }) {
   const styles = useStyles();
   const isCompared = isLong && now !== undefined;
   return (
     <View style={styles.value}>
-      <Text type="label">{label}</Text>
+      <Text type="label">{now === undefined ? label : `${label}, ${origin}`}</Text>
       {isCompared ? <MarkedLines text={text} other={now} /> : <Text selectable>{text}</Text>}
       {now !== undefined && (
         <>
           <Text type="label" style={styles.now}>
-            Now
+            {label}, now
           </Text>
           {isLong ? <MarkedLines text={now} other={text} /> : <Text color="muted">{now}</Text>}
         </>

@@ -58,6 +58,8 @@ const STORIES = {
   },
 };
 
+const ORIGINS = { here: 'from this device', elsewhere: 'from the other device', unknown: 'not kept' };
+
 /** @param {LossNotice} notice */
 function explain({ entity, cause, error, lost, isGone, side }) {
   const isDeletion = 'deleted' in lost;
@@ -99,6 +101,7 @@ export function describeNotice(state, notice) {
         const differs = current && !looksSame(lost[field], current[field]);
         return {
           label: spec.label ?? field,
+          origin: ORIGINS[notice.side ?? 'unknown'],
           isLong: spec.kind === 'lines',
           text: describeValue(state, spec, lost[field]),
           now: differs ? describeValue(state, spec, current[field]) : undefined,

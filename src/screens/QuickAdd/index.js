@@ -61,7 +61,9 @@ function QuickAddForm({ start, unsent, onMoreOptions, onClose }) {
     // A second Enter can come before the field has been drawn empty.
     if (isTooMany || unsent.current !== text) return;
     const tasks = readings.map(({ task }) => task);
-    const errors = dispatch(addTasks(tasks, isPaste ? `Added ${counted(count, 'task')}` : undefined));
+    const errors = dispatch(
+      addTasks(tasks, isPaste ? `Added ${counted(count, 'task')} · In Tasks` : undefined),
+    );
     if (errors) {
       const line = tasks.findIndex(({ title }) => fieldErrors(DESCRIPTORS.task.fields.title.schema, title));
       return setError(`${isPaste && line >= 0 ? `Task ${line + 1}: ` : ''}${Object.values(errors)[0]}`);
@@ -73,7 +75,9 @@ function QuickAddForm({ start, unsent, onMoreOptions, onClose }) {
     const places = parts
       .filter(({ kind }) => kind !== 'priority')
       .map((part) => describePart(store.getState(), part));
-    setAdded(dotted(`Added “${task.title}”`, !task.dueDate && 'In Tasks, with no date', ...places));
+    setAdded(
+      dotted(`Added “${task.title}”`, task.dueDate ? 'In Tasks' : 'In Tasks, with no date', ...places),
+    );
   }
 
   function openEditor() {

@@ -23,6 +23,8 @@ export function useReading(text, start) {
   // A sync can delete either while the sheet is open.
   const goalId = useAppSelector((state) => selectGoal(state, start.goalId)?.id);
   const milestoneId = useAppSelector((state) => selectRecord(state, 'milestone', start.milestoneId)?.id);
+  // Opened for today, it follows today past midnight.
+  const [isForToday] = useState(start.dueDate === today);
   const [dayFirst] = useState(isDayFirst);
   const [dropped, setDropped] = useState(/** @type {Kind[]} */ ([]));
   // Remembered with its words, so that other words in their place are read afresh.
@@ -30,7 +32,7 @@ export function useReading(text, start) {
 
   /** @type {Record<Kind, Partial<Task> | undefined | null | ''>} */
   const given = {
-    when: start.dueDate ? { dueDate: start.dueDate } : null,
+    when: start.dueDate ? { dueDate: isForToday ? today : start.dueDate } : null,
     goal: goalId ? { goalId } : null,
     milestone: milestoneId && !dropped.includes('goal') ? { milestoneId } : null,
     priority: start.priority && { priority: start.priority },

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { EmptyState } from '../../components/records/EmptyState';
-import { capitalised } from '../../components/records/labels';
+import { capitalised, dayInSentence } from '../../components/records/labels';
 import { RecordRow } from '../../components/records/RecordRow';
 import { TaskRow } from '../../components/records/TaskRow';
 import { CardList } from '../../components/ui/CardList';
@@ -84,7 +84,7 @@ function useSummary({ goalId, status, completedAt, mood, energy, opened }) {
   if (mood) return dotted(`Mood ${mood}`, `Energy ${energy}`);
   if (opened) return dotted(goal, 'Draft on this device');
   if (!status || status === 'open' || status === 'active') return goal;
-  const when = completedAt && status !== 'archived' ? ` ${relativeDay(localDay(completedAt), today)}` : '';
+  const when = completedAt && status !== 'archived' ? ` ${dayInSentence(localDay(completedAt), today)}` : '';
   return dotted(goal, capitalised(status) + when);
 }
 

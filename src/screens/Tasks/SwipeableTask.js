@@ -10,17 +10,19 @@ import { Text } from '../../components/ui/Text';
 import { SPACE, themed } from '../../components/ui/theme';
 import { setTaskDone } from '../../redux/edits/tasks';
 import { remove } from '../../redux/edits/write';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppStore } from '../../redux/hooks';
+import { finderOf } from '../../redux/selectors/records';
 
 const SWIPE_DISTANCE = 96;
 
 /**
  * Swipe right to complete, left to delete.
- * @param {{ item: import('../../domain/types').Task }} props
+ * @param {{ item: import('../../domain/types').Task, isUnderOverdue?: boolean }} props
  */
-export function SwipeableTask({ item: task }) {
+export function SwipeableTask({ item: task, isUnderOverdue }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [isSwiping, setSwiping] = useState(false);
   const askEndOrSkip = useEndOrSkip();
   const row = useRef(
@@ -29,8 +31,10 @@ export function SwipeableTask({ item: task }) {
   const actions = {
     Complete: () => dispatch(setTaskDone(task.id, true)),
     async Delete() {
+      // Whatever arrives during the question becomes a notice.
+      const seen = finderOf(store.getState());
       const answer = await askEndOrSkip(task);
-      if (answer === 'delete') return void dispatch(remove('task', task.id));
+      if (answer === 'delete') return void dispatch(remove('task', task.id, seen));
       row.current?.close();
       if (answer) dispatch(skipOne(task.id));
     },
@@ -49,7 +53,7 @@ export function SwipeableTask({ item: task }) {
       onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={(direction) => (direction === 'right' ? actions.Complete() : actions.Delete())}
     >
-      <TaskRow task={task} actions={actions} isSwiping={isSwiping} />
+      <TaskRow task={task} actions={actions} isSwiping={isSwiping} isUnderOverdue={isUnderOverdue} />
     </Swipeable>
   );
 }

@@ -29,6 +29,9 @@ const SORTS = [
   { value: 'priority', label: 'By priority' },
 ];
 
+/** @type {typeof SwipeableTask} */
+const OverdueTask = ({ item }) => <SwipeableTask item={item} isUnderOverdue />;
+
 export function Tasks() {
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -44,7 +47,13 @@ export function Tasks() {
   const sections = groups.map(({ key, tasks }) => {
     const section = { key, count: tasks.length, items: tasks, Item: SwipeableTask };
     if (key === OVERDUE)
-      return { ...section, title: 'Overdue', color: 'danger', action: <RescheduleAll tasks={tasks} /> };
+      return {
+        ...section,
+        title: 'Overdue',
+        color: 'danger',
+        Item: OverdueTask,
+        action: <RescheduleAll tasks={tasks} />,
+      };
     if (!isDay(key))
       return { ...section, title: key === UNDATED ? 'No date' : `${capitalised(key)} priority` };
     const title = key <= addDays(today, 1) ? relativeDay(key, today) : fullDay(key, today);
