@@ -9,6 +9,7 @@ import { finished, holdPast } from './waiting';
 holdClock();
 const world = setUpDevices();
 const saved = (device) => finished(device.store.save());
+const keyIn = ({ values }, table) => Object.keys(values).find((key) => key.startsWith(`${table}/`));
 const largestValue = ({ values }) =>
   Math.max(...Object.values(values).map((value) => Buffer.byteLength(value)));
 
@@ -61,7 +62,7 @@ const inFormat = (format) => (disk) =>
 
 test.each([
   ['the read throws', 'unreadable', (disk) => (disk.beforeRead = () => Promise.reject(new Error('I/O')))],
-  ['a bucket is damaged', 'damaged', (disk) => (disk.values['goal/0/0'] = '[{"id":')],
+  ['a bucket is damaged', 'damaged', (disk) => (disk.values[keyIn(disk, 'goal')] = '[{"id":')],
   ['the header is missing', 'damaged', (disk) => delete disk.values.header],
   ['a value has gone', 'damaged', (disk) => (disk.values['note/7/past/1@1'] = '[]')],
   ['it cannot be migrated', 'unreadable', inFormat(0)],
@@ -110,6 +111,33 @@ test('a tap writes its record and its change together, and no other bucket', asy
   await saved(device);
   const tablesWritten = device.disk.writes.map((batch) => Object.keys(batch).map((key) => key.split('/')[0]));
   expect(tablesWritten).toEqual([['task', 'queue', 'header']]);
+});
+
+test('finished tasks join a long past several at a time, and a deleted one leaves it at once', async () => {
+  const inOneBucket = (task) => ({ ...task, id: `${task.id.slice(0, -2)}00` });
+  const finishedTask = (title) => inOneBucket(aTask({ title, ...done(-400) }));
+  const old = Array.from({ length: 20 }, (_, index) => finishedTask(`Old ${index}.`));
+  const device = await offlineDeviceWith(old);
+  const rewritten = [];
+  for (let added = 1; added <= 5; added++) {
+    device.save(finishedTask('Added'));
+    await saved(device);
+    rewritten.push(
+      device.disk.writes
+        .splice(0)
+        .flatMap(Object.keys)
+        .some((key) => key.includes('/past/')),
+    );
+    expect((await device.launch()).all('task')).toHaveLength(old.length + added);
+  }
+  expect(rewritten).toEqual([false, false, false, true, false]);
+
+  device.network.isOnline = true;
+  device.dispatch(remove('task', old[0].id));
+  await finished(device.sync());
+  await saved(device);
+  expect(device.disk.text()).not.toContain(old[0].title);
+  expect((await device.launch()).all('task')).toHaveLength(24);
 });
 
 test('starting and syncing with nothing new writes nothing', async () => {
@@ -249,7 +277,7 @@ test('when a page of the queue is damaged, the edits in it still reach the serve
   const device = await offlineDeviceWith([goal]);
   device.save(goal, { title: 'Written offline' });
   await saved(device);
-  device.disk.values[Object.keys(device.disk.values).find((key) => key.startsWith('queue/'))] = '[{';
+  device.disk.values[keyIn(device.disk, 'queue')] = '[{';
   device.network.isOnline = true;
   await device.launch();
   device.store.replaceDamaged();

@@ -5,7 +5,7 @@ import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import { indexQueue } from '../sync/queue';
 import { EMPTY_WORKSPACE } from '../workspace';
-import { firstCurrentMonth, isPastKey, pagesOf } from './layout';
+import { firstCurrentDay, isPastKey, pagesOf } from './layout';
 import { FORMAT, migrate } from './migrations';
 import { createPages } from './pages';
 
@@ -106,18 +106,20 @@ export function createEngine(storage, onWritten) {
     const [workspace, before] = [latest, written];
     if (!isWhole || damaged.size > 0) return;
     if (workspace === before) return disk.sweep();
-    const month = firstCurrentMonth();
+    const firstDay = firstCurrentDay();
     /** @type {Map<string, string>} */
     const texts = new Map(before ? [] : disk.names().map((page) => [page, '']));
+    if (!before) rowsOf.clear();
     const newRows = new Map();
     let sliceLength = 0;
 
     for (const name of TABLE_NAMES) {
       const [table, old = []] = [workspace.tables[name], before?.tables[name]];
-      for (let bucket = 0; table !== old && bucket < Math.max(table.length, old.length); bucket++) {
+      const count = table === old ? 0 : Math.max(table.length, old.length);
+      for (let bucket = 0; bucket < count; bucket++) {
         if (table[bucket] === old[bucket]) continue;
-        for (const [page, rows] of pagesOf(name, bucket, table[bucket] ?? [], month)) {
-          if (before && hasSameRows(rows, rowsOf.get(page))) continue;
+        for (const [page, rows] of pagesOf(name, bucket, table[bucket] ?? [], firstDay, rowsOf)) {
+          if (hasSameRows(rows, rowsOf.get(page))) continue;
           const text = rows.length > 0 ? JSON.stringify(rows) : '';
           texts.set(page, text);
           newRows.set(page, rows);
@@ -129,11 +131,7 @@ export function createEngine(storage, onWritten) {
       }
     }
     await disk.write({ format: FORMAT, ...workspace, tables: undefined, queueIndex: undefined }, texts);
-    if (!before) rowsOf.clear();
-    for (const [page, rows] of newRows) {
-      if (rows.length > 0) rowsOf.set(page, rows);
-      else rowsOf.delete(page);
-    }
+    for (const [page, rows] of newRows) rowsOf.set(page, rows);
     written = workspace;
     await disk.sweep();
   }

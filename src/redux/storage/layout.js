@@ -1,5 +1,6 @@
 // Which page holds which rows. A bucket is `<table>/<bucket>`, and the rows of it that the Dashboard
 // opens without are apart, in `<table>/<bucket>/past`.
+import partition from 'lodash/partition';
 import { addDays } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
@@ -7,40 +8,46 @@ import { completionTime } from '../../domain/ordering';
 /** @import { Values } from '../../domain/types' */
 
 const PAST = '/past';
-/** The Dashboard counts today's finished tasks, in whichever time zone the next start is. */
-const CURRENT_DAYS = 3;
+/** The Dashboard counts what was done today, also after a change of time zone or of a wrong clock. */
+const CURRENT_DAYS = 7;
+/** A long page of the past is rewritten for several new rows at a time, or most taps would rewrite one. */
+const [LONG_PAGE, SEVERAL] = [20, 4];
 
-/** @type {(step: any, month: string) => boolean} */
-const isDoneBefore = (step, month) => step.status === 'done' && completionTime(step) < month;
+/** @type {(step: any, firstDay: string) => boolean} */
+const isDoneBefore = (step, firstDay) => step.status === 'done' && completionTime(step) < firstDay;
 
-/** @type {Partial<Record<string, (row: any, month: string) => boolean>>} By table. */
+/** @type {Partial<Record<string, (row: any, firstDay: string) => boolean>>} By table. */
 const IS_PAST = {
   milestone: isDoneBefore,
   task: isDoneBefore,
-  checkIn: (checkIn, month) => checkIn.date < month,
+  checkIn: (checkIn, firstDay) => checkIn.date < firstDay,
   note: () => true,
 };
 
 /** @param {string} key */
 export const isPastKey = (key) => key.includes(PAST);
 
-/** Where the past ends. It moves once a month, so that most taps leave the past pages as they are. */
-export const firstCurrentMonth = () => addDays(localDay(new Date()), -CURRENT_DAYS).slice(0, 7);
+export const firstCurrentDay = () => addDays(localDay(new Date()), -CURRENT_DAYS);
 
 /**
  * @param {string} table
  * @param {number} bucket
  * @param {Values[]} rows
- * @param {string} month
+ * @param {string} firstDay
+ * @param {Map<string, Values[]>} stored the rows in each page now
  * @returns {[page: string, rows: Values[]][]}
  */
-export function pagesOf(table, bucket, rows, month) {
-  const isPast = IS_PAST[table];
-  const [past, current] = /** @type {Values[][]} */ ([[], []]);
-  for (let at = 0; at < rows.length; at++)
-    (rows[at].deleted || isPast?.(rows[at], month) ? past : current).push(rows[at]);
+export function pagesOf(table, bucket, rows, firstDay, stored) {
+  const page = `${table}/${bucket}`;
+  const isPast = (/** @type {Values} */ row) => row.deleted || IS_PAST[table]?.(row, firstDay);
+  const gone = new Set(stored.get(page + PAST));
+  if (gone.size >= LONG_PAGE) {
+    const others = rows.filter((row) => !gone.delete(row));
+    if (gone.size === 0 && others.filter(isPast).length < SEVERAL) return [[page, others]];
+  }
+  const [past, current] = partition(rows, isPast);
   return [
-    [`${table}/${bucket}`, current],
-    [`${table}/${bucket}${PAST}`, past],
+    [page, current],
+    [page + PAST, past],
   ];
 }
