@@ -1,12 +1,9 @@
 // Keeps the phone's reminders equal to the plan.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { planReminders } from '../domain/reminders';
-import { isOnDashboard } from '../domain/status';
 import { preferencesChanged } from './events';
-import { selectAllGoals, selectMilestones } from './selectors/goals';
+import { selectAgenda } from './selectors/dashboard';
 import { selectHasCheckIn } from './selectors/history';
-import { selectGoal } from './selectors/records';
-import { selectOpenTasksByDay, UNDATED } from './selectors/tasks';
 import { toastChanged } from './statusSlice';
 
 /** @import { Reminder, ReminderKind } from '../domain/reminders' */
@@ -22,22 +19,14 @@ const selectIsOn = ({ workspace: { isSignedIn, reminders } }) =>
   isSignedIn && Boolean(reminders.morning || reminders.evening);
 
 /** @param {State} state */
-function planFor(state) {
-  const taskDays = selectOpenTasksByDay(state)
-    .flatMap(({ day, tasks }) => (day === UNDATED ? [] : tasks))
-    .filter(({ goalId }) => isOnDashboard(selectGoal(state, goalId), false))
-    .flatMap(({ dueDate }) => dueDate ?? []);
-  const milestoneDays = selectAllGoals(state)
-    .flatMap((goal) => (isOnDashboard(goal, false) ? selectMilestones(state, goal.id) : []))
-    .flatMap(({ status, dueDate }) => (status === 'open' && dueDate) || []);
-  return planReminders({
+const planFor = (state) =>
+  planReminders({
     times: state.workspace.reminders,
     today: state.status.today,
     now: Date.now(),
-    dueDays: [...taskDays, ...milestoneDays],
+    dueDays: selectAgenda(state, false).flatMap(({ steps }) => steps.flatMap(({ dueDate }) => dueDate ?? [])),
     hasCheckIn: (day) => selectHasCheckIn(state, day),
   });
-}
 
 /**
  * @param {import('./store').Store & Pick<import('redux').Store, 'subscribe'>} store

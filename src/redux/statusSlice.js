@@ -1,5 +1,5 @@
 // What is true only while the app runs.
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 import { followSystemZone, localDay } from '../domain/localTime';
 import { deletionAnswered, deletionAsked, signedIn, signInEnded, wiped } from './events';
 
@@ -40,8 +40,8 @@ const PER_SIGN_IN = {
   goalQuestion: null,
 };
 
-/** @returns {Status} */
-export const initialStatus = (defaultServerUrl = '') => ({
+/** @type {(defaultServerUrl: string) => Status} */
+export const initialStatus = (defaultServerUrl) => ({
   ...PER_SIGN_IN,
   defaultServerUrl,
   zone: followSystemZone(),
@@ -53,60 +53,37 @@ export const initialStatus = (defaultServerUrl = '') => ({
   openNoteId: null,
 });
 
-/**
- * @template {keyof Status} Key
- * @param {Key} key
- * @returns {(status: Status, event: import('@reduxjs/toolkit').PayloadAction<Status[Key]>) => void}
- */
-const sets = (key) => (status, event) => void (status[key] = event.payload);
+const SET = 'status/';
 
-const { actions, reducer } = createSlice({
-  name: 'status',
-  initialState: initialStatus,
-  reducers: {
-    dayChanged: sets('today'),
-    zoneChanged: sets('zone'),
-    emailTyped: sets('typedEmail'),
-    deletionChanged: sets('deletion'),
-    storageChanged: sets('storage'),
-    writeFailingChanged: sets('isWriteFailing'),
-    editingChanged: sets('isEditing'),
-    syncChanged: sets('sync'),
-    pageFetched: sets('fetched'),
-    noteOpened: sets('openNoteId'),
-    sheetChanged: sets('sheet'),
-    toastChanged: sets('toast'),
-    catchUpOffered: (status, /** @type {{ payload: string }} */ { payload }) =>
-      void (status.toast &&= { ...status.toast, catchUpId: payload }),
-    editsMerged: (status) => void (status.syncToast = { text: 'Updated on another device' }),
-    syncToastExpired: (status) => void (status.syncToast = null),
-    goalQuestionChanged: sets('goalQuestion'),
-  },
-  extraReducers: (builder) =>
-    builder
-      .addCase(deletionAsked, (status) => void (status.deletion = 'asking'))
-      .addCase(deletionAnswered, sets('deletion'))
-      .addCase(signedIn, (status) => void (status.deletion = null))
-      .addCase(signInEnded, (status) => void (status.deletion === 'kept' && (status.deletion = null)))
-      .addMatcher(isAnyOf(signInEnded, wiped), (status) => ({ ...status, ...PER_SIGN_IN })),
-});
+/** @type {<Key extends keyof Status>(key: Key) => import('./events').Event<Status[Key]>} */
+const sets = (key) => /** @type {any} */ (createAction(SET + key));
 
-export const statusReducer = reducer;
-export const {
-  dayChanged,
-  zoneChanged,
-  emailTyped,
-  deletionChanged,
-  storageChanged,
-  writeFailingChanged,
-  editingChanged,
-  syncChanged,
-  pageFetched,
-  noteOpened,
-  sheetChanged,
-  toastChanged,
-  catchUpOffered,
-  editsMerged,
-  syncToastExpired,
-  goalQuestionChanged,
-} = actions;
+export const dayChanged = sets('today');
+export const zoneChanged = sets('zone');
+export const emailTyped = sets('typedEmail');
+export const deletionChanged = sets('deletion');
+export const storageChanged = sets('storage');
+export const writeFailingChanged = sets('isWriteFailing');
+export const editingChanged = sets('isEditing');
+export const syncChanged = sets('sync');
+export const pageFetched = sets('fetched');
+export const noteOpened = sets('openNoteId');
+export const sheetChanged = sets('sheet');
+export const toastChanged = sets('toast');
+export const goalQuestionChanged = sets('goalQuestion');
+export const editsMerged = () => sets('syncToast')({ text: 'Updated on another device' });
+export const syncToastExpired = () => sets('syncToast')(null);
+
+/** @type {import('redux').Reducer<Status>} The store starts it from `initialStatus`. */
+export function statusReducer(status = /** @type {Status} */ (PER_SIGN_IN), event) {
+  if (event.type.startsWith(SET)) {
+    const key = /** @type {keyof Status} */ (event.type.slice(SET.length));
+    return status[key] === event.payload ? status : { ...status, [key]: event.payload };
+  }
+  if (deletionAsked.match(event)) return { ...status, deletion: 'asking' };
+  if (deletionAnswered.match(event)) return { ...status, deletion: event.payload };
+  if (signedIn.match(event)) return { ...status, deletion: null };
+  if (signInEnded.match(event))
+    return { ...status, ...PER_SIGN_IN, deletion: status.deletion === 'kept' ? null : status.deletion };
+  return wiped.match(event) ? { ...status, ...PER_SIGN_IN } : status;
+}

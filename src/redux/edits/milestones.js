@@ -1,5 +1,6 @@
 import { selectMilestones, selectOpenGoalTasks } from '../selectors/goals';
 import { selectRecord } from '../selectors/records';
+import { selectStillOpen } from './reschedule';
 import { write } from './write';
 
 /** @import { Milestone } from '../../domain/types' */
@@ -44,10 +45,7 @@ export const selectOpenTasks = (state, { id, goalId }) =>
  * @type {(state: State, taskIds: string[]) => Write[]}
  */
 export const completing = (state, taskIds) =>
-  taskIds.flatMap((id) => {
-    const task = selectRecord(state, 'task', id);
-    return task?.status === 'open' ? { entity: 'task', record: { ...task, status: 'done' } } : [];
-  });
+  selectStillOpen(state, taskIds).map((task) => ({ entity: 'task', record: { ...task, status: 'done' } }));
 
 /**
  * @param {string} id

@@ -1,13 +1,12 @@
 import { blankOf } from '../../domain/entities';
-import { selectRecord } from '../selectors/records';
+import { selectSettings } from '../selectors/records';
 import { write } from './write';
 
 /** @type {(fields: Partial<import('../../domain/types').Records['user']>) => import('../store').Thunk} */
 const changeSettings = (fields) => (dispatch, getState) => {
   const { owner } = getState().workspace;
   if (!owner) return;
-  const user =
-    selectRecord(getState(), 'user', owner.id) ?? blankOf('user', { id: owner.id, now: owner.createdAt });
+  const user = selectSettings(getState()) ?? blankOf('user', { id: owner.id, now: owner.createdAt });
   dispatch(write([{ entity: 'user', record: { ...user, ...fields } }]));
 };
 

@@ -1,7 +1,7 @@
 // Moving tasks to another day. None of this completes anything.
 import { catchUp, dayAfterSkip } from '../../domain/series';
 import { selectRecord } from '../selectors/records';
-import { write } from './write';
+import { write, writesOf } from './write';
 
 /** @import { Task } from '../../domain/types' */
 /** @import { State, Thunk } from '../store' */
@@ -29,11 +29,5 @@ export const reschedule = (ids, move, describe) => (dispatch, getState) => {
     const dueDate = move(task, getState().status.today);
     return dueDate === (task.dueDate ?? null) || (task.recurrence && !dueDate) ? [] : { ...task, dueDate };
   });
-  if (moved.length === 0) return;
-  dispatch(
-    write(
-      moved.map((record) => ({ entity: 'task', record })),
-      { undoable: describe(moved) },
-    ),
-  );
+  if (moved.length > 0) dispatch(write(writesOf('task', moved), { undoable: describe(moved) }));
 };

@@ -3,8 +3,8 @@ import { blankOf } from '../../domain/entities';
 import { seriesOf } from '../../domain/series';
 import { selectRecord } from '../selectors/records';
 import { selectOpenBySeries } from '../selectors/series';
-import { catchUpOffered } from '../statusSlice';
-import { update, write } from './write';
+import { toastChanged } from '../statusSlice';
+import { update, write, writesOf } from './write';
 
 /** @import { FieldErrors, Task } from '../../domain/types' */
 /** @import { Thunk } from '../store' */
@@ -22,8 +22,9 @@ export const setTaskDone = (id, isDone) => (dispatch, getState) => {
     update('task', id, { status }, { undoable: `${isDone ? 'Completed' : 'Reopened'}: ${task.title}` }),
   );
   const [next] = isDone ? selectOpenBySeries(getState()).get(seriesOf(task)) : [];
-  if (next?.recurrence && next.dueDate && next.dueDate < getState().status.today)
-    dispatch(catchUpOffered(next.id));
+  const { today, toast } = getState().status;
+  if (toast && next?.recurrence && next.dueDate && next.dueDate < today)
+    dispatch(toastChanged({ ...toast, catchUpId: next.id }));
 };
 
 /**
@@ -38,8 +39,5 @@ export function addTasks(tasks, undoable) {
     ...blankOf('task', { id: uuid(), now: new Date(first + index).toISOString() }),
     ...fields,
   }));
-  return write(
-    records.map((record) => ({ entity: 'task', record })),
-    { undoable },
-  );
+  return write(writesOf('task', records), { undoable });
 }

@@ -42,14 +42,14 @@ function removeOrphans(batch, refused) {
  */
 function mendSeries(batch, refused) {
   const [open, withdrawn] = [selectOpenBySeries(batch.state), selectWithdrawnBySeries(batch.state)];
-  const doubled = open
-    .keys()
-    .filter((series) => open.get(series).length > 1 && open.get(series).some(isUnedited));
-  const halted = withdrawn.keys().filter((series) => open.get(series).length === 0);
-  for (const series of [...doubled, ...halted]) {
-    const copies = (doubled.includes(series) ? open : withdrawn).get(series);
-    if (!copies.some(({ id }) => refused.has(id))) keepOneOpen(batch, series);
+  /** @type {(series: string, copies: { id: string }[]) => unknown} */
+  const mend = (series, copies) => copies.some(({ id }) => refused.has(id)) || keepOneOpen(batch, series);
+  for (const series of open.keys()) {
+    const tasks = open.get(series);
+    if (tasks.length > 1 && tasks.some(isUnedited)) mend(series, tasks);
   }
+  for (const series of withdrawn.keys())
+    if (open.get(series).length === 0) mend(series, withdrawn.get(series));
 }
 
 /**

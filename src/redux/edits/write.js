@@ -45,6 +45,9 @@ const STILL_FETCHING =
 export const selectDeleteObstacle = (state, entity) =>
   hasDependents(entity) && !state.workspace.hasSynced ? STILL_FETCHING : null;
 
+/** @type {(entity: Entity, records: AnyRecord[]) => Write[]} */
+export const writesOf = (entity, records) => records.map((record) => ({ entity, record }));
+
 /** @type {(writes: Write[]) => Write[]} So that a link finds its target in the same batch. */
 const parentsFirst = (writes) =>
   ENTITIES.flatMap((entity) => writes.filter((each) => each.entity === entity));
@@ -146,9 +149,7 @@ export function* gather(state, writes, options) {
     );
     // A notice of a delete has nothing to add once its record is back.
     const added = [...outcome.notices.filter((notice) => 'isGone' in notice && notice.isGone), ...notices];
-    // Frozen at the top, or Immer would walk every record in it.
-    const undo = Object.freeze({ steps, added, dismissed, drafts });
-    if (undoable) dispatch(toastChanged({ text: undoable, undo }));
+    if (undoable) dispatch(toastChanged({ text: undoable, undo: { steps, added, dismissed, drafts } }));
     dispatch(askAboutGoal);
     if (steps.length > 0) sync.soon();
     return null;

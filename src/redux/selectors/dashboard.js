@@ -1,133 +1,128 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import partition from 'lodash/partition';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import union from 'lodash/union';
 import { addDays, daysBetween } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
-import { compareMilestones } from '../../domain/ordering';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
-import { groupsOf, NONE, sorter } from './groups';
+import { flat, groupsOf, NONE } from './groups';
 import { selectHasCheckIn, selectPeriod } from './history';
-import { selectToday } from './records';
-import { selectOpenTasksByDay, UNDATED } from './tasks';
+import { selector } from './selector';
+import { selectOpenByDay, sortTasks, UNDATED } from './tasks';
 
 /** @import { Goal, Milestone, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
+/** @typedef {(step: Task | Milestone) => boolean} IsShown */
 
 const DUE_SOON_DAYS = 7;
 const QUIET_DAYS = 14;
 
-const selectFocusOnly = (/** @type {State} */ state) => state.workspace.focusOnly;
-const selectActiveGoals = (/** @type {State} */ state) => goals.selectGoals(state, 'active');
-export const selectGoalsById = createSelector(
-  goals.selectAllGoals,
-  (all) => new Map(all.map((goal) => [goal.id, goal])),
+const selectShownGoals = selector(
+  (state) => [goals.selectGoals(state, 'active'), state.workspace.focusOnly],
+  (active, focusOnly) => active.filter((goal) => isOnDashboard(goal, focusOnly)),
+);
+
+/** @type {(state: State, focusOnly: boolean) => IsShown} */
+const selectIsShown = selector(
+  (state, focusOnly) => [goals.selectAllGoals(state), focusOnly],
+  (all, focusOnly) => {
+    const byId = new Map(all.map((goal) => [goal.id, goal]));
+    return ({ goalId }) => isOnDashboard(byId.get(goalId ?? ''), focusOnly);
+  },
 );
 
 const selectDatedMilestones = groupsOf('milestone', ({ status, dueDate }) => status === 'open' && dueDate);
-/** @type {(state: State) => Map<string | null | undefined, boolean>} */
-const selectShownGoals = createSelector(
-  [goals.selectAllGoals, selectFocusOnly],
-  (all, focusOnly) => new Map(all.map((goal) => [goal.id, isOnDashboard(goal, focusOnly)])),
+
+/** @type {(tasks: Task[], milestones: Milestone[], isShown: IsShown) => { day: string, tasks: Task[], steps: (Task | Milestone)[] }} */
+const dayOf = weakMapMemoize((tasks, milestones, isShown) => {
+  const shown = sortTasks(tasks).filter(isShown);
+  const steps = [...goals.sortMilestones(milestones).filter(isShown), ...shown];
+  return { day: (tasks[0] ?? milestones[0]).dueDate ?? UNDATED, tasks: shown, steps };
+});
+
+/** @type {(...keys: string[][]) => string[]} */
+const allOf = weakMapMemoize((...keys) => union(...keys).sort());
+
+/** The open steps that call for attention, by the day they are due. Call it with whether Focus is on. */
+export const selectAgenda = selector(
+  (state, /** @type {boolean} */ focusOnly) => [
+    selectOpenByDay(state),
+    selectDatedMilestones(state),
+    selectIsShown(state, focusOnly),
+  ],
+  (tasks, milestones, isShown) =>
+    allOf(tasks.keys(), milestones.keys()).map((day) => dayOf(tasks.get(day), milestones.get(day), isShown)),
 );
-const sortMilestones = sorter(compareMilestones);
 
-/** Open tasks and milestones by when they are due. Overdue has the newest first. */
-export const selectDashboardSteps = createSelector(
-  [selectOpenTasksByDay, selectDatedMilestones, selectShownGoals, selectToday, selectFocusOnly],
-  (taskDays, milestones, shownGoals, today, focusOnly) => {
+const highAmong = weakMapMemoize((/** @type {Task[]} */ tasks) =>
+  tasks.filter(({ priority }) => priority === 'high'),
+);
+
+/** Overdue has the newest first. */
+export const selectDashboardSteps = selector(
+  (state) => [selectAgenda(state, state.workspace.focusOnly), state.status.today],
+  (agenda, today) => {
     const lastSoonDay = addDays(today, DUE_SOON_DAYS);
-    /** @type {Record<'overdue' | 'today' | 'soon' | 'important', (Task | Milestone)[]>} */
-    const sections = { overdue: [], today: [], soon: [], important: [] };
-    /** @type {Set<string | null | undefined>} */
-    const listedGoals = new Set();
-    /** @type {(section: (Task | Milestone)[], steps: (Task | Milestone)[]) => void} */
-    const list = (section, steps) => {
-      for (const step of steps) {
-        if (!(shownGoals.get(step.goalId) ?? !focusOnly)) continue;
-        section.push(step);
-        listedGoals.add(step.goalId);
-      }
-    };
-
-    const tasks = new Map(
-      taskDays.filter(({ day }) => day <= lastSoonDay).map((group) => [group.day, group.tasks]),
-    );
-    const days = [...new Set([...tasks.keys(), ...milestones.keys()])]
-      .filter((day) => day <= lastSoonDay)
-      .sort();
-    const [past, coming] = partition(days, (day) => day < today);
-    for (const day of [...past.reverse(), ...coming]) {
-      const section = day < today ? sections.overdue : day === today ? sections.today : sections.soon;
-      list(section, sortMilestones(milestones.get(day)));
-      list(section, tasks.get(day) ?? NONE);
+    const [overdue, due, soon, important] = /** @type {(Task | Milestone)[][][]} */ ([[], [], [], []]);
+    for (const { day, tasks, steps } of agenda) {
+      if (day < today) overdue.unshift(steps);
+      else if (day <= lastSoonDay) (day === today ? due : soon).push(steps);
+      else if (day === UNDATED) important.push(highAmong(tasks));
     }
-    const last = taskDays.at(-1);
-    if (last?.day === UNDATED)
-      list(
-        sections.important,
-        last.tasks.filter(({ priority }) => priority === 'high'),
-      );
-    return { ...sections, listedGoals };
+    return { overdue: flat(overdue), today: flat(due), soon: flat(soon), important: flat(important) };
   },
 );
 
 /** One task for each active goal that has nothing in the other sections. */
-export const selectNextSteps = createSelector(
-  [
-    selectActiveGoals,
-    selectDashboardSteps,
-    goals.selectMilestonesByGoal,
-    goals.selectOpenTasksByGoal,
-    selectFocusOnly,
+export const selectNextSteps = selector(
+  (state) => [
+    selectShownGoals(state),
+    selectDashboardSteps(state),
+    goals.selectMilestonesByGoal(state),
+    goals.selectOpenTasksByGoal(state),
   ],
-  (active, { listedGoals }, milestones, tasks, focusOnly) =>
-    active
-      .filter((goal) => !listedGoals.has(goal.id) && isOnDashboard(goal, focusOnly))
-      .flatMap(({ id }) => goals.rememberedNextStep(milestones.get(id), tasks.get(id)) ?? []),
-);
-
-export const selectDoneToday = createSelector(
-  [
-    (/** @type {State} */ state) => selectPeriod(state, state.status.today, state.status.today),
-    selectGoalsById,
-    selectFocusOnly,
-  ],
-  ({ tasks }, goalsById, focusOnly) =>
-    tasks.filter(({ goalId }) => isOnDashboard(goalsById.get(goalId ?? ''), focusOnly)).length,
-);
-
-const quietness = weakMapMemoize(
-  /**
-   * @param {Goal} goal
-   * @param {string} today
-   * @param {{ updatedAt: string }[][]} related
-   */
-  (goal, today, ...related) => {
-    // What changed last is at the end of its group, so a busy goal is seen to be busy at once.
-    const lately = addDays(today, 2 - QUIET_DAYS);
-    let newest = goal.updatedAt;
-    for (const records of related) {
-      for (let at = records.length - 1; at >= 0 && newest < lately; at--)
-        if (records[at].updatedAt > newest) newest = records[at].updatedAt;
-    }
-    return { id: goal.id, goal, quietDays: daysBetween(localDay(newest), today) };
+  (shown, sections, milestones, tasks) => {
+    const listed = new Set(flat(Object.values(sections)).map((step) => step.goalId));
+    return shown
+      .filter(({ id }) => !listed.has(id))
+      .flatMap(({ id }) => goals.rememberedNextStep(milestones.get(id), tasks.get(id)) ?? []);
   },
 );
 
-const selectQuietOfAll = createSelector(
-  [
-    selectActiveGoals,
-    selectToday,
-    selectFocusOnly,
-    goals.selectMilestonesByGoal,
-    goals.selectNotesByGoal,
-    goals.selectCheckInsByGoal,
-    goals.selectTasksByGoal,
+export const selectDoneToday = selector(
+  (state) => [
+    selectPeriod(state, state.status.today, state.status.today),
+    selectIsShown(state, state.workspace.focusOnly),
   ],
-  (active, today, focusOnly, ...groups) =>
-    active
-      .filter((goal) => isOnDashboard(goal, focusOnly))
-      .map((goal) => quietness(goal, today, ...groups.map(({ get }) => get(goal.id))))
+  ({ tasks }, isShown) => tasks.filter(isShown).length,
+);
+
+/** @type {(goal: Goal, today: string, ...related: { updatedAt: string }[][]) => { id: string, goal: Goal, quietDays: number }} */
+const quietness = weakMapMemoize((goal, today, ...related) => {
+  // What changed last is at the end of its group, so a busy goal is seen to be busy at once.
+  const lately = addDays(today, 2 - QUIET_DAYS);
+  let newest = goal.updatedAt;
+  for (const records of related) {
+    for (let at = records.length - 1; at >= 0 && newest < lately; at--)
+      if (records[at].updatedAt > newest) newest = records[at].updatedAt;
+  }
+  return { id: goal.id, goal, quietDays: daysBetween(localDay(newest), today) };
+});
+
+const selectQuietOfAll = selector(
+  (state) => [
+    selectShownGoals(state),
+    state.status.today,
+    goals.selectMilestonesByGoal(state),
+    goals.selectNotesByGoal(state),
+    goals.selectCheckInsByGoal(state),
+    goals.selectTasksByGoal(state),
+  ],
+  (shown, today, milestones, notes, checkIns, tasks) =>
+    shown
+      .map((goal) => {
+        const { id } = goal;
+        return quietness(goal, today, milestones.get(id), notes.get(id), checkIns.get(id), tasks.get(id));
+      })
       .filter(({ quietDays }) => quietDays >= QUIET_DAYS)
       .sort((a, b) => b.quietDays - a.quietDays),
 );

@@ -1,21 +1,15 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import { GOAL_STATUSES } from '../../domain/entities/fields';
-import {
-  checkInTime,
-  compareGoals,
-  compareMilestones,
-  compareTasks,
-  completionTime,
-  newestFirst,
-  nextStep,
-} from '../../domain/ordering';
+import * as order from '../../domain/ordering';
 import { progressOf, projectedFinish, underWayIn } from '../../domain/progress';
 import { groupsOf, NONE, sorter } from './groups';
-import { selectDrafts, selectToday } from './records';
+import { selectDrafts } from './records';
+import { selector } from './selector';
 import { selectCountedByGoal } from './series';
+import { sortTasks } from './tasks';
 
-/** @import { Goal, Milestone, Note, Task } from '../../domain/types' */
+/** @import { Goal, Note, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
 
 export const selectGoalsByStatus = groupsOf('goal', (goal) => goal.status);
@@ -25,19 +19,20 @@ export const selectOpenTasksByGoal = groupsOf('task', ({ status, goalId }) => st
 export const selectNotesByGoal = groupsOf('note', (note) => note.goalId);
 export const selectCheckInsByGoal = groupsOf('checkIn', (checkIn) => checkIn.goalIds);
 
-const sortGoals = sorter(compareGoals);
-const sortMilestones = sorter(compareMilestones);
-const sortCheckIns = sorter(newestFirst(checkInTime));
+const sortGoals = sorter(order.compareGoals);
+export const sortMilestones = sorter(order.compareMilestones);
+const sortCheckIns = sorter(order.newestFirst(order.checkInTime));
 const rememberedProgress = weakMapMemoize(progressOf);
 const rememberedUnderWay = weakMapMemoize(underWayIn);
-export const rememberedNextStep = weakMapMemoize(nextStep);
+export const rememberedNextStep = weakMapMemoize(order.nextStep);
 
 /** @type {(state: State, status: Goal['status']) => Goal[]} */
 export const selectGoals = (state, status) => sortGoals(selectGoalsByStatus(state).get(status));
 
 /** Active goals first. */
-export const selectAllGoals = createSelector(selectGoalsByStatus, (groups) =>
-  GOAL_STATUSES.flatMap((status) => sortGoals(groups.get(status))),
+export const selectAllGoals = selector(
+  (state) => [selectGoalsByStatus(state)],
+  (groups) => GOAL_STATUSES.flatMap((status) => sortGoals(groups.get(status))),
 );
 
 /** @param {State} state @param {string} goalId */
@@ -75,21 +70,25 @@ export const selectLateMilestoneCount = (state, goalId) =>
     ({ status, dueDate }) => status === 'open' && dueDate && dueDate < state.status.today,
   ).length;
 
-export const selectProjectedFinish = createSelector(
-  selectMilestones,
-  selectCountedTasks,
-  selectToday,
+export const selectProjectedFinish = selector(
+  (state, /** @type {string} */ id) => [
+    selectMilestones(state, id),
+    selectCountedTasks(state, id),
+    state.status.today,
+  ],
   projectedFinish,
 );
 
 /** A goal's tasks under each of its milestones, then those that have none. A repeat's finished occurrences are left out. */
-export const selectTaskGroups = createSelector(
-  selectMilestones,
-  selectOpenGoalTasks,
-  selectCountedTasks,
+export const selectTaskGroups = selector(
+  (state, /** @type {string} */ id) => [
+    selectMilestones(state, id),
+    selectOpenGoalTasks(state, id),
+    selectCountedTasks(state, id),
+  ],
   (milestones, open, counted) => {
     const ids = new Set(milestones.map(({ id }) => id));
-    const [openIn, countedIn] = [open, counted].map((tasks) =>
+    const [openIn, countedIn] = [sortTasks(open), counted].map((tasks) =>
       groupBy(tasks, ({ milestoneId }) => (milestoneId && ids.has(milestoneId) ? milestoneId : '')),
     );
     return [...milestones, null].map((milestone) => {
@@ -97,23 +96,21 @@ export const selectTaskGroups = createSelector(
       return {
         milestone,
         progress: progressOf(NONE, members),
-        open: (openIn[milestone?.id ?? ''] ?? NONE).sort(compareTasks),
-        done: members.filter(({ status }) => status === 'done').sort(newestFirst(completionTime)),
+        open: openIn[milestone?.id ?? ''] ?? NONE,
+        done: members.filter(({ status }) => status === 'done').sort(order.newestFirst(order.completionTime)),
       };
     });
   },
 );
 
 /** A draft stands in for its note. */
-export const selectGoalNotes = createSelector(
-  (/** @type {State} */ state, /** @type {string} */ goalId) => selectNotesByGoal(state).get(goalId),
-  selectDrafts,
-  (/** @type {State} */ _state, /** @type {string} */ goalId) => goalId,
+export const selectGoalNotes = selector(
+  (state, /** @type {string} */ id) => [selectNotesByGoal(state).get(id), selectDrafts(state), id],
   /** @returns {Note[]} */
   (notes, drafts, goalId) => [
     ...drafts.filter((draft) => draft.goalId === goalId),
     ...notes
       .filter(({ id }) => !drafts.some((draft) => draft.id === id))
-      .sort(newestFirst((note) => note.updatedAt)),
+      .sort(order.newestFirst((note) => note.updatedAt)),
   ],
 );

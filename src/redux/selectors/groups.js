@@ -22,6 +22,9 @@ import { EMPTY_TABLE } from '../table';
 /** @type {never[]} Shared, so that an empty group keeps its identity. */
 export const NONE = [];
 
+/** @type {<Row>(lists: Row[][]) => Row[]} Without a JIT, `flat` is many times slower. */
+export const flat = (lists) => /** @type {any[]} */ (NONE).concat(...lists);
+
 /** Up to this many rows are searched for one by one, which without a JIT is far quicker than a callback for each row. */
 const FEW_ROWS = 8;
 const SIDES = /** @type {const} */ (['left', 'joined']);

@@ -1,12 +1,14 @@
 // History is grouped by day, so that showing or changing its newest page never reads the rest.
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 import sortedIndex from 'lodash/sortedIndex';
 import { addDays } from '../../domain/days';
 import { localDay, momentOn } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
 import { ratedDays } from '../../domain/patterns';
 import { seriesOf } from '../../domain/series';
-import { groupsOf } from './groups';
+import { flat, groupsOf } from './groups';
+import { selector } from './selector';
 
 /** @import { CheckIn, Milestone, Task } from '../../domain/types' */
 /** @import { State } from '../store' */
@@ -77,94 +79,68 @@ function inRows(entries) {
   return [...rows.values()];
 }
 
-const timelineOf = weakMapMemoize((/** @type {number} */ count, /** @type {Entry[][]} */ ...kinds) => {
-  const entries = kinds.flat().sort(NEWEST_FIRST);
-  /** @type {Entry[][]} */
-  const days = [];
-  for (const entry of entries.slice(0, count)) {
-    if (days[days.length - 1]?.[0].day === entry.day) days[days.length - 1].push(entry);
-    else days.push([entry]);
-  }
-  return { days: days.map(inRows), hasMore: entries.length > count };
-});
-
-/** The newest `count` entries by day. @param {State} state @param {GoalFilter} goalId @param {number} count */
-export const selectTimeline = (state, goalId, count) =>
-  timelineOf(
+/** The newest `count` entries by day. */
+export const selectTimeline = selector(
+  (state, /** @type {GoalFilter} */ goalId, /** @type {number} */ count) => [
     count,
     ...KINDS.map((kind) => newestIn(daysOf(goalId)[kind](state), kind, state.status.zone, count + 1)),
-  );
+  ],
+  (count, ...kinds) => {
+    const entries = flat(kinds).sort(NEWEST_FIRST);
+    const days = Object.values(groupBy(entries.slice(0, count), (entry) => entry.day));
+    return { days: days.map(inRows), hasMore: entries.length > count };
+  },
+);
 
-/** @type {<Row>(days: Groups<Row>, from: string, before: string) => Row[][]} */
-function groupsBetween(days, from, before) {
-  const keys = days.keys();
-  return keys.slice(sortedIndex(keys, from), sortedIndex(keys, before)).map(days.get);
-}
-
-/** @type {(first: string, last: string, zone: string) => Record<'first' | 'after' | 'start' | 'end', string>} */
-const spanOf = weakMapMemoize((first, last, _zone) => {
+/** @type {(first: string, last: string, zone: string) => Record<'first' | 'last' | 'after' | 'start' | 'end', string>} */
+export const spanOf = weakMapMemoize((first, last, _zone) => {
   const after = addDays(last, 1);
   const [start, end] = [first, after].map((day) => momentOn(day, '00:00').toISOString());
-  return { first, after, start, end };
+  return { first, last, after, start, end };
 });
 
-/** @typedef {ReturnType<typeof spanOf>} Span */
-
-const joinedDays = weakMapMemoize((/** @type {CheckIn[][]} */ ...days) => days.flat());
-/** @type {(days: Groups<CheckIn>, span: Span) => CheckIn[]} */
-const checkInsIn = weakMapMemoize((days, { first, after }) =>
-  joinedDays(...groupsBetween(days, first, after)),
+/** @type {(from: string, before: string, ...days: any[][]) => any[]} */
+const among = weakMapMemoize((from, before, ...days) =>
+  flat(days).filter((record) => {
+    const time = 'mood' in record ? record.date : completionTime(record);
+    return time >= from && time < before;
+  }),
 );
 
-/** @type {(span: Span, ...days: (Task | Milestone)[][]) => any[]} */
-const finishedIn = weakMapMemoize(({ start, end }, ...days) =>
-  days.flat().filter((step) => completionTime(step) >= start && completionTime(step) < end),
+/** @type {<Row>(days: Groups<Row>, from: string, before: string) => Row[]} Check-ins between days, or steps between times. */
+const between = weakMapMemoize((days, from, before) => {
+  const keys = days.keys();
+  const wanted = keys.slice(sortedIndex(keys, from.slice(0, 10)), sortedIndex(keys, before));
+  return among(from, before, ...wanted.map(days.get));
+});
+
+/** The check-ins and finished steps of some days. It keeps its identity while only other days change. */
+export const selectPeriod = selector(
+  /** @param {State} state @param {string} first @param {string} last @param {GoalFilter} [goalId] */
+  (state, first, last, goalId = null) => {
+    const { checkIn, task, milestone } = daysOf(goalId);
+    const { after, start, end } = spanOf(first, last, state.status.zone);
+    return [
+      between(checkIn(state), first, after),
+      between(task(state), start, end),
+      between(milestone(state), start, end),
+    ];
+  },
+  (checkIns, tasks, milestones) => ({ checkIns, tasks, milestones }),
 );
-/** @type {<Step extends Task | Milestone>(days: Groups<Step>, span: Span) => Step[]} */
-const stepsIn = weakMapMemoize((days, span) =>
-  finishedIn(span, ...groupsBetween(days, span.start.slice(0, 10), span.end)),
-);
 
-/** @type {(span: Span, checkIns: CheckIn[], tasks: Task[], milestones: Milestone[]) => Span & { checkIns: CheckIn[], tasks: Task[], milestones: Milestone[] }} */
-const periodOf = weakMapMemoize((span, checkIns, tasks, milestones) => ({
-  ...span,
-  checkIns,
-  tasks,
-  milestones,
-}));
-
-/**
- * The check-ins and finished steps of some days. It keeps its identity while only other days change.
- * @param {State} state
- * @param {string} first
- * @param {string} last
- * @param {GoalFilter} [goalId]
- */
-export function selectPeriod(state, first, last, goalId = null) {
-  const { checkIn, task, milestone } = daysOf(goalId);
-  const span = spanOf(first, last, state.status.zone);
-  return periodOf(
-    span,
-    checkInsIn(checkIn(state), span),
-    stepsIn(task(state), span),
-    stepsIn(milestone(state), span),
-  );
-}
-
-export const ratedDaysOf = weakMapMemoize(ratedDays);
-
-/** One point for each day with check-ins, oldest first. @param {State} state @param {GoalFilter} goalId @param {number} dayCount */
-export function selectChartPoints(state, goalId, dayCount) {
-  const { today, zone } = state.status;
-  const span = spanOf(addDays(today, 1 - dayCount), today, zone);
-  return ratedDaysOf(checkInsIn(daysOf(goalId).checkIn(state), span));
-}
-
-/** @type {(period: ReturnType<typeof selectPeriod>, zone: string) => Entry[]} */
-const rowsOf = weakMapMemoize((period, zone) =>
-  inRows(KINDS.flatMap((kind) => entriesOf(period[`${kind}s`], kind, zone)).sort(NEWEST_FIRST)),
+/** One point for each day with check-ins, oldest first. */
+export const selectChartPoints = selector(
+  (state, /** @type {GoalFilter} */ goalId, /** @type {number} */ dayCount) => {
+    const tomorrow = addDays(state.status.today, 1);
+    return [between(daysOf(goalId).checkIn(state), addDays(tomorrow, -dayCount), tomorrow)];
+  },
+  ratedDays,
 );
 
 /** @type {(state: State, first: string, last: string, goalId: GoalFilter) => Entry[]} Call it with one day twice. */
-export const selectDayEntries = (state, first, last, goalId) =>
-  rowsOf(selectPeriod(state, first, last, goalId), state.status.zone);
+export const selectDayEntries = selector(
+  (state, first, last, goalId) => [selectPeriod(state, first, last, goalId), state.status.zone],
+  (period, zone) =>
+    inRows(KINDS.flatMap((kind) => entriesOf(period[`${kind}s`], kind, zone)).sort(NEWEST_FIRST)),
+);

@@ -1,14 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { live } from '../../domain/copies';
 import { DESCRIPTORS } from '../../domain/entities';
 import { compareText } from '../../domain/ordering';
 import { findRow } from '../table';
+import { flat } from './groups';
+import { selector } from './selector';
 
 /** @import { Entity, Records, Tombstone } from '../../domain/types' */
 /** @import { State } from '../store' */
 /** @typedef {string | null | undefined} Id */
-
-export const selectToday = (/** @type {State} */ state) => state.status.today;
 
 /** @type {<E extends Entity>(state: State, entity: E, id: Id) => Records[E] | Tombstone | undefined} */
 export const selectCopy = (state, entity, id) =>
@@ -32,19 +31,18 @@ export const selectGoalTitle = (state, id) =>
  * @type {<E extends Entity>(state: State, entity: E) => Records[E][]}
  */
 export const selectLive = (state, entity) =>
-  /** @type {any[]} */ (state.workspace.tables[entity].flat().filter(live));
+  flat(/** @type {any[][]} */ (state.workspace.tables[entity])).filter(live);
+
+/** @param {State} state */
+export const selectSettings = (state) => selectRecord(state, 'user', state.workspace.owner?.id);
 
 /** @param {State} state */
 export const selectWeekStart = (state) =>
-  selectRecord(state, 'user', state.workspace.owner?.id)?.weekStart ??
-  Number(DESCRIPTORS.user.fields.weekStart.blank);
+  selectSettings(state)?.weekStart ?? Number(DESCRIPTORS.user.fields.weekStart.blank);
 
-export const selectNotices = createSelector(
-  (/** @type {State} */ state) => state.workspace.tables.notices,
-  (notices) => notices.flat().sort((a, b) => compareText(b.at, a.at)),
+export const selectNotices = selector(
+  (state) => [state.workspace.tables.notices],
+  (notices) => flat(notices).sort((a, b) => compareText(b.at, a.at)),
 );
 
-export const selectDrafts = createSelector(
-  (/** @type {State} */ state) => state.workspace.tables.drafts,
-  (drafts) => drafts.flat(),
-);
+export const selectDrafts = selector((state) => [state.workspace.tables.drafts], flat);

@@ -1,44 +1,40 @@
-import { createSelector } from '@reduxjs/toolkit';
 import countBy from 'lodash/countBy';
 import { addDays, startOfWeek } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { meanRatings, ratedDays } from '../../domain/patterns';
 import { percentAt } from '../../domain/progress';
-import { isOnDashboard } from '../../domain/status';
-import { selectGoalsById } from './dashboard';
+import { selectAgenda } from './dashboard';
 import { selectAllGoals, selectCountedTasks, selectMilestones } from './goals';
-import { NONE } from './groups';
-import { selectPeriod } from './history';
-import { selectRecord, selectToday, selectWeekStart } from './records';
-import { selectOpenTasksByDay } from './tasks';
+import { flat } from './groups';
+import { selectPeriod, spanOf } from './history';
+import { selectSettings, selectWeekStart } from './records';
+import { selector } from './selector';
 
-/** @import { State } from '../store' */
-
-/** The last week that has ended. */
-export const selectReviewWeek = createSelector([selectToday, selectWeekStart], (today, weekStart) => {
-  const thisWeek = startOfWeek(today, weekStart);
-  return { first: addDays(thisWeek, -7), last: addDays(thisWeek, -1) };
-});
-
-const selectHadGoals = createSelector([selectAllGoals, selectReviewWeek], (goals, { last }) =>
-  goals.some(({ createdAt }) => localDay(createdAt) <= last),
+/** The last week that has ended, and the one before it. */
+export const selectReviewWeek = selector(
+  (state) => [state.status.today, selectWeekStart(state), state.status.zone],
+  (today, weekStart, zone) => {
+    const thisWeek = startOfWeek(today, weekStart);
+    const [week, before] = [-7, -14].map((days) =>
+      spanOf(addDays(thisWeek, days), addDays(thisWeek, days + 6), zone),
+    );
+    return { ...week, before };
+  },
 );
 
-/** @param {State} state */
-const selectIsReviewed = (state) =>
-  (selectRecord(state, 'user', state.workspace.owner?.id)?.reviewedThrough ?? '') >=
-  selectReviewWeek(state).last;
-
-/** The offer stays all week, so that it also meets someone who comes back from a week away. @param {State} state */
-export const selectIsReviewDue = (state) =>
-  state.workspace.hasSynced && !selectIsReviewed(state) && selectHadGoals(state);
-
-/** @type {(weeksBack: number) => (state: State) => ReturnType<typeof selectPeriod>} */
-const weekBefore = (weeksBack) =>
-  createSelector([(state) => state, selectReviewWeek], (state, { first, last }) =>
-    selectPeriod(state, addDays(first, -7 * weeksBack), addDays(last, -7 * weeksBack)),
-  );
-const selectWeek = weekBefore(0);
+/** The offer stays all week, so that it also meets someone who comes back from a week away. */
+export const selectIsReviewDue = selector(
+  (state) => [
+    selectAllGoals(state),
+    selectReviewWeek(state),
+    selectSettings(state),
+    state.workspace.hasSynced,
+  ],
+  (goals, { last }, settings, hasSynced) =>
+    hasSynced &&
+    (settings?.reviewedThrough ?? '') < last &&
+    goals.some(({ createdAt }) => localDay(createdAt) <= last),
+);
 
 /** @param {ReturnType<typeof selectPeriod>} period */
 function totalsOf({ checkIns, tasks, milestones }) {
@@ -46,40 +42,50 @@ function totalsOf({ checkIns, tasks, milestones }) {
   return { steps: tasks.length + milestones.length, ...means };
 }
 
-const selectSummary = createSelector([selectWeek, weekBefore(1), selectAllGoals], (period, before, goals) => {
-  const [tasks, milestones] = [countBy(period.tasks, 'goalId'), countBy(period.milestones, 'goalId')];
-  const counted = goals.map((goal) => ({
-    id: goal.id,
-    goal,
-    tasks: tasks[goal.id] ?? 0,
-    milestones: milestones[goal.id] ?? 0,
-  }));
-  return {
-    totals: totalsOf(period),
-    totalsBefore: totalsOf(before),
-    moved: counted
-      .filter((each) => each.tasks + each.milestones > 0)
-      .sort((a, b) => b.milestones - a.milestones || b.tasks - a.tasks),
-    still: counted
-      .filter((each) => each.tasks + each.milestones === 0)
-      .map(({ goal }) => goal)
-      .filter(({ status, createdAt }) => status === 'active' && createdAt < period.end),
-  };
-});
+const selectSummary = selector(
+  (state) => {
+    const { first, last, end, before } = selectReviewWeek(state);
+    return [
+      selectPeriod(state, first, last),
+      selectPeriod(state, before.first, before.last),
+      selectAllGoals(state),
+      end,
+    ];
+  },
+  (period, before, goals, end) => {
+    const [tasks, milestones] = [countBy(period.tasks, 'goalId'), countBy(period.milestones, 'goalId')];
+    const hasMoved = (/** @type {{ id: string }} */ { id }) => id in tasks || id in milestones;
+    return {
+      totals: totalsOf(period),
+      totalsBefore: totalsOf(before),
+      moved: goals
+        .filter(hasMoved)
+        .map((goal) => ({
+          id: goal.id,
+          goal,
+          tasks: tasks[goal.id] ?? 0,
+          milestones: milestones[goal.id] ?? 0,
+        }))
+        .sort((a, b) => b.milestones - a.milestones || b.tasks - a.tasks),
+      still: goals.filter((goal) => !hasMoved(goal) && goal.status === 'active' && goal.createdAt < end),
+    };
+  },
+);
 
-export const selectReview = createSelector(
-  [selectSummary, selectGoalsById, selectOpenTasksByDay, selectToday],
-  (summary, goalsById, days, today) => ({
+export const selectReview = selector(
+  (state) => [selectSummary(state), selectAgenda(state, false), state.status.today],
+  (summary, agenda, today) => ({
     ...summary,
-    leftOver: days
-      .flatMap((group) => (group.day < today ? group.tasks : NONE))
-      .filter(({ goalId }) => isOnDashboard(goalsById.get(goalId ?? ''), false))
-      .reverse(),
+    leftOver: flat(agenda.filter(({ day }) => day < today).map(({ tasks }) => tasks)).reverse(),
   }),
 );
 
-/** A goal's percent as the week began and as it ended, among the steps that it has now. Call it with the goal's id. */
-export const selectWeeksProgress = createSelector(
-  [selectMilestones, selectCountedTasks, selectWeek],
+/** A goal's percent as the week began and as it ended, among the steps that it has now. */
+export const selectWeeksProgress = selector(
+  (state, /** @type {string} */ id) => [
+    selectMilestones(state, id),
+    selectCountedTasks(state, id),
+    selectReviewWeek(state),
+  ],
   (milestones, tasks, { start, end }) => [start, end].map((time) => percentAt(milestones, tasks, time)),
 );

@@ -1,12 +1,12 @@
-import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { addDays, daysBetween } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { completionTime } from '../../domain/ordering';
 import { currentOccurrence, seriesOf } from '../../domain/series';
 import { following, grouper, groupsOf } from './groups';
+import { selector } from './selector';
 
 /** @import { Task, Tombstone } from '../../domain/types' */
-/** @import { State } from '../store' */
 
 export const selectTasksBySeries = groupsOf('task', seriesOf);
 export const selectOpenBySeries = groupsOf('task', (task) => task.status === 'open' && seriesOf(task));
@@ -47,22 +47,19 @@ const recentBySeries = lruMemoize((/** @type {string} */ today) => {
   );
 });
 
-/** @type {(occurrences: Task[], today: string, zone: string) => number[]} */
-const timesByDay = weakMapMemoize((occurrences, today, _zone) => {
-  const times = Array(RECORD_DAYS).fill(0);
-  for (const task of occurrences) {
-    const daysAgo = Math.max(0, daysBetween(localDay(completionTime(task)), today));
-    if (daysAgo < RECORD_DAYS) times[RECORD_DAYS - 1 - daysAgo]++;
-  }
-  return times;
-});
-
-/**
- * How often a repeat was completed on each of the last days, oldest first.
- * @param {State} state
- * @param {string} series
- */
-export function selectRecentTimes(state, series) {
-  const { today, zone } = state.status;
-  return timesByDay(recentBySeries(today)(state).get(series), today, zone);
-}
+/** How often a repeat was completed on each of the last days, oldest first. */
+export const selectRecentTimes = selector(
+  (state, /** @type {string} */ series) => [
+    recentBySeries(state.status.today)(state).get(series),
+    state.status.today,
+    state.status.zone,
+  ],
+  (occurrences, today, _zone) => {
+    const times = Array(RECORD_DAYS).fill(0);
+    for (const task of occurrences) {
+      const daysAgo = Math.max(0, daysBetween(localDay(completionTime(task)), today));
+      if (daysAgo < RECORD_DAYS) times[RECORD_DAYS - 1 - daysAgo]++;
+    }
+    return times;
+  },
+);

@@ -1,25 +1,17 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compareTasks } from '../../domain/ordering';
-import { groupsOf } from './groups';
-import { selectToday } from './records';
+import { flat, groupsOf, sorter } from './groups';
+import { selector } from './selector';
 
 /** @import { Priority, Task } from '../../domain/types' */
-/** @import { State } from '../store' */
 
 /** Sorts after every date. */
 export const UNDATED = 'undated';
 
-const asDay = weakMapMemoize((/** @type {Task[]} */ group) => ({
-  day: group[0].dueDate ?? UNDATED,
-  tasks: [...group].sort(compareTasks),
-}));
-
-const selectOpenByDay = groupsOf('task', (task) => task.status === 'open' && (task.dueDate ?? UNDATED));
-
-/** Open tasks for each due date, soonest first. */
-export const selectOpenTasksByDay = createSelector([selectOpenByDay], ({ keys, get }) =>
-  keys().map((day) => asDay(get(day))),
+export const selectOpenByDay = groupsOf(
+  'task',
+  (task) => task.status === 'open' && (task.dueDate ?? UNDATED),
 );
+export const sortTasks = sorter(compareTasks);
 
 /** As a filter. */
 export const NO_GOAL = 'none';
@@ -28,21 +20,20 @@ export const OVERDUE = 'overdue';
 /** @typedef {{ sort: 'dueDate' | 'priority', goalId: string | null, priority: Priority | null, overdue: boolean }} TaskView */
 
 /** The open tasks that pass the filters, under a priority, or else under a day, `OVERDUE` or `UNDATED`. */
-export const selectTaskList = createSelector(
-  selectOpenTasksByDay,
-  selectToday,
-  (/** @type {State} */ _state, /** @type {TaskView} */ view) => view,
+export const selectTaskList = selector(
+  (state, /** @type {TaskView} */ view) => [selectOpenByDay(state), state.status.today, view],
   /** @returns {{ key: string, tasks: Task[] }[]} */
   (days, today, { sort, goalId, priority, overdue }) => {
     const passes = (/** @type {Task} */ task) =>
       (!goalId || (task.goalId ?? NO_GOAL) === goalId) && (!priority || task.priority === priority);
     const groups = [{ key: OVERDUE, tasks: /** @type {Task[]} */ ([]) }];
-    for (const { day, tasks } of days) {
+    for (const day of days.keys()) {
+      const tasks = sortTasks(days.get(day));
       const shown = goalId || priority ? tasks.filter(passes) : tasks;
       if (day < today) groups[0].tasks = groups[0].tasks.concat(shown);
       else if (!overdue) groups.push({ key: day, tasks: shown });
     }
-    return (sort === 'dueDate' ? groups : byPriority(groups.flatMap(({ tasks }) => tasks))).filter(
+    return (sort === 'dueDate' ? groups : byPriority(flat(groups.map(({ tasks }) => tasks)))).filter(
       ({ tasks }) => tasks.length > 0,
     );
   },

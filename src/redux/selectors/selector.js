@@ -1,0 +1,16 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+/**
+ * Like `createSelector`, but it remembers by the inputs alone. That one also files each result under its state,
+ * which without a JIT costs a tap more than most results do.
+ * @template {unknown[]} Args
+ * @template {unknown[]} Inputs
+ * @template Result
+ * @param {(state: import('../store').State, ...args: Args) => [...Inputs]} inputsOf
+ * @param {(...inputs: Inputs) => Result} compute
+ * @returns {(state: import('../store').State, ...args: Args) => Result}
+ */
+export function selector(inputsOf, compute) {
+  const remembered = weakMapMemoize(compute);
+  return (...args) => remembered(.../** @type {any} */ (inputsOf(...args)));
+}
