@@ -19,6 +19,10 @@ const withoutTableOptions = {
 };
 
 const OWN_MIGRATIONS = {
+  // So that the query for a page can name SQLite's type for bytes. Here text is the cheaper form.
+  '003-page-type': {
+    up: async (/** @type {Db} */ db) => void (await sql`create domain blob as text`.execute(db)),
+  },
   // In the shape that the limiter expects. Unlogged, so that counting a request never waits for the disk.
   '003-shared-limits': {
     up: async (/** @type {Db} */ db) =>

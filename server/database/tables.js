@@ -31,6 +31,8 @@
  * @property {string} json
  * @property {number | null} storedAt Null for a copy that was resent after a restore, or stored by 0.1.0.
  * @property {string | null} ancestor JSON: the stamp and `storedAt` of a copy that this one succeeded.
+ * @property {string | null} changeId The receipt of the change that stored it. It moves to `receipts` when the copy
+ *   is replaced, so that a large upload writes to one index of random ids and not two.
  */
 
 /**

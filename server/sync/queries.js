@@ -1,4 +1,5 @@
 // Every query that a sync call makes.
+import { sql } from 'kysely';
 import { compiledOnce } from '../database/compiledOnce.js';
 
 /** @import { Db, Tables } from '../database/tables.js' */
@@ -25,21 +26,45 @@ export const selectMark = compiledOnce((db, /** @type {string} */ userId, /** @t
   db.selectFrom('marks').select('mark').where('userId', '=', userId).where('counter', '=', counter),
 );
 
-export const selectRecordsAfter = compiledOnce(
-  (db, /** @type {{ userId: string, after: number, limit: number }} */ range) =>
-    db
-      .selectFrom('records')
-      .select(['entity', 'json', 'counter'])
-      .where('userId', '=', range.userId)
-      .where('counter', '>', range.after)
-      .orderBy('counter')
-      .limit(range.limit),
+/** @typedef {{ userId: string, after: number, limit: number }} Range */
+
+/**
+ * @param {Db} db
+ * @param {Range} range
+ */
+const recordsIn = (db, { userId, after, limit }) =>
+  db
+    .selectFrom('records')
+    .where('userId', '=', userId)
+    .where('counter', '>', after)
+    .orderBy('counter')
+    .limit(limit);
+
+export const measurePage = compiledOnce((db, /** @type {Range} */ range) =>
+  db
+    .selectFrom(
+      recordsIn(db, range)
+        .select(['counter', sql`octet_length(json)`.as('bytes')])
+        .as('page'),
+    )
+    .select(({ fn }) => [fn.sum('bytes').as('bytes'), fn.max('counter').as('last')]),
+);
+
+/** The database joins the records' JSON, so that no row becomes an object, and SQLite's text is not even decoded. */
+export const selectPage = compiledOnce((db, /** @type {Range} */ range) =>
+  db
+    .selectFrom(recordsIn(db, range).select(['entity', 'json']).as('page'))
+    .select(
+      sql`cast(string_agg('{"entity":"' || entity || '","record":' || json || '}', ',') as blob)`.as(
+        'changes',
+      ),
+    ),
 );
 
 export const selectRecords = compiledOnce((db, /** @type {string} */ userId, /** @type {string[]} */ ids) =>
   db
     .selectFrom('records')
-    .select(['id', 'entity', 'json', 'storedAt', 'ancestor'])
+    .select(['id', 'entity', 'json', 'storedAt', 'ancestor', 'changeId'])
     .where('userId', '=', userId)
     .where('id', 'in', ids),
 );
@@ -58,12 +83,16 @@ export const upsertRecords = compiledOnce((db, /** @type {Tables['records'][]} *
         counter: ref('excluded.counter'),
         storedAt: ref('excluded.storedAt'),
         ancestor: ref('excluded.ancestor'),
+        changeId: ref('excluded.changeId'),
       })),
     ),
 );
 
 export const insertReceipts = compiledOnce((db, /** @type {{ userId: string, id: string }[]} */ rows) =>
-  db.insertInto('receipts').values(rows),
+  db
+    .insertInto('receipts')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
 export const selectOwedCopies = compiledOnce(

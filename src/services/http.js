@@ -77,7 +77,8 @@ export const onlyStatus = (expected) => ({
 
 /** @param {Server} server */
 export function createHttp(server) {
-  const http = axios.create({ timeout: TIMEOUT_MS, ...server });
+  // A browser would keep a proxy's 301 or 410 for good, and never ask again.
+  const http = axios.create({ timeout: TIMEOUT_MS, headers: { 'cache-control': 'no-cache' }, ...server });
   http.interceptors.request.use((config) => {
     const problem = addressProblem(server.baseURL);
     if (problem) throw new RequestError('https_required', problem);

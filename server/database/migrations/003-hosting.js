@@ -5,6 +5,7 @@ export async function up(db) {
   const { schema } = db;
   const steps = [
     schema.alterTable('users').addColumn('bytes', 'bigint', (column) => column.notNull().defaultTo(0)),
+    schema.alterTable('records').addColumn('changeId', 'text'),
     schema.alterTable('receipts').addColumn('recordId', 'text'),
     schema.alterTable('receipts').addColumn('owedTo', 'text'),
     schema.alterTable('receipts').addColumn('counter', 'bigint'),
