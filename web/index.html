@@ -18,7 +18,8 @@
       }
       body {
         overflow: hidden;
-        background: #f6f5f1;
+        background: var(--page);
+        --page: #f6f5f1;
         --focus: #176b52;
       }
       #root {
@@ -31,9 +32,21 @@
         outline: 2px solid var(--focus);
         outline-offset: -2px;
       }
+      /* Parts the ring from a fill of its own colour. */
+      :focus-visible:not(input, textarea) {
+        box-shadow: inset 0 0 0 4px var(--page) !important;
+      }
+      /* A filled child would cover the ring. */
+      :focus-visible > div {
+        z-index: -1;
+      }
+      /* Scrolls the focus clear of the add button and the Undo bar. */
+      [data-content] div {
+        scroll-padding-bottom: min(152px, 50%);
+      }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #111513;
+          --page: #111513;
           --focus: #63d0a7;
         }
       }

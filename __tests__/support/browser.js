@@ -56,3 +56,26 @@ export async function openProfile(browser, url, { prepare, ...options } = {}) {
     },
   };
 }
+
+/** Imitates a phone's 200% text. The profile must block service workers. */
+export async function doubleText({ context, page }) {
+  await context.addInitScript(() => {
+    const { prototype } = globalThis.CSSStyleSheet;
+    const { insertRule } = prototype;
+    prototype.insertRule = function (rule, at) {
+      const doubled = rule.replace(
+        /(font-size|line-height):\s*([\d.]+)px/g,
+        (_, name, px) => `${name}:${px * 2}px`,
+      );
+      return insertRule.call(this, doubled, at);
+    };
+  });
+  await context.route(/\.js$/, async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale:1', 'fontScale:2'),
+    });
+  });
+  await page.reload();
+}

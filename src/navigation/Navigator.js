@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import app from '../../app.json';
+import { COLUMN, FILL } from '../components/ui/layout';
 import { useColors } from '../components/ui/theme';
 import { useAppSelector } from '../redux/hooks';
 import { CheckInEditor } from '../screens/CheckInEditor';
@@ -19,8 +21,6 @@ import { Server } from '../screens/Server';
 import { Settings } from '../screens/Settings';
 import { SignIn } from '../screens/SignIn';
 import { TaskEditor } from '../screens/TaskEditor';
-import { Column } from './Column';
-import { Keys } from './Keys';
 import { linking } from './linking';
 import { Reminders } from './Reminders';
 import { Sheets } from './Sheets';
@@ -33,15 +33,10 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const PAGE_TITLE = { formatter: () => app.displayName };
 
 /** @param {Parameters<typeof WhenLoaded>[0]} screen */
-const layOutScreen = (screen) =>
-  screen.route.name === 'Tabs' ? (
-    <WhenLoaded {...screen} />
-  ) : (
-    <Column>
-      <Keys route={screen.route} />
-      <WhenLoaded {...screen} />
-    </Column>
-  );
+const layOutScreen = (screen) => <WhenLoaded {...screen} />;
+
+/** For a screen with no list or form to keep it to the column. @type {typeof layOutScreen} */
+const layOutPage = (screen) => <View style={[FILL, COLUMN]}>{layOutScreen(screen)}</View>;
 
 export function Navigator() {
   const { accent, background, surface, text, line } = useColors();
@@ -72,7 +67,7 @@ export function Navigator() {
             <Stack.Screen name="MilestoneEditor" component={MilestoneEditor} />
             <Stack.Screen name="TaskEditor" component={TaskEditor} />
             <Stack.Screen name="CheckInEditor" component={CheckInEditor} />
-            <Stack.Screen name="NoteEditor" component={NoteEditor} />
+            <Stack.Screen name="NoteEditor" component={NoteEditor} layout={layOutPage} />
             <Stack.Screen name="Import" component={Import} />
             <Stack.Screen name="Review" component={Review} />
             <Stack.Screen name="Search" component={Search} />

@@ -8,7 +8,6 @@ import { Dashboard } from '../screens/Dashboard';
 import { Goals } from '../screens/Goals';
 import { History } from '../screens/History';
 import { Tasks } from '../screens/Tasks';
-import { Column } from './Column';
 import { WhenLoaded } from './WhenLoaded';
 
 const Tab = createBottomTabNavigator();
@@ -30,13 +29,9 @@ const COVERED = /** @type {{}} */ (Platform.OS === 'web' ? { visibility: 'hidden
 /** @param {import('react').PropsWithChildren} props */
 function TabLayer({ children }) {
   const spare = useWindowDimensions().width - COLUMN_WIDTH - RAIL_WIDTH;
-  // Balances the rail, so that the column lies where other screens and sheets do.
-  const balance = { paddingEnd: Math.max(0, Math.min(spare, RAIL_WIDTH)) };
-  return (
-    <View style={[StyleSheet.absoluteFill, balance, !useIsFocused() && COVERED]}>
-      <Column>{children}</Column>
-    </View>
-  );
+  // Reaches under the rail, so that the column lies where other screens and sheets do.
+  const balance = { marginStart: -Math.max(0, Math.min(spare, RAIL_WIDTH)) };
+  return <View style={[StyleSheet.absoluteFill, balance, !useIsFocused() && COVERED]}>{children}</View>;
 }
 
 /** @param {Parameters<typeof WhenLoaded>[0]} screen */

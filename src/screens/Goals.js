@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '../components/records/EmptyState';
 import { FocusStar } from '../components/records/FocusStar';
 import { GoalFacts, GoalProgress } from '../components/records/goalStanding';
 import { GOAL_STATUS_OPTIONS } from '../components/records/labels';
 import { TabScreen } from '../components/shell/Screen';
 import { Card } from '../components/ui/Card';
-import { LIST_PROPS } from '../components/ui/CardList';
+import { List } from '../components/ui/CardList';
 import { ChipBar, RadioChips } from '../components/ui/Chip';
 import { Icon } from '../components/ui/Icon';
 import { INERT, ROW } from '../components/ui/layout';
@@ -40,8 +40,7 @@ export function Goals() {
       <ChipBar>
         <RadioChips options={GOAL_STATUS_OPTIONS} value={status} onChange={setStatus} />
       </ChipBar>
-      <FlatList
-        {...LIST_PROPS}
+      <List
         key={status}
         initialNumToRender={CARDS_ON_SCREEN}
         data={goals}

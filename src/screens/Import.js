@@ -4,6 +4,7 @@ import { Screen } from '../components/shell/Screen';
 import { Button } from '../components/ui/Button';
 import { CardList } from '../components/ui/CardList';
 import { counted, listed } from '../components/ui/format';
+import { COLUMN, TAB_STOP } from '../components/ui/layout';
 import { Message } from '../components/ui/Message';
 import { ProgressBar } from '../components/ui/ProgressBar';
 import { SegmentedField } from '../components/ui/Segmented';
@@ -65,35 +66,38 @@ export function Import({ navigation }) {
     describeAdded(files.flatMap(({ plan }) => plan ?? [])) !== '' &&
     (!ambiguousDate || isDayFirst !== undefined);
 
+  const controls = (
+    <View style={styles.controls}>
+      <ErrorText>{error?.message}</ErrorText>
+      {progress ? (
+        <ProgressBar percent={progress.percent} caption={progress.doing} />
+      ) : (
+        <>
+          {!!ambiguousDate && (
+            <SegmentedField
+              label={`Is ${ambiguousDate} written day first or month first?`}
+              options={ORDERS}
+              value={isDayFirst}
+              onChange={answerOrder}
+            />
+          )}
+          {canImport && <Button label="Import now" onPress={importNow} />}
+          <Button
+            label={files.length > 0 ? 'Choose other files' : 'Choose files'}
+            kind={files.length > 0 ? 'secondary' : 'primary'}
+            onPress={choose}
+          />
+        </>
+      )}
+    </View>
+  );
   return (
-    <Screen title="Import">
+    <Screen title="Import" footer={controls}>
       <CardList
         sections={sections}
+        tabIndex={files.length > 0 ? TAB_STOP : undefined}
         empty={<Message icon="importing" title="Bring your work in" text={ABOUT} />}
       />
-      <View style={styles.controls}>
-        <ErrorText>{error?.message}</ErrorText>
-        {progress ? (
-          <ProgressBar percent={progress.percent} caption={progress.doing} />
-        ) : (
-          <>
-            {!!ambiguousDate && (
-              <SegmentedField
-                label={`Is ${ambiguousDate} written day first or month first?`}
-                options={ORDERS}
-                value={isDayFirst}
-                onChange={answerOrder}
-              />
-            )}
-            {canImport && <Button label="Import now" onPress={importNow} />}
-            <Button
-              label={files.length > 0 ? 'Choose other files' : 'Choose files'}
-              kind={files.length > 0 ? 'secondary' : 'primary'}
-              onPress={choose}
-            />
-          </>
-        )}
-      </View>
     </Screen>
   );
 }
@@ -149,5 +153,5 @@ function useImport(onImported) {
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  controls: { gap: SPACE.sm, padding: SPACE.lg },
+  controls: { ...COLUMN, gap: SPACE.sm, padding: SPACE.lg },
 });

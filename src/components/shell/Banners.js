@@ -6,6 +6,7 @@ import { selectNotices } from '../../redux/selectors/records';
 import { NOTICE_HEADINGS } from '../records/labels';
 import { counted } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { Inline } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SPACE, themed, TOUCH_SIZE } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -15,7 +16,7 @@ const SYNC_WARNINGS = {
   fine: null,
   offline: 'Offline – changes saved on this device',
   failing: 'Can’t sync just now – changes saved on this device',
-  full: 'Your account is full. Delete something to sync again – changes saved on this device',
+  full: 'Your account is full – changes saved on this device. Delete something to sync again.',
   outdated: 'Update your server to sync – changes saved on this device',
 };
 
@@ -47,8 +48,8 @@ function Banner({ icon, text, isWarning }) {
 export function StatusBanner() {
   const warning = useAppSelector(selectWarning);
   const fetched = useAppSelector((state) => state.status.fetched);
-  const isWriteFailing = useAppSelector((state) => state.status.isWriteFailing);
-  if (warning) return <Banner isWarning icon={isWriteFailing ? 'alert' : 'offline'} text={warning} />;
+  const isCutOff = warning === SYNC_WARNINGS.offline || warning === SYNC_WARNINGS.failing;
+  if (warning) return <Banner isWarning icon={isCutOff ? 'offline' : 'alert'} text={warning} />;
   return (
     fetched > 0 && (
       <Banner isWarning={false} icon="sync" text={`Syncing – ${counted(fetched, 'record')} so far`} />
@@ -83,12 +84,14 @@ export function NoticeBanner() {
       style={[styles.banner, styles.calm, styles.tappable]}
     >
       <Icon name="sync" color="accent" size={16} />
-      <Text type="label" color="accent" style={styles.text}>
-        {headings.size === 1 ? [...headings][0] : NOTICE_HEADINGS.overwritten}
-      </Text>
-      <Text type="label" color="accent">
-        Review {notices.length.toLocaleString()}
-      </Text>
+      <Inline wraps spreads gap="sm" style={styles.text}>
+        <Text type="label" color="accent">
+          {headings.size === 1 ? [...headings][0] : NOTICE_HEADINGS.overwritten}
+        </Text>
+        <Text type="label" color="accent">
+          Review {notices.length.toLocaleString()}
+        </Text>
+      </Inline>
       <Icon name="forward" color="accent" size={16} />
     </Touchable>
   );

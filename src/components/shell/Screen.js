@@ -1,22 +1,28 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../redux/hooks';
-import { sheetChanged } from '../../redux/statusSlice';
 import { AddButton, IconButton } from '../ui/Button';
-import { FILL, INERT, Inline, ROW } from '../ui/layout';
+import { ListRefContext } from '../ui/CardList';
+import { COLUMN, FILL, GROW, INERT, Inline, ROW, SHRINK } from '../ui/layout';
 import { useSettling } from '../ui/settling';
 import { Text } from '../ui/Text';
-import { SPACE } from '../ui/theme';
+import { SPACE, TOAST_CLEARANCE } from '../ui/theme';
 import { NoticeBanner, PartialBanner, StatusBanner } from './Banners';
 import { Toast } from './Toast';
 import { useShortcuts } from './useShortcuts';
+import { useWorkspaceKeys } from './useWorkspaceKeys';
 
 /** @import { PropsWithChildren, ReactNode } from 'react' */
-/** @typedef {PropsWithChildren<{ title?: string, action?: ReactNode, add?: { label: string, onPress: () => void } | false }>} Props */
+/** @typedef {PropsWithChildren<{ title?: string, action?: ReactNode, footer?: ReactNode, add?: { label: string, onPress: () => void } | false }>} Props */
+
+/** For web/focus.js and web/index.html. */
+const CONTENT = /** @type {{}} */ ({ dataSet: { content: true } });
 
 /** @param {Props & { header: ReactNode, hasTabBar?: boolean }} props */
-function Frame({ header, hasTabBar, add, children }) {
+function Frame({ header, hasTabBar, add, footer, children }) {
+  useWorkspaceKeys(add ? add.onPress : undefined);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { firstMoved, onLayoutAbove } = useSettling();
   const insets = {
@@ -27,8 +33,8 @@ function Frame({ header, hasTabBar, add, children }) {
   };
   return (
     <View style={[FILL, insets]}>
-      {header}
-      <View onLayout={onLayoutAbove}>
+      <View style={COLUMN}>{header}</View>
+      <View onLayout={onLayoutAbove} style={COLUMN}>
         <StatusBanner />
         <PartialBanner />
         <NoticeBanner />
@@ -40,8 +46,11 @@ function Frame({ header, hasTabBar, add, children }) {
           <Toast name="toast" />
           {add && <AddButton {...add} />}
         </View>
-        <View style={[FILL, firstMoved === 0 && INERT]}>{children}</View>
+        <View {...CONTENT} style={[FILL, firstMoved === 0 && INERT]}>
+          {children}
+        </View>
       </View>
+      {footer}
     </View>
   );
 }
@@ -51,14 +60,9 @@ function Frame({ header, hasTabBar, add, children }) {
  * @param {Props & { eyebrow?: string }} props
  */
 export function TabScreen({ title, eyebrow, action, ...props }) {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const search = () => navigation.navigate('Search');
-  const addTask =
-    props.add && props.add.label === 'New task'
-      ? props.add.onPress
-      : () => dispatch(sheetChanged({ quickAdd: {} }));
-  useShortcuts({ n: addTask, '/': search });
+  const list = useRef(null);
+  useScrollToTop(list);
   const header = (
     <Inline wraps style={styles.tabHeader}>
       <View>
@@ -67,35 +71,41 @@ export function TabScreen({ title, eyebrow, action, ...props }) {
           {title}
         </Text>
       </View>
-      <View style={styles.tabActions}>
+      <View style={styles.actions}>
         {action}
-        <IconButton label="Search" icon="search" onPress={search} />
+        <IconButton label="Search" icon="search" onPress={() => navigation.navigate('Search')} />
         <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
       </View>
     </Inline>
   );
-  return <Frame header={header} hasTabBar {...props} />;
+  return (
+    <ListRefContext value={list}>
+      <Frame header={header} hasTabBar {...props} />
+    </ListRefContext>
+  );
 }
 
 /**
- * A screen above the tabs, or one of signing in. A `field` takes the title's place.
+ * A screen above the tabs, or one of signing in. A `field` takes the title's place, and a `footer` stays below the toasts.
  * @param {Props & { onBack?: (() => void) | null, field?: ReactNode }} props
  */
 export function Screen({ title, field, action, onBack, ...props }) {
   const navigation = useAppNavigation();
   useShortcuts(onBack === null ? {} : { Escape: onBack ?? navigation.goBack });
   const header = (
-    <View style={styles.header}>
-      {onBack !== null && (
-        <IconButton label="Back" icon="back" color="text" onPress={onBack ?? navigation.goBack} />
-      )}
-      {field ?? (
-        <Text role={title ? 'heading' : undefined} type="cardTitle" style={FILL}>
-          {title}
-        </Text>
-      )}
-      {action}
-    </View>
+    <Inline wraps style={styles.header}>
+      <Inline style={styles.title}>
+        {onBack !== null && (
+          <IconButton label="Back" icon="back" color="text" onPress={onBack ?? navigation.goBack} />
+        )}
+        {field ?? (
+          <Text role={title ? 'heading' : undefined} type="cardTitle" style={SHRINK}>
+            {title}
+          </Text>
+        )}
+      </Inline>
+      {action && <View style={styles.actions}>{action}</View>}
+    </Inline>
   );
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL}>
@@ -113,17 +123,32 @@ export const Form = ({ children }) => (
 
 const styles = StyleSheet.create({
   tabHeader: { paddingTop: 20, paddingBottom: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
-  tabActions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', paddingLeft: SPACE.sm },
-  header: { ...ROW, minHeight: 60, paddingHorizontal: SPACE.xs },
+  actions: {
+    ...ROW,
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginLeft: 'auto',
+    paddingLeft: SPACE.sm,
+  },
+  header: { paddingHorizontal: SPACE.xs },
+  title: { ...GROW, minHeight: 60, paddingVertical: SPACE.xs },
   floating: {
+    ...COLUMN,
     position: 'absolute',
     zIndex: 1,
-    left: SPACE.lg,
-    right: SPACE.lg,
     bottom: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
     alignItems: 'flex-end',
     gap: SPACE.md,
     pointerEvents: 'box-none',
   },
-  form: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
+  form: {
+    ...COLUMN,
+    flexGrow: 1,
+    gap: SPACE.lg,
+    padding: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: TOAST_CLEARANCE,
+  },
 });

@@ -18,14 +18,15 @@ const LABEL_COLORS = /** @type {const} */ ({
 
 /**
  * `name` is spoken in place of the label.
- * @param {{ label: string, name?: string, onPress: () => void, kind?: ButtonKind, icon?: IconName, isBusy?: boolean }} props
+ * @param {{ label: string, name?: string, onPress: () => void, kind?: ButtonKind, icon?: IconName, isBusy?: boolean, ref?: import('./Touchable').Props['ref'] }} props
  */
-export function Button({ label, name = label, onPress, kind = 'primary', icon, isBusy }) {
+export function Button({ label, name = label, onPress, kind = 'primary', icon, isBusy, ref }) {
   const styles = useStyles();
   const colors = useColors();
   const color = LABEL_COLORS[kind];
   return (
     <Touchable
+      ref={ref}
       aria-label={name}
       aria-busy={isBusy}
       onPress={() => isBusy || onPress()}

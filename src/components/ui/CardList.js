@@ -1,9 +1,9 @@
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Folding, HoldContext, useHeld } from './holding';
 import { Icon } from './Icon';
-import { FILL, INERT, ROW, SHRINK } from './layout';
+import { COLUMN, GROW, INERT, ROW, SHRINK } from './layout';
 import { CardSlice } from './Row';
 import { useSettling } from './settling';
 import { Text } from './Text';
@@ -30,16 +30,27 @@ import { Touchable } from './Touchable';
 export const LIST_PROPS = {
   initialNumToRender: 12,
   windowSize: 5,
-  contentContainerStyle: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: FLOATING_CLEARANCE },
+  contentContainerStyle: {
+    ...COLUMN,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: FLOATING_CLEARANCE,
+  },
 };
+
+/** Gives a screen hold of the list that it shows. */
+export const ListRefContext = createContext(/** @type {import('react').Ref<FlatList>} */ (null));
+
+/** @type {<Item>(props: import('react-native').FlatListProps<Item>) => ReactElement} */
+export const List = (props) => <FlatList {...LIST_PROPS} ref={useContext(ListRefContext)} {...props} />;
 
 /** @typedef {{ section: Section<any>, index: number }} Line A heading has the index -1, and `more` the one after the last item's. */
 
 /**
  * Sections of rows, each drawn as one card.
- * @param {{ sections: Section<any>[], header?: ReactElement | null, footer?: ReactElement, empty?: ReactElement | null, onEndReached?: () => void }} props
+ * @param {{ sections: Section<any>[], header?: ReactElement | null, footer?: ReactElement, empty?: ReactElement | null, onEndReached?: () => void, tabIndex?: 0 }} props
  */
-export function CardList({ sections, header, footer, empty, onEndReached }) {
+export function CardList({ sections, header, footer, empty, ...props }) {
   const { shown, hold, isFolding } = useHeld(sections);
   const lines = linesOf(shown);
   const keys = lines.map(keyOf);
@@ -54,8 +65,7 @@ export function CardList({ sections, header, footer, empty, onEndReached }) {
   }
   return (
     <HoldContext value={hold}>
-      <FlatList
-        {...LIST_PROPS}
+      <List
         data={lines}
         keyExtractor={keyOf}
         renderItem={renderItem}
@@ -64,7 +74,7 @@ export function CardList({ sections, header, footer, empty, onEndReached }) {
         ListHeaderComponent={<View onLayout={onLayoutAbove}>{header}</View>}
         ListFooterComponent={footer}
         ListEmptyComponent={empty}
-        onEndReached={onEndReached}
+        {...props}
       />
     </HoldContext>
   );
@@ -125,20 +135,24 @@ function Heading({ section: { title, count, color, action, fold }, isInert }) {
       >
         {title}
       </Text>
-      {count !== undefined && <Text color="muted">{count.toLocaleString()}</Text>}
+      {count !== undefined && (
+        <Text color="muted" style={styles.count}>
+          {count.toLocaleString()}
+        </Text>
+      )}
     </>
   );
   return (
-    <View style={[styles.line, styles.heading, isInert && INERT]}>
+    <View style={[styles.heading, isInert && INERT]}>
       {fold ? (
-        <View role="heading" aria-level={2} style={FILL}>
+        <View role="heading" aria-level={2} style={GROW}>
           <Touchable aria-expanded={!fold.isFolded} onPress={fold.toggle} style={styles.line}>
             {words}
             <Icon name={fold.isFolded ? 'forward' : 'down'} size={16} />
           </Touchable>
         </View>
       ) : (
-        <View style={[styles.line, FILL]}>{words}</View>
+        <View style={[styles.line, GROW]}>{words}</View>
       )}
       {action}
     </View>
@@ -147,5 +161,12 @@ function Heading({ section: { title, count, color, action, fold }, isInert }) {
 
 const styles = StyleSheet.create({
   line: { ...ROW, minHeight: TOUCH_SIZE, gap: SPACE.sm },
-  heading: { paddingTop: SPACE.sm },
+  heading: {
+    ...ROW,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+    paddingTop: SPACE.sm,
+  },
+  count: { flexShrink: 0 },
 });

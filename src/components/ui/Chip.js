@@ -1,8 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
-import { Inline, ROW, SHRINK } from './layout';
+import { COLUMN, Inline, ROW, SHRINK } from './layout';
 import { Text } from './Text';
-import { RADIUS, SPACE, themed, TOUCH_SIZE } from './theme';
+import { COLUMN_WIDTH, RADIUS, SPACE, themed, TOUCH_SIZE } from './theme';
 import { Touchable } from './Touchable';
 
 /**
@@ -18,10 +18,12 @@ import { Touchable } from './Touchable';
 export function Chip({ label, name = label, role, isOn, onPress, icon, endIcon }) {
   const styles = useStyles();
   const color = isOn ? 'accent' : 'text';
+  // In a bar that scrolls sideways, nothing else makes a long label wrap.
+  const maxWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.lg;
   const checked = role === 'button' ? undefined : isOn;
   return (
     <Touchable role={role} aria-label={name} aria-checked={checked} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, isOn && styles.on]}>
+      <View style={[styles.chip, { maxWidth }, isOn && styles.on]}>
         {icon && <Icon name={icon} size={16} color={color} isFilled={isOn && icon === 'star'} />}
         <Text type="control" color={color} style={[SHRINK, !isOn && styles.quiet]}>
           {label}
@@ -73,6 +75,7 @@ const useStyles = themed((colors) => ({
   chip: {
     ...ROW,
     minHeight: 36,
+    marginVertical: SPACE.xs,
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
@@ -83,6 +86,6 @@ const useStyles = themed((colors) => ({
   },
   on: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   quiet: { fontWeight: '500' },
-  bar: { flexGrow: 0, flexShrink: 0 },
+  bar: { ...COLUMN, flexGrow: 0, flexShrink: 0 },
   line: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 }));

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { SHRINK } from './layout';
-import { Text } from './Text';
+import { Text, TYPE } from './Text';
 import { RADIUS, themed } from './theme';
 
 /**
@@ -10,10 +10,13 @@ import { RADIUS, themed } from './theme';
  */
 export function Detail({ text, lines, priority, repeats }) {
   const styles = useStyles();
+  const firstLine = [styles.mark, { height: TYPE.detail.lineHeight * useWindowDimensions().fontScale }];
   return (
     <View style={styles.line}>
       {priority && (
-        <View role="img" aria-label={`${priority} priority`} style={[styles.dot, styles[priority]]} />
+        <View role="img" aria-label={`${priority} priority`} style={firstLine}>
+          <View style={[styles.dot, styles[priority]]} />
+        </View>
       )}
       {!!text && (
         <Text type="detail" numberOfLines={lines} style={SHRINK}>
@@ -21,7 +24,7 @@ export function Detail({ text, lines, priority, repeats }) {
         </Text>
       )}
       {repeats && (
-        <View role="img" aria-label="repeats" style={styles.repeat}>
+        <View role="img" aria-label="repeats" style={firstLine}>
           <Icon name="repeat" size={13} />
         </View>
       )}
@@ -31,8 +34,8 @@ export function Detail({ text, lines, priority, repeats }) {
 
 const useStyles = themed((colors) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-  repeat: { marginVertical: 2.5 },
-  dot: { width: 8, height: 8, marginVertical: 5, borderRadius: RADIUS.pill },
+  mark: { justifyContent: 'center' },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   high: { backgroundColor: colors.danger, borderRadius: 2, transform: [{ rotate: '45deg' }] },
   medium: { backgroundColor: colors.info },
   low: { borderWidth: 1.5, borderColor: colors.control },

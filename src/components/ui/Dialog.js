@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -48,7 +48,7 @@ export function DialogProvider({ children }) {
   return (
     <AskContext value={ask}>
       {children}
-      {shown && <Dialog {...shown} onAnswer={answer} />}
+      {shown && <Dialog key={shown.title} {...shown} onAnswer={answer} />}
     </AskContext>
   );
 }
@@ -58,19 +58,24 @@ export function DialogProvider({ children }) {
  * @template Answer
  * @param {Question<Answer> & { onAnswer: (value?: Answer) => void }} props
  */
-export const Dialog = ({ title, message, answers, cancel = 'Cancel', onAnswer }) => (
-  <Overlay title={title} onClose={() => onAnswer()}>
-    <ScrollView contentContainerStyle={styles.content}>
-      <Text color="muted" style={styles.message}>
-        {message}
-      </Text>
-      {answers.map(({ label, value, kind }) => (
-        <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
-      ))}
-      {cancel && <Button label={cancel} kind="link" onPress={() => onAnswer()} />}
-    </ScrollView>
-  </Overlay>
-);
+export function Dialog({ title, message, answers, cancel = 'Cancel', onAnswer }) {
+  const safe = useRef(null);
+  // A second Enter must not destroy anything.
+  const firstFocus = answers[0]?.kind === 'danger' ? safe : undefined;
+  return (
+    <Overlay title={title} firstFocus={firstFocus} onClose={() => onAnswer()}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text color="muted" style={styles.message}>
+          {message}
+        </Text>
+        {answers.map(({ label, value, kind }) => (
+          <Button key={label} label={label} kind={kind} onPress={() => onAnswer(value)} />
+        ))}
+        {cancel && <Button ref={safe} label={cancel} kind="link" onPress={() => onAnswer()} />}
+      </ScrollView>
+    </Overlay>
+  );
+}
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },

@@ -13,7 +13,10 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './useAnnouncement';
 
 /** @import { PropsWithChildren, ReactNode } from 'react' */
-/** @typedef {PropsWithChildren<{ title: string, onClose: () => void }>} LayerProps */
+/**
+ * In a browser the focus starts on `firstFocus`, or else on the first control.
+ * @typedef {PropsWithChildren<{ title: string, onClose: () => void, firstFocus?: import('react').RefObject<any> }>} LayerProps
+ */
 /** @typedef {Record<string, ReactNode>} Layers By id, lowest first. */
 
 const LayersContext = createContext(/** @type {(change: (layers: Layers) => Layers) => void} */ (() => {}));

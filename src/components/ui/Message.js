@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
-import { CENTRED } from './layout';
+import { CENTRED, TAB_STOP } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 
@@ -13,7 +13,7 @@ import { RADIUS, SPACE, themed } from './theme';
 export function Message({ icon, title, text, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.message}>
+    <View tabIndex={children ? undefined : TAB_STOP} style={styles.message}>
       <View style={styles.badge}>
         <Icon name={icon} color="accent" size={28} />
       </View>

@@ -10,23 +10,25 @@ import { COLUMN_WIDTH, MOTION_MS, RADIUS, SPACE, themed } from './theme';
 /** @import { LayerProps } from './Layer' */
 
 const SLIDE_DISTANCE = 64;
+/** A browser's Modal would put the focus even on an element with -1. */
+const NO_FOCUS = /** @type {-1} */ (Platform.OS === 'web' ? null : -1);
 
 /**
  * Back, Escape and a tap outside close what it holds.
  * @param {LayerProps & { style: import('react-native').ViewStyle }} props
  */
-function Scrim({ title, onClose, style, children }) {
+function Scrim({ style, children, ...props }) {
   const styles = useStyles();
   const acceptTap = useAcceptTap();
   const { top } = useSafeAreaInsets();
   return (
-    <Layer title={title} onClose={onClose}>
+    <Layer {...props}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.room, { marginTop: top }, style]}>{children}</View>
         <Pressable
           accessible={false}
-          tabIndex={-1}
-          onPress={(event) => acceptTap(event) && onClose()}
+          tabIndex={NO_FOCUS}
+          onPress={(event) => acceptTap(event) && props.onClose()}
           style={[StyleSheet.absoluteFill, styles.behind]}
         />
       </KeyboardAvoidingView>

@@ -1,11 +1,14 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Detail } from './Detail';
-import { CENTRED, INERT, ROW, SHRINK } from './layout';
+import { CENTRED, GROW, INERT, ROW, SHRINK } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, themed } from './theme';
 import { Touchable } from './Touchable';
 
 /** @import { ReactNode } from 'react' */
+
+/** Where a title would have less, what is beside it goes below. */
+const TITLE_ROOM = 88;
 
 /**
  * One slice of a card. Lists draw cards row by row, so that they can be virtualised.
@@ -50,17 +53,19 @@ export function Row({
   actions = {},
 }) {
   const styles = useStyles();
+  const scale = Math.min(useWindowDimensions().fontScale, 2);
+  const flexBasis = TITLE_ROOM * scale;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, scale > 1 && styles.roomy]}>
       <View style={styles.leading}>{leading}</View>
       <Touchable
         onPress={onPress}
         aria-expanded={isOpen}
-        style={[styles.body, !trailing && styles.toEdge]}
+        style={[styles.body, { flexBasis }, !trailing && styles.toEdge]}
         accessibilityActions={Object.keys(actions).map((action) => ({ name: action, label: action }))}
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
       >
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis }]}>
           <View style={styles.titleLine}>
             <Text color={isDone ? 'muted' : 'text'} numberOfLines={lines} style={SHRINK}>
               {title}
@@ -86,10 +91,24 @@ const useStyles = themed((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  row: { minHeight: 60, flexDirection: 'row' },
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    justifyContent: 'flex-end',
+  },
+  roomy: { paddingVertical: SPACE.xs },
   leading: { ...CENTRED, width: 52 },
-  body: { ...ROW, flex: 1, gap: SPACE.sm, paddingVertical: 10 },
+  body: {
+    ...ROW,
+    ...GROW,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACE.sm,
+    paddingVertical: 10,
+  },
   toEdge: { paddingRight: SPACE.lg },
   titleLine: { ...ROW, gap: SPACE.sm },
-  texts: { flex: 1, gap: 1 },
+  texts: { ...GROW, gap: 1 },
 }));

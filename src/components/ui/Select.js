@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from './Button';
 import { Chip } from './Chip';
@@ -23,6 +23,12 @@ export function Select({ label, options, value, onChange, error, isChip }) {
   const text = chosen?.label ?? 'Choose';
   const close = () => setOpen(false);
   const open = () => setOpen(true);
+  const list = useRef(/** @type {FlatList | null} */ (null));
+  const chosenRow = useRef(null);
+  const index = chosen ? options.indexOf(chosen) : 0;
+  // The list knows where its rows are a frame after they do.
+  const reveal = () =>
+    requestAnimationFrame(() => list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false }));
 
   return (
     <>
@@ -47,15 +53,18 @@ export function Select({ label, options, value, onChange, error, isChip }) {
         </Field>
       )}
       {isOpen && (
-        <Overlay title={label} onClose={close}>
+        <Overlay title={label} firstFocus={chosenRow} onClose={close}>
           <FlatList
+            ref={list}
             role="radiogroup"
             aria-label={label}
             data={options}
-            initialNumToRender={16}
+            initialNumToRender={index + 16}
+            onScrollToIndexFailed={() => {}}
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => (
               <Touchable
+                {...(item === chosen && { ref: chosenRow, onLayout: reveal })}
                 role="radio"
                 aria-checked={item === chosen}
                 style={styles.option}

@@ -1,4 +1,4 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -17,7 +17,9 @@ export function Text({ type = 'body', color, isCentred, style, ...props }) {
   const colors = useColors();
   const usual = type === 'detail' || type === 'label' ? 'muted' : 'text';
   const ink = { color: colors[color ?? usual] };
-  return <NativeText style={[TYPE[type], ink, isCentred && styles.centred, style]} {...props} />;
+  return (
+    <NativeText style={[styles.fitting, TYPE[type], ink, isCentred && styles.centred, style]} {...props} />
+  );
 }
 
 /** @param {{ children: string | null | undefined | false, isError?: boolean }} props */
@@ -33,4 +35,8 @@ export function StatusText({ children, isError }) {
 /** @param {{ children: string | null | undefined | false }} props */
 export const ErrorText = (props) => <StatusText isError {...props} />;
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A phone breaks a word that is wider than its place. A browser would widen the place.
+  fitting: Platform.OS === 'web' ? { minWidth: 0, maxWidth: '100%' } : {},
+  centred: { textAlign: 'center' },
+});

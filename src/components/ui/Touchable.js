@@ -4,7 +4,7 @@ import { useAcceptTap } from './TapGuard';
 
 /**
  * @typedef {Omit<import('react-native').PressableProps, 'style' | 'onPress'>
- *   & { style?: import('react-native').StyleProp<import('react-native').ViewStyle>, onPress: () => void }} Props
+ *   & { style?: import('react-native').StyleProp<import('react-native').ViewStyle>, onPress: () => void, ref?: import('react').Ref<View> }} Props
  */
 
 /**
@@ -17,7 +17,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }) {
   function pressOnSpace(event) {
     if (event.key !== ' ') return;
     event.preventDefault();
-    onPress();
+    if (!event.repeat) onPress();
   }
   // react-native-web answers the space bar for buttons only.
   const keys = /** @type {{}} */ (

@@ -1,14 +1,21 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from './theme';
+import { Platform, StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH, SPACE } from './theme';
 
 /** Styles to use as they are, or to spread into another. */
-export const { FILL, SHRINK, ROW, CENTRED, INERT } = StyleSheet.create({
+export const { FILL, SHRINK, GROW, ROW, CENTRED, COLUMN, INERT } = StyleSheet.create({
   FILL: { flex: 1 },
   SHRINK: { flexShrink: 1 },
+  // In a line that wraps. With flexShrink too, a phone would squeeze it and never wrap.
+  GROW: { flexGrow: 1, maxWidth: '100%' },
   ROW: { flexDirection: 'row', alignItems: 'center' },
   CENTRED: { alignItems: 'center', justifyContent: 'center' },
+  // For what a list holds, and not the list, which should scroll from anywhere in a wide window.
+  COLUMN: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   INERT: { pointerEvents: 'none' },
 });
+
+/** In a browser the keyboard can scroll only where it can put the focus. For what holds no control. */
+export const TAB_STOP = Platform.OS === 'web' ? 0 : undefined;
 
 /** @typedef {import('react-native').ViewProps & { gap?: keyof typeof SPACE }} Props */
 
@@ -31,5 +38,5 @@ export const Pinned = ({ children }) => <View style={styles.pinned}>{children}</
 const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   spreads: { justifyContent: 'space-between' },
-  pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  pinned: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

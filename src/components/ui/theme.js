@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { PixelRatio, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 /** Light, then dark. */
 const PALETTE = {
@@ -33,8 +33,9 @@ export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 640;
 export const RAIL_WIDTH = 96;
 export const MOTION_MS = 160;
-/** Room at the end of a list for the floating button and the Undo bar. */
-export const FLOATING_CLEARANCE = 152;
+/** Room at the end of a form for the Undo bar, and of a list for the add button too. */
+export const TOAST_CLEARANCE = 40 + 48 * PixelRatio.getFontScale();
+export const FLOATING_CLEARANCE = TOAST_CLEARANCE + 64;
 
 /** Whether there is room for the tabs at the side. */
 export const useIsWide = () => useWindowDimensions().width >= COLUMN_WIDTH + RAIL_WIDTH;

@@ -4,6 +4,7 @@ import { Absent } from '../../components/records/EmptyState';
 import { FocusStar } from '../../components/records/FocusStar';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
+import { COLUMN } from '../../components/ui/layout';
 import { Segmented } from '../../components/ui/Segmented';
 import { SPACE } from '../../components/ui/theme';
 import { setGoalStatus } from '../../redux/edits/goals';
@@ -80,4 +81,6 @@ export function GoalDetail({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ top: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  top: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

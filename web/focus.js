@@ -1,0 +1,29 @@
+/**
+ * When the focused control goes, a browser sends the keyboard back to the top of the page. This sends it to the last
+ * control that is still in view: whatever opened a screen or a sheet, or the neighbour of a row that has left.
+ */
+export function keepFocus() {
+  /** @type {Map<Element, HTMLElement[]>} For each place that has had the focus, oldest first, where it could return. */
+  const trail = new Map();
+  addEventListener('focusin', (event) => {
+    const control = /** @type {HTMLElement} */ (event.target);
+    const place = control.closest('[data-content]') ?? control;
+    const stops = /** @type {HTMLElement[]} */ ([...place.querySelectorAll('[tabindex="0"]')]);
+    const at = stops.indexOf(control);
+    for (const old of trail.keys()) if (old === place || !old.isConnected) trail.delete(old);
+    trail.set(place, at < 0 ? [control] : [...stops.slice(at), ...stops.slice(0, at).reverse()]);
+  });
+
+  const isLost = () => document.hasFocus() && document.activeElement === document.body;
+  const observer = new MutationObserver(() => {
+    if (!isLost()) return;
+    for (const control of [...trail.values()].reverse().flat()) {
+      if (!control.closest('[aria-hidden="true"]')) control.focus({ preventScroll: true });
+      if (!isLost()) return;
+    }
+  });
+  // Only while keys are in use: after a tap, focusing a field would bring up the on-screen keyboard.
+  const changes = { subtree: true, childList: true, attributeFilter: ['aria-hidden'] };
+  addEventListener('keydown', () => observer.observe(document.body, changes), true);
+  addEventListener('pointerdown', () => observer.disconnect(), true);
+}
