@@ -20,7 +20,11 @@ const bucketOf = (id) => parseInt(id.slice(-2), 16) || 0;
  * @param {Table<Row>} table
  * @param {string | null | undefined} id
  */
-export const findRow = (table, id) => (id ? table[bucketOf(id)].find((row) => row.id === id) : undefined);
+export function findRow(table, id) {
+  const rows = id ? table[bucketOf(id)] : [];
+  // Without a JIT, a callback for each row would double the time.
+  for (let at = 0; at < rows.length; at++) if (rows[at].id === id) return rows[at];
+}
 
 /**
  * Reads and changes many rows while copying each bucket at most once.

@@ -4,7 +4,7 @@ import { addDays, daysBetween } from '../../domain/days';
 import { localDay } from '../../domain/localTime';
 import { isOnDashboard } from '../../domain/status';
 import * as goals from './goals';
-import { flat, groupsOf, NONE } from './groups';
+import { flat, groupsOf, NONE, sorter } from './groups';
 import { selectHasCheckIn, selectPeriod } from './history';
 import { selector } from './selector';
 import { selectOpenByDay, sortTasks, UNDATED } from './tasks';
@@ -96,40 +96,51 @@ export const selectDoneToday = selector(
   ({ tasks }, isShown) => tasks.filter(isShown).length,
 );
 
-/** @type {(goal: Goal, today: string, ...related: { updatedAt: string }[][]) => { id: string, goal: Goal, quietDays: number }} */
-const quietness = weakMapMemoize((goal, today, ...related) => {
-  // What changed last is at the end of its group, so a busy goal is seen to be busy at once.
-  const lately = addDays(today, 2 - QUIET_DAYS);
-  let newest = goal.updatedAt;
-  for (const records of related) {
-    for (let at = records.length - 1; at >= 0 && newest < lately; at--)
-      if (records[at].updatedAt > newest) newest = records[at].updatedAt;
-  }
-  return { id: goal.id, goal, quietDays: daysBetween(localDay(newest), today) };
+/** @typedef {{ id: string, goal: Goal, today: string, quietDays: number }} Quietness */
+
+/** @type {(goal: Goal, today: string, touchedAt: string) => Quietness} */
+const quietSince = (goal, today, touchedAt) => ({
+  id: goal.id,
+  goal,
+  today,
+  quietDays: daysBetween(localDay(touchedAt), today),
 });
 
-const selectQuietOfAll = selector(
-  (state) => [
-    selectShownGoals(state),
-    state.status.today,
-    goals.selectMilestonesByGoal(state),
-    goals.selectNotesByGoal(state),
-    goals.selectCheckInsByGoal(state),
-    goals.selectTasksByGoal(state),
-  ],
-  (shown, today, milestones, notes, checkIns, tasks) =>
-    shown
-      .map((goal) => {
-        const { id } = goal;
-        return quietness(goal, today, milestones.get(id), notes.get(id), checkIns.get(id), tasks.get(id));
-      })
-      .filter(({ quietDays }) => quietDays >= QUIET_DAYS)
-      .sort((a, b) => b.quietDays - a.quietDays),
+/** @type {(before: Quietness, records: { updatedAt: string }[]) => Quietness} */
+const withRecords = weakMapMemoize((before, records) => {
+  // What changed last is at the end of its group, so a busy goal is seen to be busy at once.
+  const lately = addDays(before.today, 2 - QUIET_DAYS);
+  let newest = before.goal.updatedAt;
+  for (let at = records.length - 1; at >= 0 && newest < lately; at--)
+    if (records[at].updatedAt > newest) newest = records[at].updatedAt;
+  const after = quietSince(before.goal, before.today, newest);
+  return after.quietDays < before.quietDays ? after : before;
+});
+
+/** Each kind of record rules out more goals. Tasks come last, so that a tick repeats only their turn. */
+const selectStillQuiet = [
+  goals.selectMilestonesByGoal,
+  goals.selectNotesByGoal,
+  goals.selectCheckInsByGoal,
+  goals.selectTasksByGoal,
+].reduce(
+  (selectSoFar, selectByGoal) =>
+    selector(
+      (state) => [selectSoFar(state), selectByGoal(state)],
+      (soFar, { get }) =>
+        soFar.map((each) => withRecords(each, get(each.id))).filter((each) => each.quietDays >= QUIET_DAYS),
+    ),
+  selector(
+    (state) => [selectShownGoals(state), state.status.today],
+    (shown, today) => shown.map((goal) => quietSince(goal, today, goal.updatedAt)),
+  ),
 );
+
+const longestFirst = sorter((/** @type {Quietness} */ a, b) => b.quietDays - a.quietDays);
 
 /** Active goals that nothing has touched for two weeks, the longest first. None until the past has been read. */
 export const selectQuietGoals = (/** @type {State} */ state) =>
-  state.status.storage === 'ready' ? selectQuietOfAll(state) : NONE;
+  state.status.storage === 'ready' ? longestFirst(selectStillQuiet(state)) : NONE;
 
 /** @param {State} state */
 export const selectIsCheckInDue = (state) => !selectHasCheckIn(state, state.status.today);

@@ -38,6 +38,9 @@ export const selectAllGoals = selector(
 /** @param {State} state @param {string} goalId */
 export const selectMilestones = (state, goalId) => sortMilestones(selectMilestonesByGoal(state).get(goalId));
 
+/** For figures, which need no order. @param {State} state @param {string} goalId */
+export const selectMilestoneSet = (state, goalId) => selectMilestonesByGoal(state).get(goalId);
+
 /** @type {(state: State, goalId: string) => Task[]} */
 export const selectGoalTasks = (state, goalId) => selectTasksByGoal(state).get(goalId);
 
@@ -52,21 +55,21 @@ export const selectOpenGoalTasks = (state, goalId) => selectOpenTasksByGoal(stat
 
 /** @param {State} state @param {string} goalId */
 export function selectProgress(state, goalId) {
-  const milestones = selectMilestones(state, goalId);
+  const milestones = selectMilestoneSet(state, goalId);
   return rememberedProgress(milestones, milestones.length > 0 ? NONE : selectCountedTasks(state, goalId));
 }
 
 /** @param {State} state @param {string} goalId */
 export const selectUnderWay = (state, goalId) =>
-  rememberedUnderWay(selectMilestones(state, goalId), selectCountedTasks(state, goalId));
+  rememberedUnderWay(selectMilestoneSet(state, goalId), selectCountedTasks(state, goalId));
 
 /** @param {State} state @param {string} goalId */
 export const selectNextStep = (state, goalId) =>
-  rememberedNextStep(selectMilestonesByGoal(state).get(goalId), selectOpenGoalTasks(state, goalId));
+  rememberedNextStep(selectMilestoneSet(state, goalId), selectOpenGoalTasks(state, goalId));
 
 /** @param {State} state @param {string} goalId */
 export const selectLateMilestoneCount = (state, goalId) =>
-  selectMilestones(state, goalId).filter(
+  selectMilestoneSet(state, goalId).filter(
     ({ status, dueDate }) => status === 'open' && dueDate && dueDate < state.status.today,
   ).length;
 

@@ -4,7 +4,7 @@ import { localDay } from '../../domain/localTime';
 import { meanRatings, ratedDays } from '../../domain/patterns';
 import { percentAt } from '../../domain/progress';
 import { selectAgenda } from './dashboard';
-import { selectAllGoals, selectCountedTasks, selectMilestones } from './goals';
+import { selectAllGoals, selectCountedTasks, selectMilestoneSet } from './goals';
 import { flat } from './groups';
 import { selectPeriod, spanOf } from './history';
 import { selectSettings, selectWeekStart } from './records';
@@ -83,7 +83,7 @@ export const selectReview = selector(
 /** A goal's percent as the week began and as it ended, among the steps that it has now. */
 export const selectWeeksProgress = selector(
   (state, /** @type {string} */ id) => [
-    selectMilestones(state, id),
+    selectMilestoneSet(state, id),
     selectCountedTasks(state, id),
     selectReviewWeek(state),
   ],

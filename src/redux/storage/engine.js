@@ -1,5 +1,6 @@
 // The storage behind redux-persist. It writes only the pages that changed, and never writes
 // over something that it could not read.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import chunk from 'lodash/chunk';
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
@@ -20,6 +21,10 @@ const TABLE_NAMES = /** @type {(keyof Tables)[]} */ (Object.keys(EMPTY_WORKSPACE
 /** @type {(one: unknown[], other?: unknown[]) => boolean} */
 const hasSameRows = (one, other = []) =>
   one.length === other.length && one.every((row, at) => row === other[at]);
+
+const textOfRow = weakMapMemoize(JSON.stringify);
+/** For the back of the queue, which every tap writes again. @param {object[]} rows */
+const textByRow = (rows) => `[${rows.map((row) => textOfRow(row)).join(',')}]`;
 
 /**
  * @param {import('../../services/device').Device['storage']} storage
@@ -120,8 +125,9 @@ export function createEngine(storage, onWritten) {
         if (table[bucket] === old[bucket]) continue;
         for (const [page, rows] of pagesOf(name, bucket, table[bucket] ?? [], firstDay, rowsOf)) {
           if (hasSameRows(rows, rowsOf.get(page))) continue;
-          const text = rows.length > 0 ? JSON.stringify(rows) : '';
-          texts.set(page, text);
+          const text =
+            name === 'queue' && bucket === table.length - 1 ? textByRow(rows) : JSON.stringify(rows);
+          texts.set(page, rows.length > 0 ? text : '');
           newRows.set(page, rows);
           if ((sliceLength += text.length) > SLICE.length) {
             sliceLength = 0;
