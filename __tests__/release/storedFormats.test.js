@@ -1,13 +1,28 @@
 // Each folder of fixtures is what one release stored for one account. Add a folder for each release
 // that changes a format, and never edit one.
 import { readdirSync, readFileSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
 import { exportWorkspace } from '../../src/redux/exportWorkspace';
 import { FORMAT } from '../../src/redux/storage/migrations';
 import { closeDevices, createDevice } from '../support/device';
 import { createDisk } from '../support/disk';
+import { upsert } from '../support/records';
 import { startServer } from '../support/server';
 
 const FIXTURES = '__tests__/release/fixtures';
+
+test('a copy that a 0.1.0 server still owed to a device is given to it, and counts against the quota', async () => {
+  const sqlite = new Sqlite(readFileSync(`${FIXTURES}/0.1.0/workspace.sqlite`));
+  const { userId, json } = sqlite.prepare("select * from records where entity = 'note'").get();
+  const change = upsert(JSON.parse(json));
+  const replaced = { ...change.payload, body: 'Overwritten. '.repeat(1000) };
+  sqlite.prepare('insert into receipts values (?, ?, ?)').run(userId, change.id, JSON.stringify(replaced));
+  const server = await startServer({ file: sqlite.serialize() });
+  const { email, bytes } = await server.db.selectFrom('users').selectAll().executeTakeFirst();
+  const { data } = await (await server.logIn(email)).push([change]);
+  await server.stop();
+  expect([data.results[0].replaced, bytes > replaced.body.length]).toEqual([replaced, true]);
+});
 
 describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
   const read = (name) => readFileSync(`${FIXTURES}/${release}/${name}`);

@@ -42,7 +42,7 @@ export async function moveTo(address, log) {
   const url = readDatabaseUrl(TARGET, address);
   const file = existingFileIn(readStorage(process.env).dataDir);
   // Opening it also keeps a server from starting on it, and taking changes that would stay behind.
-  const source = await blaming('DATA_DIR', () => openSqlite(file, log));
+  const source = await blaming('DATA_DIR', () => openSqlite(file, () => {}));
   const marks = await marksIn(source.db);
   await blaming(TARGET, async () => {
     const target = await openPostgres(url, log);

@@ -92,16 +92,8 @@ export async function push(
     const changeId = replaced ? null : id;
     newRecords.set(copy.id, { userId, id: copy.id, entity, json, counter: ++counter, changeId, ...lineage });
     if (stored?.changeId) newReceipts.set(stored.changeId, { userId, id: stored.changeId });
-    if (replaced)
-      newReceipts.set(id, {
-        userId,
-        id,
-        replaced,
-        recordId: copy.id,
-        owedTo: sessionId,
-        counter,
-        keptAt: now,
-      });
+    const owed = { recordId: copy.id, owedTo: sessionId, counter, keptAt: now };
+    if (replaced) newReceipts.set(id, { userId, id, replaced, ...owed });
     const addedText = bytesOf(json) - bytesOf(stored?.json);
     bytes.addedText += addedText;
     bytes.added += addedText + bytesOf(replaced) + (stored ? 1 : 2) * ROW_BYTES;

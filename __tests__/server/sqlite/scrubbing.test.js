@@ -71,7 +71,7 @@ test('what 0.1.0 left in free pages is cleared at a quiet time', async () => {
   await quietFor(1);
   expect([
     filesHold('erased'),
-    readdirSync(scratch.folder).filter((name) => name.includes('rewrite')),
+    readdirSync(scratch.folder).filter((name) => /rewrite|former/.test(name)),
   ]).toEqual([false, []]);
 });
 

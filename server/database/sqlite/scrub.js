@@ -18,7 +18,8 @@ const BETWEEN_REWRITES_MS = 24 * 60 * MINUTE_MS;
  * @param {(line: string) => void} parts.log
  */
 export function createScrubber({ file, db, connection, isUsed, log }) {
-  const copy = `${file}-rewrite`;
+  const [copy, former] = [`${file}-rewrite`, `${file}-former`];
+  const removeBoth = () => Promise.all([copy, former].map((name) => fs.rm(name, { force: true })));
   const stopping = new AbortController();
   /** @param {string} text */
   const pragma = (text) => connection.sqlite().pragma(text, { simple: true });
@@ -31,7 +32,7 @@ export function createScrubber({ file, db, connection, isUsed, log }) {
   // The file's own header keeps the minute of its last rewrite.
   let rewriteAfter = Number(pragma('user_version')) * MINUTE_MS + BETWEEN_REWRITES_MS;
   /** @type {Promise<unknown>} */
-  let working = fs.rm(copy, { force: true });
+  let working = removeBoth();
 
   /**
    * Runs a step between transactions, which fails at once where it would wait for a backup.
@@ -64,6 +65,8 @@ export function createScrubber({ file, db, connection, isUsed, log }) {
     if (bavail * bsize < 2 * size) throw new Error('The disk needs twice the size of the database free.');
     const before = await alone(writes);
     await runAside(file, ['vacuum into ?', copy], stopping.signal);
+    // Freeing a large file is slow, and with a second name that happens afterwards.
+    await fs.link(file, former);
     await alone(() => {
       if (writes() !== before) throw new Error('Someone wrote meanwhile.');
       connection.replaceFile(copy);
@@ -79,8 +82,7 @@ export function createScrubber({ file, db, connection, isUsed, log }) {
     const now = Date.now();
     if (writes() !== lastWrite.writes) lastWrite = { writes: writes(), seenAt: now };
     const isQuiet = now - lastWrite.seenAt >= QUIET_MS && !isLogDue;
-    if (isRewriteDue && isQuiet && now >= rewriteAfter)
-      await rewrite().finally(() => fs.rm(copy, { force: true }));
+    if (isRewriteDue && isQuiet && now >= rewriteAfter) await rewrite().finally(removeBoth);
   }
 
   /** @param {() => Promise<unknown>} job */
