@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 /** @import { ReactNode } from 'react' */
 
 /** Where a title would have less, what is beside it goes below. */
-const TITLE_ROOM = 88;
+const TITLE_ROOM = 76;
 
 /**
  * One slice of a card. Lists draw cards row by row, so that they can be virtualised.
