@@ -87,12 +87,12 @@ test('a late tick counts from the due date, and its bar offers to catch up', asy
   await serverHas(['done 2026-12-23', 'open 2027-01-06']);
 });
 
-test('catching up after a tick does not make a repeat due again today', async () => {
+test('the bar’s Catch up goes to the first scheduled day from today on, as the sheet’s does', async () => {
   await openWith([aTask({ dueDate: '2026-12-22', recurrence: { kind: 'daily' } })]);
   await tick('Easy run');
   await press('Catch up');
-  await see('Caught up to tomorrow: Easy run');
-  await serverHas(['done 2026-12-22', 'open 2027-01-06']);
+  await see('Caught up to today: Easy run');
+  await serverHas(['done 2026-12-22', 'open 2027-01-05']);
 });
 
 test('after ten days ill, two taps clear Overdue with no false completion, and one Undo brings it back', async () => {

@@ -14,8 +14,8 @@ const saying = (done) => (moved) => {
 /** @param {string} id */
 export const skipOne = (id) => reschedule([id], skipping, saying('Skipped'));
 
-/** @param {string} id @param {string} [from] in place of today */
-export const catchUpOne = (id, from) => reschedule([id], catchingUp(from), saying('Caught up'));
+/** @param {string} id */
+export const catchUpOne = (id) => reschedule([id], catchingUp(), saying('Caught up'));
 
 /** @type {(ids: string[], day: string | null) => import('../../redux/store').Thunk} Exactly there, and a repeat keeps its rule. */
 export const moveTo = (ids, day) => reschedule(ids, () => day, saying('Moved'));

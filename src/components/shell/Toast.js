@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { addDays } from '../../domain/days';
 import { undo } from '../../redux/edits/undo';
-import { useAppDispatch, useAppSelector, useToday } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncToastExpired, toastChanged } from '../../redux/statusSlice';
 import { catchUpOne } from '../records/moves';
 import { ROW } from '../ui/layout';
@@ -42,8 +41,6 @@ export function Toast({ name }) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const toast = useAppSelector((state) => (isFocused ? state.status[name] : null));
-  // The tick that this follows was today's.
-  const tomorrow = addDays(useToday(), 1);
   if (!toast) return null;
   const { catchUpId } = toast;
   return (
@@ -51,7 +48,7 @@ export function Toast({ name }) {
       <Text color="background" numberOfLines={toast.undo ? 2 : 3} style={styles.text}>
         {toast.text}
       </Text>
-      {catchUpId && <Action label="Catch up" onPress={() => dispatch(catchUpOne(catchUpId, tomorrow))} />}
+      {catchUpId && <Action label="Catch up" onPress={() => dispatch(catchUpOne(catchUpId))} />}
       {toast.undo && <Action label="Undo" onPress={() => dispatch(undo())} />}
     </View>
   );
