@@ -12,7 +12,7 @@ import { Detail } from '../ui/Detail';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { RADIUS, SPACE, themed } from '../ui/theme';
+import { RADIUS, SPACE, themed, TOUCH_SIZE } from '../ui/theme';
 import { ButtonOver } from '../ui/Touchable';
 import { DueDay } from './DueDay';
 import { capitalised, dayInSentence } from './labels';
@@ -103,7 +103,13 @@ function DateButton({ task: { id, title, dueDate }, isIdle, isUnderOverdue }) {
 }
 
 const useStyles = themed((colors) => ({
-  target: { maxWidth: '50%', justifyContent: 'center', paddingLeft: SPACE.sm, paddingRight: SPACE.md },
+  target: {
+    maxWidth: '100%',
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingLeft: SPACE.sm,
+    paddingRight: SPACE.md,
+  },
   pill: {
     minHeight: 30,
     justifyContent: 'center',
