@@ -154,3 +154,17 @@ test('left open past midnight, it adds for the new day', async () => {
   await see('Added “Stretch” · In Tasks · Today');
   await onServer({ title: 'Stretch', dueDate: '2027-01-06' });
 });
+
+test('signing out asks about words left in the closed sheet', async () => {
+  await openWith();
+  await press('New task');
+  await type('Title', 'Half a thought');
+  pressBack();
+  await press('Settings');
+  await press('Sign out');
+  await see('What you last typed in New task has not been added.');
+  await press('Cancel');
+  await press('Back');
+  await press('New task');
+  expect(await field('Title')).toHaveDisplayValue('Half a thought');
+});

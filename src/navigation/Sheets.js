@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { sheetChanged } from '../redux/statusSlice';
+import { sheetChanged, unsentTaskChanged } from '../redux/statusSlice';
 import { QuickAdd } from '../screens/QuickAdd';
 import { Reschedule } from '../screens/Reschedule';
 import { useAppNavigation } from './routes';
@@ -11,6 +11,7 @@ export function Sheets() {
   const navigation = useAppNavigation();
   const sheet = useAppSelector((state) => state.status.sheet);
   const unsent = useRef('');
+  useEffect(() => void dispatch(unsentTaskChanged(/\S/.test(unsent.current))), [dispatch, sheet]);
   // The browser's Back, or a reminder, takes the screen from under it.
   useEffect(
     () => (sheet ? navigation.addListener('state', () => dispatch(sheetChanged(null))) : undefined),

@@ -21,6 +21,7 @@ import { deletionAnswered, deletionAsked, signedIn, signInEnded, wiped } from '.
  * @property {boolean} isWriteFailing
  * @property {boolean} isEditing An editor holds text that is not saved yet.
  * @property {string | null} openNoteId
+ * @property {boolean} hasUnsentTask Quick add was closed with words in it.
  * @property {'fine' | 'offline' | 'failing' | 'outdated' | 'full'} sync
  * @property {number} fetched Records received so far by a pull of several pages.
  * @property {Sheet | null} sheet
@@ -51,6 +52,7 @@ export const initialStatus = (defaultServerUrl) => ({
   isWriteFailing: false,
   isEditing: false,
   openNoteId: null,
+  hasUnsentTask: false,
 });
 
 const SET = 'status/';
@@ -68,6 +70,7 @@ export const editingChanged = sets('isEditing');
 export const syncChanged = sets('sync');
 export const pageFetched = sets('fetched');
 export const noteOpened = sets('openNoteId');
+export const unsentTaskChanged = sets('hasUnsentTask');
 export const sheetChanged = sets('sheet');
 export const toastChanged = sets('toast');
 export const goalQuestionChanged = sets('goalQuestion');

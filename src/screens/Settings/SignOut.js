@@ -10,6 +10,7 @@ import { syncNow } from '../../redux/lifecycle';
 
 const SYNCING = { title: 'Signing out…', message: 'First syncing with your server.' };
 const NOT_REACHED = 'This device could not sync with your server just now.';
+const UNSENT = 'What you last typed in New task has not been added.';
 
 /**
  * Why signing out needs a second thought, if it does.
@@ -17,7 +18,8 @@ const NOT_REACHED = 'This device could not sync with your server just now.';
  * @returns {Warning | undefined}
  */
 function warningFor(state) {
-  const [atRisk, hasSynced] = [describeAtRisk(state), state.status.sync === 'fine'];
+  const atRisk = `${describeAtRisk(state)} ${state.status.hasUnsentTask ? UNSENT : ''}`.trim();
+  const hasSynced = state.status.sync === 'fine';
   if (atRisk)
     return { title: 'Sign out and lose changes?', message: hasSynced ? atRisk : `${NOT_REACHED} ${atRisk}` };
   if (hasSynced) return;
