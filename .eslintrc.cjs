@@ -43,7 +43,7 @@ module.exports = {
     { files: ['*.cjs'], parserOptions: { ecmaVersion: 2022 } },
     { files: ['src/**'], rules: { 'no-console': 'error' } },
     {
-      files: ['__tests__/{screens,domain}/**', '__tests__/sync/*.js'],
+      files: ['__tests__/{screens,domain,release}/**', '__tests__/sync/*.js'],
       rules: { 'no-restricted-syntax': ['error', ...testFaults] },
     },
     forbid(

@@ -25,7 +25,7 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
     secrets,
     exported: null,
     /** Also the way to restart: whatever the running copy had not written is lost. */
-    async launch({ withPast = true } = {}) {
+    async launch() {
       device.store?.close();
       const copy = (device.running = {});
       const whileRunning =
@@ -48,8 +48,6 @@ export function createDevice(url, { disk = createDisk(), network = createNetwork
       });
       opened.add(device.store);
       await device.store.open();
-      // Any thunk makes it read the past at once.
-      if (withPast) device.dispatch(() => {});
       return device;
     },
     dispatch(action) {
