@@ -1,3 +1,4 @@
+import { OutgoingMessage } from 'node:http';
 import Fastify from 'fastify';
 import helmet from 'helmet';
 import { isLoopback } from '../src/domain/addresses.js';
@@ -47,6 +48,16 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** The same for every reply, so helmet is asked once. */
+function secureHeaders() {
+  const reply = new OutgoingMessage();
+  const addTo = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+  });
+  addTo(/** @type {any} */ ({}), /** @type {any} */ (reply), () => {});
+  return reply.getHeaders();
+}
+
 /**
  * Builds the server without listening.
  * @param {Pick<Context, 'settings' | 'database' | 'log'> & { webRoot?: string }} parts
@@ -82,13 +93,9 @@ export async function buildApp({ settings, database, log, webRoot }) {
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);
 
-  const secureHeaders = helmet({
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-  });
-  app.addHook('onRequest', (request, reply, done) => secureHeaders(request.raw, reply.raw, () => done()));
-
+  const headers = { ...secureHeaders(), 'cache-control': 'no-store' };
   app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(headers);
     if (request.protocol === 'https' || isLoopback(request.ip) || request.url === '/health') return;
     // Not a 400, which would tell a 0.1.0 app that its change is at fault.
     throw new ApiError(

@@ -14,8 +14,15 @@ const HELP = `Usage:
 
 Settings are environment variables, such as PORT, DATA_DIR and DATABASE_URL. docs/hosting.md lists them.`;
 
+/** @type {string[]} Written once a turn, since a write for each request costs as much as a query. */
+const lines = [];
+const flush = () => lines.length > 0 && process.stdout.write(`${lines.splice(0).join('\n')}\n`);
+process.on('exit', flush);
+
 /** @param {string} line */
-const log = (line) => void process.stdout.write(`${line}\n`);
+function log(line) {
+  if (lines.push(line) === 1) setImmediate(flush);
+}
 
 /** @param {string[]} args */
 async function run(args) {

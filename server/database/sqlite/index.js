@@ -42,6 +42,8 @@ function connect(file) {
   sqlite.pragma(`wal_autocheckpoint = ${LOG_BYTES / Number(sqlite.pragma('page_size', { simple: true }))}`);
   // A statement of many rows copies each page that it touches, by default to a file.
   sqlite.pragma('temp_store = MEMORY');
+  // In KiB: enough for the index of ids in a very large upload.
+  sqlite.pragma('cache_size = -40000');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   return sqlite;

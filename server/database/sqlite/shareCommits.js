@@ -3,6 +3,19 @@ import { ApiError } from '../../errors.js';
 
 /** @import { Db } from '../tables.js' */
 
+const MOST_TURNS = 8;
+
+/**
+ * Resolves after a turn of the event loop that brings no further job.
+ * @param {unknown[]} jobs
+ */
+async function whileArriving(jobs) {
+  for (let turn = 0, count = -1; turn < MOST_TURNS && jobs.length > count; turn++) {
+    count = jobs.length;
+    await afterThisTurn();
+  }
+}
+
 /**
  * Waiting for the disk is most of what a small write costs, so jobs that arrive together share one
  * transaction. None is answered before its commit. A job may refuse with an ApiError, before it
@@ -16,7 +29,7 @@ export function shareCommits(db) {
   function gather() {
     /** @type {((transaction: Db) => Promise<void>)[]} */
     const jobs = [];
-    const committed = afterThisTurn().then(() => {
+    const committed = whileArriving(jobs).then(() => {
       gathering = null;
       return db.transaction().execute(async (transaction) => {
         for (const job of jobs) await job(transaction);
