@@ -43,6 +43,20 @@ test('in the background no request stays open', async () => {
   expect([signal.aborted, device.network.count(WAIT)]).toEqual([true, 1]);
 });
 
+test('a restore that the open request reports starts a round, even after earlier failures', async () => {
+  const [device] = await world.devicesWith([aGoal()], 1);
+  let pullsBefore;
+  device.network.once(WAIT, (request) => dropped(request));
+  device.network.once(WAIT, (request) => {
+    pullsBefore = device.network.count('GET /sync');
+    return answered(request, 410, { error: 'unknown_cursor', message: 'Sync from the start.' });
+  });
+  const stop = device.dispatch(keepUpToDate());
+  await passTime(MINUTE_MS / 2);
+  stop();
+  expect(device.network.count('GET /sync')).toBe(pullsBefore + 1);
+});
+
 describe('over half an idle hour', () => {
   test.each([
     ['the server holds each request', undefined],

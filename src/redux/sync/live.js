@@ -21,7 +21,11 @@ export function createWatch({ session, cursor, runningRound, runRound }) {
    */
   async function waitOnce(signal) {
     const [since, start] = [cursor(), Date.now()];
-    if (!(await session.waitForChange(since, signal))) return Date.now() - start > LONGEST_WAIT_MS / 2;
+    // A restore is a change too.
+    const hasChanged = await session
+      .waitForChange(since, signal)
+      .catch((error) => error.code === 'unknown_cursor' || Promise.reject(error));
+    if (!hasChanged) return Date.now() - start > LONGEST_WAIT_MS / 2;
     // The change may be this device's own, which the round that pushed it is about to fetch.
     await runningRound();
     if (cursor() === since && !signal.aborted) await runRound();
